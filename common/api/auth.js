@@ -1,0 +1,53 @@
+import { z } from 'zod';
+import { email, line, nothing } from './fields.js';
+
+const CODE_MESSAGE = 'Enter the six digits from the e-mail.';
+
+const code = z
+  .string(CODE_MESSAGE)
+  .overwrite((typed) => typed.normalize('NFKC').replace(/[\s-]/g, ''))
+  .regex(/^\d{6}$/, CODE_MESSAGE);
+
+const tokens = z.object({ accessToken: z.string(), refreshToken: z.string().optional() });
+
+export const authApi = {
+  requestCode: {
+    method: 'post',
+    path: '/auth/code',
+    summary: 'Mail a one-time sign-in code',
+    access: 'public',
+    body: z.object({ email }),
+    reply: nothing,
+  },
+  verifyCode: {
+    method: 'post',
+    path: '/auth/verify',
+    summary: 'Trade the code for tokens',
+    access: 'public',
+    body: z.object({
+      email,
+      code,
+      secondFactor: line({ max: 40, label: 'your two-factor code' }).optional(),
+      deviceName: line({ max: 60, label: 'a device name' }).optional(),
+      useCookie: z
+        .boolean()
+        .optional()
+        .describe('For browsers: the refresh token goes into an HttpOnly cookie, not the reply.'),
+    }),
+    reply: tokens,
+  },
+  refreshTokens: {
+    method: 'post',
+    path: '/auth/refresh',
+    summary: 'Trade a refresh token, from the body or the cookie, for new tokens',
+    access: 'public',
+    body: z.object({ refreshToken: z.string().max(400).optional() }),
+    reply: tokens,
+  },
+  signOut: {
+    method: 'post',
+    path: '/auth/sign-out',
+    summary: 'Sign this device out',
+    reply: nothing,
+  },
+};

@@ -1,0 +1,34 @@
+import { z } from 'zod';
+import { INDUSTRIES } from '../industries.js';
+import { displayName, id, industry, language, person, setOf, timezone } from './fields.js';
+
+const me = person.extend({
+  email: z.string(),
+  timezone: z.string(),
+  country: z.string().nullable(),
+  industries: z.array(z.string()),
+  captionLanguage: z.string(),
+  twoFactor: z.boolean(),
+  onboarded: z.boolean(),
+  deviceId: id,
+  currency: z.string().describe('The one currency of this installation.'),
+  testMoney: z.boolean().describe('True in local mode, where no money is real.'),
+});
+
+export const meApi = {
+  getMe: { method: 'get', path: '/me', summary: 'The signed-in account', reply: me },
+  updateMe: {
+    method: 'patch',
+    path: '/me',
+    summary: 'Change name, time zone, interests or caption language',
+    body: z
+      .object({
+        displayName,
+        timezone,
+        industries: setOf(industry, INDUSTRIES.length),
+        captionLanguage: language,
+      })
+      .partial(),
+    reply: me,
+  },
+};

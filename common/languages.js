@@ -1,0 +1,30 @@
+/** Languages that a profile can list and captions can be shown in, by ISO 639-1 code. */
+export const LANGUAGE_LABELS = {
+  ar: 'Arabic',
+  bn: 'Bengali',
+  zh: 'Chinese',
+  nl: 'Dutch',
+  en: 'English',
+  fr: 'French',
+  de: 'German',
+  el: 'Greek',
+  he: 'Hebrew',
+  hi: 'Hindi',
+  id: 'Indonesian',
+  it: 'Italian',
+  ja: 'Japanese',
+  ko: 'Korean',
+  fa: 'Persian',
+  pl: 'Polish',
+  pt: 'Portuguese',
+  ru: 'Russian',
+  es: 'Spanish',
+  sw: 'Swahili',
+  sv: 'Swedish',
+  tr: 'Turkish',
+  uk: 'Ukrainian',
+  ur: 'Urdu',
+  vi: 'Vietnamese',
+};
+
+export const LANGUAGES = Object.keys(LANGUAGE_LABELS);
