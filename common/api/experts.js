@@ -1,0 +1,190 @@
+import { z } from 'zod';
+import { BOOKABLE_WINDOWS, MAX_QUERY_LENGTH, SORTS, STATUSES } from '../discover.js';
+import { INDUSTRIES } from '../industries.js';
+import { LANGUAGES } from '../languages.js';
+import {
+  cents,
+  idParams,
+  industry,
+  instant,
+  keyword,
+  language,
+  pageLimit,
+  pageOf,
+  person,
+} from './fields.js';
+
+const count = z.int().min(0);
+
+/** A parameter that may be given once or several times. */
+const repeated = (item, max) =>
+  z.preprocess((value) => [value].flat(), z.array(item).max(max)).optional();
+
+const CENTS_MESSAGE = 'Use a whole number of cents, such as 250.';
+const centsBound = z
+  .string(CENTS_MESSAGE)
+  .trim()
+  .regex(/^\d{1,9}$/, CENTS_MESSAGE);
+const RATING_MESSAGE = 'Use a rating of 0 to 5.';
+
+const typedQuery = z
+  .string('Give one search text.')
+  .trim()
+  .max(MAX_QUERY_LENGTH, `Search for at most ${MAX_QUERY_LENGTH} characters.`);
+
+const searchQuery = z
+  .object({
+    q: typedQuery.optional(),
+    industry: repeated(industry, INDUSTRIES.length).describe('Repeats. Any of them matches.'),
+    language: repeated(language, LANGUAGES.length).describe('Repeats. Any of them matches.'),
+    availableNow: z.stringbool('Use true or false.').optional(),
+    bookable: keyword(BOOKABLE_WINDOWS, 'Choose today or week.')
+      .optional()
+      .describe(
+        'Available now, or bookable before the end of today or of the seventh day, in the time zone of the account.',
+      ),
+    minRateCents: centsBound.transform(Number).optional().describe('Inclusive.'),
+    maxRateCents: centsBound.transform(Number).optional().describe('Inclusive.'),
+    minRating: z.coerce
+      .number(RATING_MESSAGE)
+      .min(0, RATING_MESSAGE)
+      .max(5, RATING_MESSAGE)
+      .optional(),
+    sort: keyword(SORTS, `Choose from: ${SORTS.join(', ')}.`).default('recommended'),
+    limit: pageLimit,
+    cursor: z.string('That cursor is not valid.').max(200, 'That cursor is not valid.').optional(),
+  })
+  .refine(({ minRateCents, maxRateCents }) => !(minRateCents > maxRateCents), {
+    path: ['minRateCents'],
+    error: 'The lowest rate is above the highest.',
+  });
+
+const expertCard = person.extend({
+  verified: z.boolean(),
+  sample: z.boolean().describe('True for the made-up experts of the demo.'),
+  headline: z.string(),
+  industries: z.array(z.string()),
+  skills: z.array(z.string()).describe('On a card, up to three, matching ones first.'),
+  avgRating: z.number().nullable().describe('To one decimal. Null until the first review.'),
+  reviewCount: count,
+  status: z.enum(STATUSES),
+  rateCents: cents,
+  nextBookableAt: instant.nullable(),
+});
+
+const match = z.object({
+  words: z.array(z.string()).describe('The matching words, as this profile spells them.'),
+  snippet: z.string().nullable().describe('From the bio or skills, when the match is only there.'),
+});
+
+const facets = z.object({
+  industries: z.record(z.string(), count).describe('Counted without the industry filter.'),
+  availableNow: count.describe('How many of the results are available now.'),
+  rates: z
+    .array(z.object({ fromCents: cents, toCents: cents, count }))
+    .describe('Inclusive bars, counted without the rate filter.'),
+});
+
+const dropFilter = z
+  .object({
+    filter: z.enum(['q', 'industry', 'language', 'availableNow', 'bookable', 'rate', 'minRating']),
+    total: count,
+  })
+  .describe('When nothing matches: the one filter to drop, and how many experts that gives.');
+
+const expertProfile = expertCard.extend({
+  rateCents: cents.nullable().describe('Null only on your own profile, before you set one.'),
+  bio: z.string(),
+  languages: z.array(z.string()),
+  timezone: z.string(),
+  answerRate: z.number().nullable().describe('From 0 to 1. Null until a call has rung.'),
+  ratingCounts: z.array(count).length(5).describe('Reviews with one star first, five stars last.'),
+  memberSince: instant,
+  own: z.boolean().describe('True for your own profile, which you can read before it is listed.'),
+  shortlisted: z.boolean(),
+  alertSet: z.boolean().describe('True while you wait to be told that they are available.'),
+});
+
+const shortlisted = z.object({ shortlisted: z.boolean() });
+const alertSet = z.object({ alertSet: z.boolean() });
+
+export const expertsApi = {
+  searchExperts: {
+    method: 'get',
+    path: '/experts',
+    summary: 'Search, filter and sort the listed experts',
+    query: searchQuery,
+    reply: pageOf(expertCard.extend({ match: match.nullable() })).extend({
+      total: count,
+      facets,
+      dropFilter: dropFilter.nullable(),
+    }),
+  },
+  suggestSearches: {
+    method: 'get',
+    path: '/experts/suggestions',
+    summary: 'Skills that complete a typed text, or the most common ones for no text',
+    query: z.object({ q: typedQuery.default('') }),
+    reply: z.object({ items: z.array(z.object({ text: z.string() })) }),
+  },
+  getExpert: {
+    method: 'get',
+    path: '/experts/:id',
+    summary: "An expert's profile, or your own",
+    params: idParams,
+    reply: expertProfile,
+  },
+  listSimilarExperts: {
+    method: 'get',
+    path: '/experts/:id/similar',
+    summary: 'Up to six experts with the same skills or fields',
+    params: idParams,
+    reply: z.object({ items: z.array(expertCard) }),
+  },
+  getIndustryRates: {
+    method: 'get',
+    path: '/industries/:industry/rates',
+    summary: 'What the other experts of an industry charge',
+    params: z.object({ industry }),
+    reply: z.object({
+      count,
+      lowCents: cents.nullable().describe('A quarter charge this or less. Null with no experts.'),
+      medianCents: cents.nullable(),
+      highCents: cents.nullable().describe('Three quarters charge this or less.'),
+    }),
+  },
+  getShortlist: {
+    method: 'get',
+    path: '/shortlist',
+    summary: 'Your whole shortlist as full profiles, newest first',
+    reply: z.object({ items: z.array(expertProfile) }),
+  },
+  addToShortlist: {
+    method: 'put',
+    path: '/shortlist/:id',
+    summary: 'Put an expert on your shortlist',
+    params: idParams,
+    reply: shortlisted,
+  },
+  removeFromShortlist: {
+    method: 'delete',
+    path: '/shortlist/:id',
+    summary: 'Take an expert off your shortlist',
+    params: idParams,
+    reply: shortlisted,
+  },
+  setAvailabilityAlert: {
+    method: 'put',
+    path: '/experts/:id/alert',
+    summary: 'Be told, once, when an expert is next available',
+    params: idParams,
+    reply: alertSet,
+  },
+  clearAvailabilityAlert: {
+    method: 'delete',
+    path: '/experts/:id/alert',
+    summary: 'Stop waiting for an expert',
+    params: idParams,
+    reply: alertSet,
+  },
+};
