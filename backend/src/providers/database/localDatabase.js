@@ -1,0 +1,100 @@
+import { mkdir, readFile, realpath, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { findMongod } from './findMongod.js';
+import { freePort, launchMongod, servesFolder, withAdmin } from './mongod.js';
+import { tryLock } from './processLock.js';
+
+const PORT_FILE = 'port';
+const WAIT_MS = 30_000;
+
+export class DatabaseInUseError extends Error {
+  constructor(directory) {
+    super(`Another server is using the data in ${directory}. Stop it, or set another DATA_DIR.`);
+  }
+}
+
+const uriOf = (port) => `mongodb://127.0.0.1:${port}/pay-per-minute-expert?directConnection=true`;
+const readText = (directory, name) => readFile(path.join(directory, name), 'utf8').catch(() => '');
+
+// mongod keeps its process id in this file, and empties it as the last step of a clean shutdown.
+const hasOpenFiles = async (directory) => (await readText(directory, 'mongod.lock')).trim() !== '';
+
+/** The port of a mongod that itself says it serves this folder, or null. */
+async function findRunningPort(directory) {
+  const port = Number(await readText(directory, PORT_FILE));
+  if (!port || !(await hasOpenFiles(directory))) return null;
+  const isOurs = await withAdmin(port, (command) => servesFolder(command, directory)).catch(
+    () => false,
+  );
+  return isOurs ? port : null;
+}
+
+/** A killed server leaves its mongod running. It is asked to stop; no process id is trusted. */
+async function stopOrphan(directory) {
+  const port = await findRunningPort(directory);
+  if (!port) return;
+  // The connection drops instead of a reply.
+  await withAdmin(port, (command) => command({ shutdown: 1, force: true, timeoutSecs: 0 })).catch(
+    () => {},
+  );
+  const deadline = Date.now() + WAIT_MS;
+  while ((await hasOpenFiles(directory)) && Date.now() < deadline) await sleep(50);
+}
+
+/** Runs mongod until `stop`, and starts it again on the same port if it dies. */
+async function keepRunning(options) {
+  let current = launchMongod(options);
+  let stopping = false;
+  await current.ready;
+
+  async function restartAfterExit() {
+    const ending = await current.exited;
+    if (stopping) return;
+    console.error(`MongoDB stopped (${ending}). Starting it again.`);
+    current = launchMongod(options);
+    await current.ready;
+    return restartAfterExit();
+  }
+  restartAfterExit().catch((error) => stopping || console.error(error.message));
+
+  return () => {
+    stopping = true;
+    return current.stop();
+  };
+}
+
+/** Runs MongoDB on `directory` as a one-node replica set on a free loopback port. */
+export async function startLocalDatabase({ directory: given }) {
+  await mkdir(given, { recursive: true, mode: 0o700 });
+  const directory = await realpath(given);
+  const release = await tryLock(directory);
+  if (!release) throw new DatabaseInUseError(directory);
+
+  try {
+    const executable = await findMongod();
+    await stopOrphan(directory);
+    const port = await freePort();
+    await writeFile(path.join(directory, PORT_FILE), String(port));
+    const stopMongod = await keepRunning({ executable, directory, port });
+    return { uri: uriOf(port), stop: () => stopMongod().then(release) };
+  } catch (error) {
+    await release();
+    throw error;
+  }
+}
+
+/** Like `startLocalDatabase`, but joins the database of a server that is running on the folder. */
+export async function shareLocalDatabase({ directory }) {
+  const deadline = Date.now() + WAIT_MS;
+  for (;;) {
+    try {
+      return await startLocalDatabase({ directory });
+    } catch (error) {
+      if (!(error instanceof DatabaseInUseError) || Date.now() > deadline) throw error;
+    }
+    const port = await findRunningPort(await realpath(directory));
+    if (port) return { uri: uriOf(port), stop: async () => {} };
+    await sleep(200);
+  }
+}

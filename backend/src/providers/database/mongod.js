@@ -1,0 +1,109 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import net from 'node:net';
+import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import mongoose from 'mongoose';
+
+const REPLICA_SET = 'local-set';
+const START_TIMEOUT_MS = 120_000;
+const NOT_YET_INITIALIZED = 94;
+
+export async function freePort() {
+  const server = net.createServer();
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  const { port } = server.address();
+  await once(server.close(), 'close');
+  return port;
+}
+
+/** Runs `work(command)` on a connection of its own to the mongod on a loopback port. */
+export async function withAdmin(port, work) {
+  const client = new mongoose.mongo.MongoClient(`mongodb://127.0.0.1:${port}`, {
+    directConnection: true,
+    serverSelectionTimeoutMS: 2000,
+    minHeartbeatFrequencyMS: 50,
+  });
+  try {
+    return await work((command) => client.db('admin').command(command));
+  } finally {
+    await client.close();
+  }
+}
+
+export async function servesFolder(command, directory) {
+  const { parsed } = await command({ getCmdLineOpts: 1 });
+  return parsed.storage?.dbPath === directory;
+}
+
+async function electSelf(command, port) {
+  const members = [{ _id: 0, host: `127.0.0.1:${port}` }];
+  try {
+    const { config } = await command({ replSetGetConfig: 1 });
+    // The stored configuration names the port of the last run.
+    if (config.members[0].host !== members[0].host) {
+      await command({ replSetReconfig: { ...config, members }, force: true });
+    }
+  } catch (error) {
+    if (error.code !== NOT_YET_INITIALIZED) throw error;
+    await command({ replSetInitiate: { _id: REPLICA_SET, members } });
+  }
+  return (await command({ hello: 1 })).isWritablePrimary;
+}
+
+/** Starts mongod on a folder. `ready` resolves once it is the primary of its one-node set. */
+export function launchMongod({ executable, directory, port }) {
+  const log = path.join(directory, 'mongod.log');
+  const options = {
+    dbpath: directory,
+    logpath: log,
+    port,
+    bind_ip: '127.0.0.1',
+    replSet: REPLICA_SET,
+    oplogSize: 990,
+    wiredTigerCacheSizeGB: 1,
+    setParameter: 'shutdownTimeoutMillisForSignaledShutdown=0',
+  };
+  const flags = Object.entries(options).map(([name, value]) => `--${name}=${value}`);
+  flags.push('--quiet', '--logappend', ...(process.platform === 'win32' ? [] : ['--nounixsocket']));
+
+  // In its own process group, so that Ctrl-C lets the server finish its writes first.
+  const child = spawn(executable, flags, { stdio: 'ignore', detached: true, windowsHide: true });
+  const terminate = () => child.kill();
+  process.once('exit', terminate);
+  let ending;
+  const exited = once(child, 'exit')
+    .then(
+      ([code, signal]) => (ending = `it ended with ${signal ?? `code ${code}`}`),
+      (error) => (ending = error.message),
+    )
+    .finally(() => process.off('exit', terminate));
+
+  async function stop() {
+    terminate();
+    await exited;
+  }
+
+  async function waitUntilPrimary() {
+    const deadline = Date.now() + START_TIMEOUT_MS;
+    let cause;
+    while (!ending && Date.now() < deadline) {
+      try {
+        const isPrimary = await withAdmin(
+          port,
+          // Another mongod may have taken the port first, and must not be reconfigured.
+          async (command) => (await servesFolder(command, directory)) && electSelf(command, port),
+        );
+        if (isPrimary) return;
+      } catch (error) {
+        cause = error;
+      }
+      await sleep(50);
+    }
+    const reason = ending ?? 'it did not answer in time';
+    await stop();
+    throw new Error(`MongoDB did not start: ${reason}. Its log is ${log}.`, { cause });
+  }
+
+  return { ready: waitUntilPrimary(), exited, stop };
+}
