@@ -1,0 +1,14 @@
+export const CALL_EVENTS = {
+  /** Server to both people, stored. Each payload is the call as it then stood. */
+  ringing: 'call.ringing',
+  accepted: 'call.accepted',
+  connected: 'call.connected',
+  ended: 'call.ended',
+  /** Relayed between the two people, not stored: the payload is a sealed caption. */
+  caption: 'call.caption',
+};
+
+export const PEER_EVENTS = {
+  /** Relayed between the two seat holders of a call or work session. See `peerSignals.js`. */
+  signal: 'peer.signal',
+};

@@ -1,0 +1,184 @@
+import { createStore } from 'zustand/vanilla';
+import { fingerprintStatement } from '#common/peerSignals.js';
+import { createPeerLink } from './peerLink';
+
+const REPEAT_EVERY_MS = 2000;
+const RESTART_AFTER_MS = 8000;
+const CANDIDATE_BATCH_MS = 40;
+const STATS_EVERY_MS = 150;
+
+/**
+ * A connection to one other device that survives lost signals, network changes and a reload on
+ * either side. `common/peerSignals.js` describes the protocol.
+ *
+ * `store` holds `status` (connecting, connected, reconnecting, or refused after a bad signature),
+ * `flowing` (media bytes have arrived), the other side's `streams` by slot, and the `state` that it
+ * shares: `{ muted, camera, screen }` plus whatever it passed to `share`.
+ */
+export function createPeerSession({
+  sessionId,
+  offers,
+  localMedia,
+  getIceServers,
+  sendSignal,
+  sign,
+  verify,
+}) {
+  const store = createStore(() => ({ status: 'connecting', flowing: false, streams: {}, state: {} }));
+  let link = null;
+  let round = 0;
+  let roundStartedAt = 0;
+  let wantsOffer = !offers;
+  let extraState = {};
+  let closed = false;
+  let candidateTimer = null;
+  let steps = Promise.resolve();
+
+  // WebRTC's calls must not interleave. A step that fails is made up for by the next repeat.
+  function enqueue(step) {
+    steps = steps
+      .then(() => closed || step())
+      .catch((error) => closed || console.warn(`Media negotiation will retry: ${error.message}`));
+  }
+
+  function shareState() {
+    const { microphone, muted, camera, screen } = localMedia.getState();
+    link?.sendState({ ...extraState, muted: muted || !microphone, camera: !!camera, screen: !!screen });
+  }
+
+  async function sendDescription() {
+    if (!link?.description()) return;
+    const { type, sdp } = link.description();
+    const signal = { type, round, sdp };
+    sendSignal({ ...signal, signature: await sign(fingerprintStatement(sessionId, signal)) });
+  }
+
+  function sendDescriptionSoon() {
+    clearTimeout(candidateTimer);
+    candidateTimer = setTimeout(() => enqueue(sendDescription), CANDIDATE_BATCH_MS);
+  }
+
+  async function watchForMedia() {
+    if (store.getState().flowing || link.state() !== 'connected') return;
+    if (await link.hasReceivedMedia()) store.setState({ flowing: true });
+    else setTimeout(() => enqueue(watchForMedia), STATS_EVERY_MS);
+  }
+
+  function onConnectionChange() {
+    if (link.state() === 'connected') {
+      store.setState({ status: 'connected' });
+      enqueue(watchForMedia);
+    } else if (store.getState().status === 'connected') {
+      store.setState({ status: 'reconnecting' });
+    }
+  }
+
+  /** TURN credentials are short-lived, so every round fetches its own. */
+  async function prepareLink({ fresh }) {
+    const iceServers = await getIceServers();
+    if (closed) throw new Error('The session has closed.');
+    if (link && !fresh) return link.setIceServers(iceServers);
+    link?.close();
+    link = createPeerLink({
+      iceServers,
+      onCandidate: sendDescriptionSoon,
+      onChange: onConnectionChange,
+      onOpen: shareState,
+      onRemoteState: (state) => store.setState({ state }),
+    });
+    onConnectionChange();
+  }
+
+  async function exchangeMedia() {
+    store.setState({ streams: link.remoteStreams() });
+    await link.sendMedia(localMedia.getState());
+  }
+
+  async function offer({ fresh = false } = {}) {
+    await prepareLink({ fresh });
+    await link.offer();
+    roundStartedAt = Date.now();
+    // Taken from the clock, so that it still rises after a reload.
+    round = Math.max(round + 1, roundStartedAt);
+    await sendDescription();
+  }
+
+  const handlers = {
+    async offer(signal) {
+      if (signal.round === round) {
+        await link.addCandidatesFrom(signal.sdp);
+      } else {
+        await prepareLink({ fresh: !link?.canContinueWith(signal.sdp) });
+        await link.answer(signal);
+        round = signal.round;
+        wantsOffer = false;
+        await exchangeMedia();
+      }
+      await sendDescription();
+    },
+    async answer(signal) {
+      if (!link.canContinueWith(signal.sdp)) return offer({ fresh: true });
+      if (!link.awaitsAnswer()) return link.addCandidatesFrom(signal.sdp);
+      await link.acceptAnswer(signal);
+      await exchangeMedia();
+    },
+  };
+
+  async function handle(signal) {
+    if (signal.type === 'request') {
+      if (!offers || !link) return;
+      if (link.awaitsAnswer()) return sendDescription();
+      if (signal.round === round || signal.round === 0) await offer();
+      return;
+    }
+    const isCurrent = offers ? signal.round === round : signal.round >= round;
+    if (signal.type !== (offers ? 'answer' : 'offer') || !isCurrent) return;
+    if (await verify(fingerprintStatement(sessionId, signal), signal.signature)) {
+      return handlers[signal.type](signal);
+    }
+    close();
+    store.setState({ status: 'refused' });
+  }
+
+  async function repeat() {
+    const isUp = link?.state() === 'connected';
+    if (!offers) {
+      if (wantsOffer) sendSignal({ type: 'request', round });
+    } else if (link?.awaitsAnswer()) {
+      await sendDescription();
+    } else if (!isUp) {
+      await (Date.now() - roundStartedAt > RESTART_AFTER_MS ? offer() : sendDescription());
+    }
+  }
+
+  const repeatTimer = setInterval(() => enqueue(repeat), REPEAT_EVERY_MS);
+  const stopFollowingMedia = localMedia.subscribe(() => {
+    shareState();
+    enqueue(() => link?.sendMedia(localMedia.getState()));
+  });
+
+  function close() {
+    closed = true;
+    clearInterval(repeatTimer);
+    clearTimeout(candidateTimer);
+    stopFollowingMedia();
+    link?.close();
+  }
+
+  enqueue(repeat);
+
+  return {
+    store,
+    close,
+    receive: (signal) => enqueue(() => handle(signal)),
+    /** Call it when the network has changed. The media keys and the session stay. */
+    restartIce() {
+      wantsOffer = !offers;
+      enqueue(offers ? offer : repeat);
+    },
+    share(state) {
+      extraState = { ...extraState, ...state };
+      shareState();
+    },
+  };
+}

@@ -1,0 +1,47 @@
+export const canChooseSpeaker = false;
+export const setSpeaker = () => {};
+
+const RING_HERTZ = [440, 480];
+const RING_VOLUME = 0.12;
+// Scheduled ahead on the audio clock, because a hidden tab's timers are slowed.
+const RING_STARTS_SECONDS = Array.from({ length: 12 }, (_, index) => index * 3);
+const RING_SECONDS = 1.2;
+
+function playRingtone() {
+  const context = new AudioContext();
+  const volume = new GainNode(context, { gain: 0 });
+  volume.connect(context.destination);
+  for (const frequency of RING_HERTZ) {
+    const tone = new OscillatorNode(context, { frequency });
+    tone.connect(volume);
+    tone.start();
+  }
+  for (const start of RING_STARTS_SECONDS) {
+    volume.gain.setTargetAtTime(RING_VOLUME, start, 0.02);
+    volume.gain.setTargetAtTime(0, start + RING_SECONDS, 0.02);
+  }
+  return () => context.close();
+}
+
+function showNotification({ sessionId, person, hasVideo }) {
+  const options = {
+    body: hasVideo ? 'Incoming video call' : 'Incoming call',
+    tag: sessionId,
+    requireInteraction: true,
+  };
+  try {
+    const notification = new Notification(person.displayName, options);
+    notification.onclick = () => window.focus();
+    return () => notification.close();
+  } catch {
+    // Phone browsers have no page notifications. The sound and the ring screen remain.
+    return () => {};
+  }
+}
+
+/** A browser has no call screen, so an incoming call rings with a sound and a notification. */
+export function openSystemCall(call) {
+  const alerts = call.incoming ? [playRingtone(), showNotification(call)] : [];
+  const silence = () => alerts.splice(0).forEach((stop) => stop());
+  return { begin: silence, setMuted: () => {}, close: silence };
+}

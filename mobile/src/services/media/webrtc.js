@@ -1,0 +1,17 @@
+import { Platform } from 'react-native';
+
+export { MediaStream, RTCPeerConnection, mediaDevices } from '@livekit/react-native-webrtc';
+
+export const canSwitchCamera = true;
+
+// iOS captures the screen only through a broadcast extension, which this app does not have.
+export const canShareScreen = Platform.OS === 'android';
+
+/** Stopping a track only disables it on a phone; releasing it frees the camera or microphone. */
+export function closeStream(stream) {
+  stream.getTracks().forEach((track) => track.stop());
+  stream.release();
+}
+
+/** Plays a remote stream's sound until the returned function is called. Phones do it unasked. */
+export const playAudio = () => () => {};
