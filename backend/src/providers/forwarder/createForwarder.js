@@ -1,0 +1,89 @@
+import { fork } from 'node:child_process';
+
+const CHILD = new URL('./child.js', import.meta.url);
+const HUNG_AFTER_MS = 20_000;
+
+/**
+ * The media forwarder, as the rest of the server knows it. A link is one device's connection to
+ * one room. Another forwarder, such as Janus, needs only these calls and the two callbacks.
+ *
+ * - `connect({ roomId, linkId, offer })` resolves with the SDP answer, or with null for an offer
+ *   that cannot be answered.
+ * - `route(roomId, routes)` sets the whole room from `{ linkId, audioLane, videoLane }` entries. A
+ *   null lane drops that media, and a link that is not listed is closed.
+ * - `onLinkUp(linkId)`: the encrypted path works in both directions.
+ * - `onLinkDown(linkId, silentMs)`: the link is closed, and last worked `silentMs` ago.
+ *
+ * This one runs werift in a child process, started by the first `connect` and again by the first
+ * one after it dies, so that neither its load nor its crashes reach the API.
+ */
+export function createForwarder({ network, onLinkUp, onLinkDown, logger }) {
+  const roomOfLink = new Map();
+  const waiting = new Map();
+  let child = null;
+  let lastRequestId = 0;
+
+  function startChild() {
+    const started = fork(CHILD, [JSON.stringify(network)], {
+      execArgv: [],
+      env: {},
+      stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+    });
+    const watchdog = setTimeout(() => started.kill('SIGKILL'), HUNG_AFTER_MS);
+    let heardAt = performance.now();
+
+    started.on('message', ({ type, requestId, result, linkId, silentMs }) => {
+      heardAt = performance.now();
+      watchdog.refresh();
+      if (type === 'reply') waiting.get(requestId).resolve(result);
+      if (type === 'up' && roomOfLink.has(linkId)) onLinkUp(linkId);
+      if (type === 'down' && roomOfLink.delete(linkId)) onLinkDown(linkId, silentMs);
+    });
+    started.on('error', (error) => logger.warn({ err: error }, 'Cannot reach the forwarder'));
+    started.on('close', (code, signal) => {
+      clearTimeout(watchdog);
+      child = null;
+      if (roomOfLink.size > 0) logger.error({ code, signal }, 'The forwarder died');
+      for (const { reject } of waiting.values()) reject(new Error('The forwarder has stopped.'));
+      const silentMs = Math.round(performance.now() - heardAt);
+      for (const linkId of roomOfLink.keys()) onLinkDown(linkId, silentMs);
+      roomOfLink.clear();
+    });
+    return started;
+  }
+
+  function request(type, details) {
+    child ??= startChild();
+    const requestId = ++lastRequestId;
+    child.send({ type, requestId, ...details });
+    return new Promise((resolve, reject) => waiting.set(requestId, { resolve, reject })).finally(
+      () => waiting.delete(requestId),
+    );
+  }
+
+  return {
+    connect(link) {
+      roomOfLink.set(link.linkId, link.roomId);
+      return request('connect', link);
+    },
+
+    route(roomId, routes) {
+      const kept = new Set(routes.map(({ linkId }) => linkId));
+      for (const [linkId, room] of roomOfLink) {
+        if (room === roomId && !kept.has(linkId)) roomOfLink.delete(linkId);
+      }
+      child?.send({ type: 'route', roomId, routes });
+    },
+
+    /** `{ pid, cpuMs, memoryBytes }`, or null while no forwarder runs. */
+    usage: async () => child && request('usage'),
+
+    /** Resolves once every link has been reported down. */
+    async stop() {
+      if (!child) return;
+      const closed = new Promise((resolve) => child.once('close', resolve));
+      child.kill('SIGKILL');
+      await closed;
+    },
+  };
+}

@@ -1,0 +1,114 @@
+import {
+  PictureLossIndication,
+  RTCPeerConnection,
+  RtcpPayloadSpecificFeedback,
+  useOPUS,
+  useVP8,
+} from 'werift';
+import { MAX_ATTENDEES, VIDEO_LANES } from '#common/roomLanes.js';
+import { createOutlet } from './outlet.js';
+
+const MAX_MEDIA_SECTIONS = 2 + VIDEO_LANES + MAX_ATTENDEES + 1;
+const KEY_FRAME_EVERY_MS = 500;
+// The forwarder's cost is per packet: send none in silence, and half as many in speech.
+const OPUS_PARAMETERS = 'ptime=40;useinbandfec=1;usedtx=1';
+
+// Candidates go because werift would look up `.local` names by multicast, and a lite agent needs
+// none. The rest are features that werift would agree to and this forwarder does not provide.
+const UNWANTED_LINES =
+  /^a=(candidate:|end-of-candidates|simulcast:|rid:|rtcp-fb:\S+ (?!nack)).*\r?\n?/gm;
+
+/** A lite agent only answers the checks that reach it: it asks no STUN server and calls nobody. */
+function createPeer({ announcedIp, bindIp, ports }, acceptCheck) {
+  return new RTCPeerConnection({
+    iceLite: true,
+    iceServers: [],
+    iceUseIpv4: !announcedIp,
+    iceUseIpv6: false,
+    iceAdditionalHostAddresses: announcedIp ? [announcedIp] : undefined,
+    iceInterfaceAddresses: bindIp ? { udp4: bindIp } : undefined,
+    icePortRange: ports,
+    iceFilterStunResponse: acceptCheck,
+    bundlePolicy: 'max-bundle',
+    codecs: { audio: [useOPUS()], video: [useVP8()] },
+  });
+}
+
+async function answerOffer(peer, offer) {
+  const sections = offer.match(/^m=.*/gm) ?? [];
+  const isMedia = (section) => /^m=(audio|video) /.test(section);
+  if (sections.length > MAX_MEDIA_SECTIONS || !sections.every(isMedia)) return null;
+
+  await peer.setRemoteDescription({ type: 'offer', sdp: offer.replace(UNWANTED_LINES, '') });
+  for (const transceiver of peer.getTransceivers()) {
+    transceiver.setDirection(transceiver.offerDirection);
+    if (transceiver.kind === 'audio') transceiver.codecs[0].parameters = OPUS_PARAMETERS;
+  }
+  await peer.setLocalDescription(await peer.createAnswer());
+  const { sdp } = peer.localDescription;
+  // There is no candidate when every port of the range is taken.
+  return sdp.includes('a=candidate:') ? sdp : null;
+}
+
+const isKeyFrameRequest = ({ type, feedback }) =>
+  type === RtcpPayloadSpecificFeedback.type && feedback.count === PictureLossIndication.count;
+
+/** One device's WebRTC connection, or null when its offer cannot be answered. */
+export async function openLink({ id, roomId, offer, network, onUp, onClosed, onPacket }) {
+  let heardAt = performance.now();
+  let keyFrameAskedAt = -Infinity;
+
+  // werift answers any check that reaches the port. Only this device knows the pair of names.
+  const peer = createPeer(network, (check) => {
+    const { localUsername, remoteUsername } = peer.iceTransports[0].connection;
+    const isOurs = check.getAttributeValue('USERNAME') === `${localUsername}:${remoteUsername}`;
+    if (isOurs) heardAt = performance.now();
+    return isOurs;
+  });
+
+  const answer = await answerOffer(peer, offer).catch(() => null);
+  const transceivers = (kind, direction) =>
+    peer.getTransceivers().filter((each) => each.kind === kind && each.direction === direction);
+  const [microphone] = transceivers('audio', 'recvonly');
+  const [camera] = transceivers('video', 'recvonly');
+  if (!answer || !microphone || !camera) {
+    await peer.close();
+    return null;
+  }
+
+  const outletsFor = (kind) =>
+    transceivers(kind, 'sendonly').map(({ sender }) => createOutlet(sender));
+  const link = {
+    id,
+    roomId,
+    answer,
+    isUp: false,
+    outlets: { audio: outletsFor('audio'), video: outletsFor('video') },
+    silentMs: () => Math.round(performance.now() - heardAt),
+    close: () => peer.close(),
+    askForKeyFrame() {
+      if (performance.now() - keyFrameAskedAt < KEY_FRAME_EVERY_MS) return;
+      keyFrameAskedAt = performance.now();
+      camera.receiver.sendRtcpPLI(camera.receiver.track.ssrc);
+    },
+  };
+
+  for (const { kind, receiver } of [microphone, camera]) {
+    receiver.track.onReceiveRtp.subscribe((packet) => onPacket(link, kind, packet));
+  }
+
+  const [transport] = peer.dtlsTransports;
+  transport.onStateChange.subscribe((state) => {
+    link.isUp = state === 'connected';
+    if (link.isUp) onUp();
+    if (state === 'closed' || state === 'failed') onClosed(link);
+  });
+  // werift routes a key-frame request by who sent it, so those of a viewer who also sends video
+  // never reach `onPictureLossIndication`. They are read from the transport instead.
+  transport.onRtcp.subscribe((packet) => {
+    if (!isKeyFrameRequest(packet)) return;
+    link.outlets.video.find(({ ssrc }) => ssrc === packet.feedback.mediaSsrc)?.wantKeyFrame();
+  });
+
+  return link;
+}

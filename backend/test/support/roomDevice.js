@@ -1,0 +1,116 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import {
+  PictureLossIndication,
+  RTCPeerConnection,
+  RtcpPayloadSpecificFeedback,
+  RtpHeader,
+  RtpPacket,
+  useOPUS,
+  useVP8,
+} from 'werift';
+import { addRoomLanes } from '#common/roomLanes.js';
+
+const LOOPBACK = '127.0.0.1';
+const VP8_FRAME_START = 0x10;
+
+function createLoopbackPeer() {
+  return new RTCPeerConnection({
+    iceServers: [],
+    iceUseIpv4: false,
+    iceUseIpv6: false,
+    iceAdditionalHostAddresses: [LOOPBACK],
+    iceInterfaceAddresses: { udp4: LOOPBACK },
+    bundlePolicy: 'max-bundle',
+    codecs: { audio: [useOPUS()], video: [useVP8()] },
+  });
+}
+
+function packetWriter({ sender }, clockRate) {
+  // Close to the end of the range, so that every run crosses a rollover.
+  let sequenceNumber = 65_530;
+  return (payload, marker) => {
+    sequenceNumber = (sequenceNumber + 1) & 0xffff;
+    const timestamp = Math.round((performance.now() * clockRate) / 1000) >>> 0;
+    const header = new RtpHeader({ sequenceNumber, timestamp, marker });
+    return sender.sendRtp(new RtpPacket(header, payload));
+  };
+}
+
+function countArrivals({ receiver }) {
+  const lane = { packets: 0, frames: 0, keyFrames: 0, startedOnKeyFrame: null };
+  receiver.track.onReceiveRtp.subscribe(({ header, payload }) => {
+    const isKeyFrame = payload[0] === VP8_FRAME_START && payload[1] === 0;
+    lane.startedOnKeyFrame ??= isKeyFrame;
+    lane.packets += 1;
+    if (header.marker) lane.frames += 1;
+    if (isKeyFrame) lane.keyFrames += 1;
+  });
+  return lane;
+}
+
+/**
+ * A stand-in for a phone in a room: real WebRTC on loopback, carrying filler with VP8's headers in
+ * place of encoded media. Like a real encoder, it makes a key frame only at first and when asked.
+ * `negotiate(offer)` resolves with the answer. `heard` and `seen` count what arrives in each lane.
+ */
+export async function connectRoomDevice(maxAttendees, negotiate) {
+  const peer = createLoopbackPeer();
+  const lanes = addRoomLanes(peer, maxAttendees);
+  // werift falls back to a public STUN server when it is given none.
+  for (const { connection } of peer.iceTransports) connection.stunServer = undefined;
+
+  try {
+    await peer.setLocalDescription(await peer.createOffer());
+    const sdp = await negotiate(peer.localDescription.sdp);
+    const connected = peer.connectionStateChange.watch((state) => state === 'connected', 20_000);
+    await peer.setRemoteDescription({ type: 'answer', sdp });
+    await connected;
+  } catch (error) {
+    await peer.close();
+    throw error;
+  }
+
+  const [transport] = peer.dtlsTransports;
+  const writeAudio = packetWriter(lanes.microphone, 48_000);
+  const writeVideo = packetWriter(lanes.camera, 90_000);
+  let keyFrameDue = true;
+  transport.onRtcp.subscribe(({ type }) => {
+    if (type === RtcpPayloadSpecificFeedback.type) keyFrameDue = true;
+  });
+
+  return {
+    heard: lanes.audio.map(countArrivals),
+    seen: lanes.video.map(countArrivals),
+    speak: () => writeAudio(Buffer.alloc(160), false),
+
+    showFrame(packets = 1) {
+      for (let index = 0; index < packets; index += 1) {
+        const payload = Buffer.alloc(850, 1);
+        payload[0] = index === 0 ? VP8_FRAME_START : 0;
+        if (index === 0 && keyFrameDue) payload[1] = 0;
+        writeVideo(payload, index === packets - 1);
+      }
+      keyFrameDue = false;
+    },
+
+    /** As a browser does, it signs the request with its own camera's id. */
+    askForKeyFrame(lane) {
+      const feedback = new PictureLossIndication({
+        senderSsrc: lanes.camera.sender.ssrc,
+        mediaSsrc: lanes.video[lane].receiver.track.ssrc,
+      });
+      return transport.sendRtcp([new RtcpPayloadSpecificFeedback({ feedback })]);
+    },
+
+    close: () => peer.close(),
+  };
+}
+
+/** Repeats `action` at the pace of media until `isDone()`, and fails after ten seconds. */
+export async function keepTrying(isDone, action = () => {}) {
+  for (let tries = 0; !(await isDone()); tries += 1) {
+    if (tries === 500) throw new Error(`Never became true: ${isDone}`);
+    action();
+    await sleep(20);
+  }
+}
