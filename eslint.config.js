@@ -1,0 +1,73 @@
+import js from '@eslint/js';
+import expo from 'eslint-config-expo/flat.js';
+import importPlugin from 'eslint-plugin-import';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import { fileURLToPath } from 'node:url';
+
+const root = fileURLToPath(new URL('.', import.meta.url));
+const resolver = fileURLToPath(new URL('scripts/test/importResolver.cjs', import.meta.url));
+
+/** Each layer may import only those after it. */
+const oneWay = (folder, layers) =>
+  layers.slice(1).map((layer, index) => ({
+    target: [layer].flat().map((name) => `${folder}/${name}`),
+    from: layers
+      .slice(0, index + 1)
+      .flat()
+      .map((name) => `${folder}/${name}`),
+    message: 'Imports run one way: see docs/architecture.md.',
+  }));
+
+const zones = [
+  ...oneWay('backend/src', ['routes', 'controllers', 'services', 'models']),
+  ...oneWay('mobile/src', ['app', 'components', ['hooks', 'stores'], 'services']),
+  { target: 'common', from: ['backend', 'mobile'] },
+  { target: 'backend/src', from: ['mobile', 'backend/test', 'scripts'] },
+  { target: 'mobile/src', from: 'backend' },
+];
+
+export default defineConfig([
+  globalIgnores(['**/{dist,.expo,.cache,.data,test-results}/', 'mobile/{ios,android}/']),
+  { ignores: ['mobile/**'], extends: [js.configs.recommended] },
+  { files: ['mobile/**'], extends: [expo] },
+  {
+    plugins: { import: importPlugin },
+    languageOptions: { ecmaVersion: 'latest' },
+    settings: { 'import/resolver': { [resolver]: {} }, 'import/ignore': ['node_modules'] },
+    rules: {
+      eqeqeq: ['error', 'smart'],
+      'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
+      'prefer-const': 'error',
+      'import/no-unresolved': 'error',
+      'import/named': 'error',
+      'import/no-duplicates': 'error',
+      'import/no-restricted-paths': ['error', { basePath: root, zones }],
+    },
+  },
+  {
+    ignores: ['mobile/src/**', 'common/**'],
+    languageOptions: { globals: globals.nodeBuiltin },
+  },
+  { files: ['**/*.cjs', 'mobile/*.js'], languageOptions: { globals: globals.node } },
+  { files: ['common/**'], languageOptions: { globals: globals['shared-node-browser'] } },
+  {
+    // The workspace would let these through, but the installed package has only its dependencies.
+    files: ['backend/src/**', 'common/**'],
+    ignores: ['common/test/**'],
+    rules: {
+      'import/no-extraneous-dependencies': ['error', { devDependencies: false, packageDir: root }],
+    },
+  },
+  {
+    files: ['mobile/{test,jest,__mocks__}/**', 'mobile/jest*.js', 'mobile/**/*.test.js'],
+    languageOptions: { globals: globals.jest },
+  },
+  {
+    // Functions given to `page.evaluate` run in the browser.
+    files: ['e2e/**', 'bench/**'],
+    languageOptions: { globals: globals.browser },
+    // Playwright reads a fixture's needs from its first parameter, even when there are none.
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
+]);

@@ -1,0 +1,55 @@
+import { createHash } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { readFile, rename, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { promisify } from 'node:util';
+import zlib from 'node:zlib';
+import { withLock } from '../../backend/src/providers/database/processLock.js';
+import { inRoot, ROOT, withProgress } from './commands.js';
+import { expoExport } from './expoExport.js';
+import { filesUnder } from './files.js';
+
+const DIST = inRoot('mobile/dist');
+const STAGING = inRoot('mobile/.expo/web-build');
+const STAMP = '.sources';
+const NOT_SOURCE = /^(\..*|node_modules|dist|ios|android|test|__tests__|.*\.test\.js)$/;
+const COMPRESSIBLE = /\.(js|css|html|json|svg|ttf|otf|ico|wasm)$/;
+const TREE_SHAKING = { EXPO_UNSTABLE_TREE_SHAKING: '1', EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1' };
+
+function fingerprintSources() {
+  const hash = createHash('sha256');
+  const folders = ['mobile', 'common', 'scripts/setup'];
+  const sources = folders.flatMap((folder) => filesUnder(inRoot(folder), NOT_SOURCE));
+  for (const file of [inRoot('package-lock.json'), ...sources]) {
+    hash.update(path.relative(ROOT, file)).update(readFileSync(file));
+  }
+  const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
+  return hash.update(JSON.stringify(settings.sort())).digest('hex');
+}
+
+async function compress(file) {
+  const content = await readFile(file);
+  const brotli = { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 9 } };
+  await writeFile(`${file}.gz`, await promisify(zlib.gzip)(content, { level: 9 }));
+  await writeFile(`${file}.br`, await promisify(zlib.brotliCompress)(content, brotli));
+}
+
+// Built aside and then moved, so that a failed build leaves the last good one in place.
+async function build({ fingerprint, output }) {
+  await expoExport({ platforms: ['web'], folder: STAGING, env: TREE_SHAKING, output });
+  const files = filesUnder(STAGING, /^$/).filter((file) => COMPRESSIBLE.test(file));
+  await Promise.all(files.map(compress));
+  await writeFile(path.join(STAGING, STAMP), fingerprint);
+  await rm(DIST, { recursive: true, force: true });
+  await rename(STAGING, DIST);
+}
+
+/** Builds the web app into mobile/dist when its sources have changed. */
+export function ensureWebBuild({ output } = {}) {
+  return withLock(DIST, async () => {
+    const fingerprint = fingerprintSources();
+    const built = await readFile(path.join(DIST, STAMP), 'utf8').catch(() => null);
+    if (built === fingerprint) return;
+    await withProgress('Building the web app', () => build({ fingerprint, output }));
+  });
+}
