@@ -1,0 +1,148 @@
+import { z } from 'zod';
+import { MAX_FILE_BYTES, MAX_MESSAGE_CHARACTERS } from '../chat.js';
+import {
+  cents,
+  id,
+  instant,
+  line,
+  nothing,
+  pageLimit,
+  pageOf,
+  pageQuery,
+  paragraphs,
+  person,
+  rateCents,
+} from './fields.js';
+import { envelope, fileKey, memberKey } from './keys.js';
+
+const partnerParams = z.object({ partnerId: id });
+const SEQUENCE_MESSAGE = 'Use the sequence number of a message.';
+const sequence = z.int(SEQUENCE_MESSAGE).min(0, SEQUENCE_MESSAGE);
+
+export const messageText = paragraphs({ min: 1, max: MAX_MESSAGE_CHARACTERS, label: 'a message' });
+
+/** What a message's envelope holds. The server never sees it, so each reader checks it. */
+export const messageContent = z.union([
+  z.object({ text: messageText }),
+  z.object({
+    file: z.object({
+      id,
+      key: fileKey,
+      name: line({ min: 1, max: 255, label: 'a file name' }),
+      size: z.int().min(0).max(MAX_FILE_BYTES),
+    }),
+  }),
+]);
+
+const message = z.object({
+  id,
+  sequence: z.int().describe('1 for a thread’s first message, and rising by one.'),
+  senderId: id,
+  recipientId: id,
+  envelope,
+  fileId: id.nullable(),
+  chargeCents: cents.describe('Above zero on the message that opened a paid window.'),
+  sentAt: instant,
+});
+
+const terms = z.object({
+  freeLeft: z.int(),
+  rateCents: cents.nullable().describe('Null when the partner has no rate, or has waived it.'),
+  lastPaidRateCents: cents.nullable(),
+  windowEndsAt: instant.nullable(),
+  inLiveSession: z.boolean(),
+});
+
+const thread = z.object({
+  partner: person,
+  partnerIsListed: z.boolean(),
+  canContact: z.boolean(),
+  lastSequence: z.int(),
+  unreadCount: z.int(),
+  terms: terms.describe('For the messages that you send.'),
+  waiver: z
+    .object({ isOn: z.boolean(), isSuggested: z.boolean(), ownRateCents: cents })
+    .nullable()
+    .describe('For your own rate. Null unless you both earn.'),
+  keys: z.object({ own: z.array(memberKey), partner: z.array(memberKey) }),
+});
+
+const summary = z.object({ summary: envelope.nullable() });
+
+export const chatApi = {
+  listThreads: {
+    method: 'get',
+    path: '/chats',
+    summary: 'Your threads, the latest first',
+    query: pageQuery,
+    reply: pageOf(z.object({ partner: person, unreadCount: z.int(), lastMessage: message })),
+  },
+  countUnread: {
+    method: 'get',
+    path: '/chats/unread',
+    summary: 'Unread messages, in at most 100 threads',
+    reply: z.object({ count: z.int() }),
+  },
+  getThread: {
+    method: 'get',
+    path: '/chats/:partnerId',
+    summary: 'The price, free counter and keys for writing to a member',
+    params: partnerParams,
+    reply: thread,
+  },
+  listMessages: {
+    method: 'get',
+    path: '/chats/:partnerId/messages',
+    summary: 'A thread’s messages, the latest first',
+    params: partnerParams,
+    query: z.object({
+      limit: pageLimit,
+      cursor: z.coerce.number(SEQUENCE_MESSAGE).pipe(sequence).optional(),
+    }),
+    reply: pageOf(message),
+  },
+  sendMessage: {
+    method: 'post',
+    path: '/chats/:partnerId/messages',
+    summary: 'Send a sealed message. A repeated id is stored and charged once.',
+    params: partnerParams,
+    body: z.object({
+      id: id.describe('Chosen by the sender, and bound into the envelope.'),
+      envelope,
+      fileId: id.optional(),
+      acceptedRateCents: rateCents.optional().describe('The most that the sender agreed to pay.'),
+    }),
+    reply: z.object({ message, terms }),
+  },
+  markRead: {
+    method: 'put',
+    path: '/chats/:partnerId/read',
+    summary: 'Mark a thread read up to a message',
+    params: partnerParams,
+    body: z.object({ sequence }),
+    reply: nothing,
+  },
+  setWaiver: {
+    method: 'put',
+    path: '/chats/:partnerId/waiver',
+    summary: 'Waive your own rate for this thread, or charge it again',
+    params: partnerParams,
+    body: z.object({ isOn: z.boolean() }),
+    reply: thread,
+  },
+  getSummary: {
+    method: 'get',
+    path: '/chats/:partnerId/summary',
+    summary: 'Your sealed summary of a thread',
+    params: partnerParams,
+    reply: summary,
+  },
+  saveSummary: {
+    method: 'put',
+    path: '/chats/:partnerId/summary',
+    summary: 'Store your sealed summary of a thread',
+    params: partnerParams,
+    body: z.object({ summary: envelope }),
+    reply: nothing,
+  },
+};
