@@ -2,6 +2,7 @@ import { fork } from 'node:child_process';
 
 const CHILD = new URL('./child.js', import.meta.url);
 const HUNG_AFTER_MS = 20_000;
+const STOP_SIGNAL = 'SIGTERM';
 
 /**
  * The media forwarder, as the rest of the server knows it. A link is one device's connection to
@@ -43,7 +44,7 @@ export function createForwarder({ network, onLinkUp, onLinkDown, logger }) {
     started.on('close', (code, signal) => {
       clearTimeout(watchdog);
       child = null;
-      if (roomOfLink.size > 0) logger.error({ code, signal }, 'The forwarder died');
+      if (signal !== STOP_SIGNAL) logger.error({ code, signal }, 'The forwarder died');
       for (const { reject } of waiting.values()) reject(new Error('The forwarder has stopped.'));
       const silentMs = Math.round(performance.now() - heardAt);
       for (const linkId of roomOfLink.keys()) onLinkDown(linkId, silentMs);
@@ -82,7 +83,7 @@ export function createForwarder({ network, onLinkUp, onLinkDown, logger }) {
     async stop() {
       if (!child) return;
       const closed = new Promise((resolve) => child.once('close', resolve));
-      child.kill('SIGKILL');
+      child.kill(STOP_SIGNAL);
       await closed;
     },
   };

@@ -47,7 +47,9 @@ async function answerOffer(peer, offer) {
   await peer.setLocalDescription(await peer.createAnswer());
   const { sdp } = peer.localDescription;
   // There is no candidate when every port of the range is taken.
-  return sdp.includes('a=candidate:') ? sdp : null;
+  if (!sdp.includes('a=candidate:')) return null;
+  // werift says that it is a lite agent in each section, and browsers look for it above them.
+  return sdp.replaceAll('a=ice-lite\r\n', '').replace(/^m=/m, 'a=ice-lite\r\nm=');
 }
 
 const isKeyFrameRequest = ({ type, feedback }) =>
@@ -58,12 +60,15 @@ export async function openLink({ id, roomId, offer, network, onUp, onClosed, onP
   let heardAt = performance.now();
   let keyFrameAskedAt = -Infinity;
 
-  // werift answers any check that reaches the port. Only this device knows the pair of names.
   const peer = createPeer(network, (check) => {
-    const { localUsername, remoteUsername } = peer.iceTransports[0].connection;
-    const isOurs = check.getAttributeValue('USERNAME') === `${localUsername}:${remoteUsername}`;
-    if (isOurs) heardAt = performance.now();
-    return isOurs;
+    const { connection } = peer.iceTransports[0];
+    // werift answers any check that reaches the port. Only this device knows the pair of names.
+    const names = `${connection.localUsername}:${connection.remoteUsername}`;
+    if (check.getAttributeValue('USERNAME') !== names) return false;
+    // It also keeps the first path for good, and a phone that leaves Wi-Fi chooses another.
+    if (check.attributesKeys.includes('USE-CANDIDATE')) connection.resetNominatedPair();
+    heardAt = performance.now();
+    return true;
   });
 
   const answer = await answerOffer(peer, offer).catch(() => null);
@@ -106,6 +111,7 @@ export async function openLink({ id, roomId, offer, network, onUp, onClosed, onP
   // werift routes a key-frame request by who sent it, so those of a viewer who also sends video
   // never reach `onPictureLossIndication`. They are read from the transport instead.
   transport.onRtcp.subscribe((packet) => {
+    heardAt = performance.now();
     if (!isKeyFrameRequest(packet)) return;
     link.outlets.video.find(({ ssrc }) => ssrc === packet.feedback.mediaSsrc)?.wantKeyFrame();
   });
