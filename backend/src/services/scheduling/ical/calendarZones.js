@@ -1,0 +1,56 @@
+import { timezone } from '#common/api/fields.js';
+import { MINUTE } from '../time/intervals.js';
+import { namedZone } from '../time/wallClock.js';
+import { unreadable } from './CalendarProblem.js';
+import { windowsZone } from './parseComponents.js';
+import { recurrences } from './recurrences.js';
+
+// Outlook's names for "see the definition in this file". node-ical would guess at them.
+const CUSTOM_ZONE = /^(Customized Time Zone|tzone:|\(no TZ description\))/;
+
+const isIana = (name) => timezone.safeParse(name).success;
+
+function readOffset(text = '') {
+  const [, sign, hours, minutes] = /^([+-])(\d\d):?(\d\d)/.exec(text) ?? [];
+  return Number(`${sign}1`) * (hours * 60 + Number(minutes)) * MINUTE;
+}
+
+/** A zone from the clock changes that a VTIMEZONE lists. */
+function definedZone({ components = [] }, horizon) {
+  const changes = components
+    .filter(({ begins }) => begins)
+    .flatMap(({ begins, rule, extraDates = [], offsetFrom, offsetTo }) => {
+      const before = readOffset(offsetFrom);
+      const first = begins.wall;
+      const repeats = rule ? recurrences(rule, { first, horizon, offsetAt: () => before }) : [];
+      return [first, ...repeats, ...extraDates.map((date) => date.begins.wall)].map((wall) => ({
+        at: wall - before,
+        offset: readOffset(offsetTo),
+      }));
+    })
+    .sort((a, b) => a.at - b.at);
+  if (changes.length === 0 || changes.some(({ at, offset }) => Number.isNaN(at + offset))) return;
+  return (instant) => (changes.findLast(({ at }) => at <= instant) ?? changes[0]).offset;
+}
+
+/** Builds `zoneOf(tzid)` for one calendar. A zone that cannot be told is refused, never guessed. */
+export function calendarZones({ components = [] }, horizon) {
+  function find(tzid) {
+    const known = CUSTOM_ZONE.test(tzid) ? '' : windowsZone(tzid);
+    // Some writers put their own path before the name, as in /example.org/2005/Europe/Paris.
+    const iana = [known, tzid.split('/').slice(-2).join('/')].find(isIana);
+    if (iana) return namedZone(iana);
+    const definition = components.find((part) => part.type === 'VTIMEZONE' && part.tzid === tzid);
+    const defined = definition && definedZone(definition, horizon);
+    if (defined) return defined;
+    const fixed = readOffset(/[+-]\d\d:?\d\d/.exec(tzid)?.[0]);
+    if (Number.isNaN(fixed)) throw unreadable(`its time zone “${tzid.slice(0, 60)}” is unknown`);
+    return () => fixed;
+  }
+
+  const zones = new Map();
+  return (tzid) => {
+    if (!zones.has(tzid)) zones.set(tzid, find(tzid));
+    return zones.get(tzid);
+  };
+}

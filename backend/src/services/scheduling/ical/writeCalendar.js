@@ -1,0 +1,39 @@
+import ical from 'ical-generator';
+
+const PRODUCT = 'Pay Per Minute Expert';
+const FEED_REFRESH_SECONDS = 30 * 60;
+
+const newCalendar = (options) =>
+  ical({ prodId: { company: PRODUCT, product: 'Bookings', language: 'EN' }, ...options });
+
+/** The feed and the invitation give a booking one UID, so a calendar can tell they are the same. */
+function eventOf(booking, partnerName) {
+  const cancelled = booking.state === 'cancelled';
+  return {
+    id: `${booking._id}@pay-per-minute-expert`,
+    sequence: cancelled ? 1 : 0,
+    stamp: booking.cancelledAt ?? booking.createdAt,
+    start: booking.startAt,
+    end: booking.endAt,
+    status: cancelled ? 'CANCELLED' : 'CONFIRMED',
+    summary: `Call with ${partnerName}`,
+    description: `Open Calendar in ${PRODUCT} to call or cancel.`,
+  };
+}
+
+/** `entries` are `{ booking, partnerName }`. */
+export function writeFeed(entries) {
+  const events = entries.map(({ booking, partnerName }) => eventOf(booking, partnerName));
+  return newCalendar({ name: PRODUCT, ttl: FEED_REFRESH_SECONDS, events }).toString();
+}
+
+/** The platform is the organizer, so neither side learns the other's e-mail address. */
+export function writeInvitation({ booking, partnerName, recipientEmail, senderEmail }) {
+  const method = booking.state === 'cancelled' ? 'CANCEL' : 'REQUEST';
+  const event = {
+    ...eventOf(booking, partnerName),
+    organizer: { name: PRODUCT, email: senderEmail },
+    attendees: [{ email: recipientEmail, status: 'ACCEPTED', rsvp: false }],
+  };
+  return { method, content: newCalendar({ method, events: [event] }).toString() };
+}
