@@ -2,7 +2,11 @@ import { createStore } from 'zustand/vanilla';
 import { closeStream, mediaDevices } from './webrtc';
 
 const VOICE = { echoCancellation: true, noiseSuppression: true, autoGainControl: true };
-export const HD_VIDEO = { width: { ideal: 1280 }, height: { ideal: 720 }, frameRate: { ideal: 30 } };
+export const HD_VIDEO = {
+  width: { ideal: 1280 },
+  height: { ideal: 720 },
+  frameRate: { ideal: 30 },
+};
 
 // Browsers say NotAllowedError, and the phones' library SecurityError.
 const DENIALS = ['NotAllowedError', 'SecurityError'];

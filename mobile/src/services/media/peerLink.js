@@ -45,7 +45,9 @@ export function createPeerLink({ iceServers, onCandidate, onChange, onOpen, onRe
     async offer() {
       const iceRestart = slots().length > 0;
       if (!iceRestart) {
-        MEDIA_SLOTS.forEach(({ kind }) => connection.addTransceiver(kind, { direction: 'sendrecv' }));
+        MEDIA_SLOTS.forEach(({ kind }) =>
+          connection.addTransceiver(kind, { direction: 'sendrecv' }),
+        );
       }
       await connection.setLocalDescription(await connection.createOffer({ iceRestart }));
     },

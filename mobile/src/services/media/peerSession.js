@@ -24,7 +24,12 @@ export function createPeerSession({
   sign,
   verify,
 }) {
-  const store = createStore(() => ({ status: 'connecting', flowing: false, streams: {}, state: {} }));
+  const store = createStore(() => ({
+    status: 'connecting',
+    flowing: false,
+    streams: {},
+    state: {},
+  }));
   let link = null;
   let round = 0;
   let roundStartedAt = 0;
@@ -43,7 +48,12 @@ export function createPeerSession({
 
   function shareState() {
     const { microphone, muted, camera, screen } = localMedia.getState();
-    link?.sendState({ ...extraState, muted: muted || !microphone, camera: !!camera, screen: !!screen });
+    link?.sendState({
+      ...extraState,
+      muted: muted || !microphone,
+      camera: !!camera,
+      screen: !!screen,
+    });
   }
 
   async function sendDescription() {

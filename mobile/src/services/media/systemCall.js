@@ -24,7 +24,8 @@ export function openSystemCall({ sessionId, person, hasVideo, incoming, onAnswer
   // The phone may refuse, as under Do Not Disturb. The app's own screen still works then.
   const registered = register().catch(() => null);
   const tell = (action) => registered.then((id) => id && action(id)).catch(() => {});
-  const whenOurs = (handler) => (event) => tell((id) => id === event.id && !closed && handler(event));
+  const whenOurs = (handler) => (event) =>
+    tell((id) => id === event.id && !closed && handler(event));
 
   const subscriptions = [
     Telecom.addCallAnsweredListener(

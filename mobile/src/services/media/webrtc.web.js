@@ -13,7 +13,8 @@ export function closeStream(stream) {
 /** Plays a remote stream's sound until the returned function is called. */
 export function playAudio(stream) {
   const audio = new Audio();
-  const play = () => audio.play().catch(() => document.addEventListener('click', play, { once: true }));
+  const play = () =>
+    audio.play().catch(() => document.addEventListener('click', play, { once: true }));
   audio.srcObject = stream;
   // After a reload the browser may hold sound back until the first click.
   play();

@@ -1,0 +1,5 @@
+import { Screen } from '@/components/ui';
+
+export default function Discover() {
+  return <Screen tab title="Discover" />;
+}

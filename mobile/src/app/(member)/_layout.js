@@ -1,0 +1,14 @@
+import { Stack } from 'expo-router';
+import { backgroundTasks } from '@/components/shell/backgroundTasks';
+import { MembersOnly } from '@/components/auth/MembersOnly';
+
+export default function MemberLayout() {
+  return (
+    <MembersOnly>
+      <Stack screenOptions={{ headerShown: false }} />
+      {backgroundTasks.map(({ name, Task }) => (
+        <Task key={name} />
+      ))}
+    </MembersOnly>
+  );
+}

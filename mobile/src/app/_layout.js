@@ -1,0 +1,36 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { DarkTheme, DefaultTheme, Slot, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect } from 'react';
+import { ToastHost } from '@/components/ui/Toast';
+import { watchNetwork } from '@/services/network';
+import { queryClient } from '@/services/queryClient';
+import { startSession } from '@/services/session';
+import { useColors, useIsDark } from '@/theme';
+
+export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
+
+export default function RootLayout() {
+  const { page } = useColors();
+  const base = useIsDark() ? DarkTheme : DefaultTheme;
+
+  useEffect(() => {
+    startSession();
+    return watchNetwork();
+  }, []);
+
+  useEffect(() => {
+    setBackgroundColorAsync(page);
+  }, [page]);
+
+  return (
+    <QueryClientProvider client={queryClient}>
+      <ThemeProvider value={{ ...base, colors: { ...base.colors, background: page } }}>
+        <StatusBar style="auto" />
+        <Slot />
+        <ToastHost />
+      </ThemeProvider>
+    </QueryClientProvider>
+  );
+}

@@ -1,0 +1,74 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { authApi } from '#common/api/auth.js';
+import { Button, Field, Notice, Row, Stack, toast } from '@/components/ui';
+import { useForm } from '@/hooks/useForm';
+import { http } from '@/services/api/http';
+import { requestCode, signIn } from '@/services/session';
+import { SignInError } from './SignInError';
+import { WelcomeFrame } from './WelcomeFrame';
+
+const SECOND_FACTOR_REQUIRED = 'second_factor_required';
+
+export function CodeStep({ email, onChangeEmail }) {
+  const [asksSecondFactor, setAsksSecondFactor] = useState(false);
+  const health = useQuery({ queryKey: ['health'], queryFn: () => http.get('/health') });
+  const resend = useMutation({
+    mutationFn: () => requestCode({ email }),
+    onSuccess: () => toast('A new code is on its way.'),
+  });
+  const form = useForm({
+    schema: authApi.verifyCode.body,
+    initialValues: { code: '', secondFactor: '' },
+    toBody: ({ code, secondFactor }) => ({ email, code, secondFactor: secondFactor || undefined }),
+    onSubmit: (body) =>
+      signIn(body).catch((error) => {
+        if (error.code === SECOND_FACTOR_REQUIRED) setAsksSecondFactor(true);
+        throw error;
+      }),
+  });
+
+  return (
+    <WelcomeFrame title="Check your e-mail" lead={`We sent six digits to ${email}.`}>
+      <Stack>
+        <Field
+          label="Code"
+          autoFocus
+          inputMode="numeric"
+          autoComplete="one-time-code"
+          onSubmitEditing={form.submit}
+          {...form.field('code')}
+        />
+        {asksSecondFactor && (
+          <Field
+            label="Two-factor code"
+            hint="From your authenticator app. A recovery code works too."
+            autoFocus
+            autoCapitalize="none"
+            autoCorrect={false}
+            onSubmitEditing={form.submit}
+            {...form.field('secondFactor')}
+          />
+        )}
+        {form.error?.code !== SECOND_FACTOR_REQUIRED && (
+          <SignInError error={form.error} onRetry={form.submit} />
+        )}
+        <SignInError error={resend.error} onRetry={resend.mutate} />
+        <Button title="Sign in" busy={form.busy} onPress={form.submit} />
+        <Row wrap justify="between">
+          <Button small variant="quiet" title="Change address" onPress={onChangeEmail} />
+          <Button
+            small
+            variant="quiet"
+            title="Send again"
+            busy={resend.isPending}
+            onPress={resend.mutate}
+          />
+        </Row>
+        {health.data?.testMoney && (
+          <Notice message="This server is in local mode. It sends no mail, and prints the code in its console." />
+        )}
+      </Stack>
+    </WelcomeFrame>
+  );
+}

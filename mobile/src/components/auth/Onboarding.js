@@ -1,0 +1,39 @@
+import { meApi } from '#common/api/me.js';
+import { INDUSTRY_LABELS } from '#common/industries.js';
+import { Button, ChipGroup, ErrorNotice, Field, optionsFrom, Stack } from '@/components/ui';
+import { useForm } from '@/hooks/useForm';
+import { updateMe } from '@/services/session';
+import { deviceTimeZone, TimeZonePicker } from './TimeZonePicker';
+import { WelcomeFrame } from './WelcomeFrame';
+
+export default function Onboarding() {
+  const form = useForm({
+    schema: meApi.updateMe.body,
+    initialValues: { displayName: '', timezone: deviceTimeZone(), industries: [] },
+    onSubmit: updateMe,
+  });
+  return (
+    <WelcomeFrame title="Welcome" lead="Three details, and you can start calling.">
+      <Stack gap="lg">
+        <Field
+          label="Name"
+          hint="Experts see it when you call."
+          autoComplete="name"
+          autoCapitalize="words"
+          onSubmitEditing={form.submit}
+          {...form.field('displayName')}
+        />
+        <TimeZonePicker {...form.choice('timezone')} />
+        <ChipGroup
+          multiple
+          label="Industries you want help with"
+          hint="Optional. Discover shows these first."
+          options={optionsFrom(INDUSTRY_LABELS)}
+          {...form.choice('industries')}
+        />
+        <ErrorNotice error={form.error} />
+        <Button title="Continue" busy={form.busy} onPress={form.submit} />
+      </Stack>
+    </WelcomeFrame>
+  );
+}

@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import { authApi } from '#common/api/auth.js';
+import { MONTHLY_FREE_MINUTES } from '#common/price.js';
+import { Button, Card, Field, ListRow, Stack } from '@/components/ui';
+import { useForm } from '@/hooks/useForm';
+import { requestCode } from '@/services/session';
+import { CodeStep } from './CodeStep';
+import { SignInError } from './SignInError';
+import { WelcomeFrame } from './WelcomeFrame';
+
+const PROMISES = [
+  { icon: 'pricetag-outline', title: 'See the price before you call' },
+  { icon: 'timer-outline', title: 'The first minute of every call is free' },
+  { icon: 'gift-outline', title: `${MONTHLY_FREE_MINUTES} free call minutes a month` },
+];
+
+export default function SignIn() {
+  const [mailedTo, setMailedTo] = useState(null);
+  const form = useForm({
+    schema: authApi.requestCode.body,
+    initialValues: { email: '' },
+    onSubmit: requestCode,
+    onSuccess: (_, { email }) => setMailedTo(email),
+  });
+
+  if (mailedTo) return <CodeStep email={mailedTo} onChangeEmail={() => setMailedTo(null)} />;
+  return (
+    <WelcomeFrame
+      title="Sign in"
+      heading="Ask an expert. Pay by the minute."
+      lead="Sign in, or create an account, with a code that we e-mail you."
+    >
+      <Stack>
+        <Field
+          label="E-mail"
+          placeholder="name@example.com"
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="send"
+          onSubmitEditing={form.submit}
+          {...form.field('email')}
+        />
+        <SignInError error={form.error} onRetry={form.submit} />
+        <Button title="Send code" busy={form.busy} onPress={form.submit} />
+      </Stack>
+      <Card gap="none">
+        {PROMISES.map((promise) => (
+          <ListRow key={promise.icon} {...promise} />
+        ))}
+      </Card>
+    </WelcomeFrame>
+  );
+}

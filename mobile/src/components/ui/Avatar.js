@@ -1,0 +1,46 @@
+import { Image } from 'expo-image';
+import { StyleSheet, View } from 'react-native';
+import { serverUrl } from '@/services/api/address';
+import { makeStyles, radius } from '@/theme';
+import { Text } from './Text';
+
+export function initialsOf(name) {
+  const words = (name ?? '').split(/\s+/).filter((word) => word && !word.endsWith('.'));
+  const ends = words.length > 1 ? [words[0], words.at(-1)] : words;
+  return ends.map(([letter]) => letter.toUpperCase()).join('');
+}
+
+/** A `{ displayName, photoUrl }`'s photo, or their initials. It is decorative: show the name too. */
+export function Avatar({ person, size = 44, style }) {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={[styles.circle, { width: size, height: size }, style]}>
+      <Text
+        variant="subheading"
+        tone="warning"
+        allowFontScaling={false}
+        style={{ fontSize: size * 0.36, lineHeight: size * 0.48 }}
+      >
+        {initialsOf(person?.displayName)}
+      </Text>
+      {Boolean(person?.photoUrl) && (
+        <Image
+          source={serverUrl(person.photoUrl)}
+          recyclingKey={person.photoUrl}
+          accessibilityLabel=""
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  circle: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.pill,
+    backgroundColor: colors.primaryTint,
+  },
+}));

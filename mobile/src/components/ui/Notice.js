@@ -1,0 +1,60 @@
+import { StyleSheet } from 'react-native';
+import { radius, space, toneColors, useColors } from '@/theme';
+import { Icon } from './Icon';
+import { Row, Stack } from './Stack';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const ICONS = { success: 'checkmark-circle', warning: 'warning', danger: 'alert-circle' };
+
+/** A tinted message. `tone` as for Badge; `action` is `{ title, onPress }`. */
+export function Notice({ title, message, children = message, tone, icon, action, style }) {
+  const { color, backgroundColor } = toneColors(useColors(), tone);
+  return (
+    <Row
+      role={tone === 'danger' ? 'alert' : 'status'}
+      style={[styles.notice, { backgroundColor }, style]}
+    >
+      <Icon name={icon ?? ICONS[tone] ?? 'information-circle'} size={18} color={color} />
+      <Stack gap={2} grow style={styles.words}>
+        {Boolean(title) && (
+          <Text variant="label" style={{ color }}>
+            {title}
+          </Text>
+        )}
+        {Boolean(children) && (
+          <Text variant="small" style={{ color }}>
+            {children}
+          </Text>
+        )}
+      </Stack>
+      {action && (
+        <Touchable onPress={action.onPress} style={styles.action}>
+          <Text variant="label" style={[styles.actionTitle, { color }]}>
+            {action.title}
+          </Text>
+        </Touchable>
+      )}
+    </Row>
+  );
+}
+
+/** Why a save failed, or nothing while `error` is empty. */
+export function ErrorNotice({ error, onRetry }) {
+  if (!error) return null;
+  return (
+    <Notice
+      tone="danger"
+      icon={error.offline ? 'cloud-offline' : undefined}
+      message={error.message}
+      action={onRetry && { title: 'Retry', onPress: onRetry }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: space.md, borderRadius: radius.md },
+  words: { paddingVertical: 10 },
+  action: { minHeight: 44, minWidth: 44, alignItems: 'center', justifyContent: 'center' },
+  actionTitle: { textDecorationLine: 'underline' },
+});

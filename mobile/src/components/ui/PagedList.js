@@ -1,0 +1,75 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { itemsOf } from '@/hooks/usePagedQuery';
+import { space } from '@/theme';
+import { ErrorNotice } from './Notice';
+import { EmptyState, QueryState } from './QueryState';
+import { SkeletonList } from './Skeleton';
+import { Stack } from './Stack';
+
+const KEEP_NO_ANCHOR = { disabled: true };
+
+/**
+ * An endless list over `usePagedQuery`, with pull to refresh and every state. It scrolls by itself,
+ * so put it in `<Screen scroll={false}>` and pass what stands above it as `header`.
+ * `empty` is EmptyState's props; `renderItem` takes the item. Rows are recycled: keep no state in them.
+ */
+export function PagedList({
+  query,
+  items = itemsOf(query.data),
+  renderItem,
+  header,
+  empty,
+  renderEmpty = () => <EmptyState {...empty} />,
+  gap = 'md',
+  ...props
+}) {
+  const [refreshing, setRefreshing] = useState(false);
+
+  function refresh() {
+    setRefreshing(true);
+    query.refetch().finally(() => setRefreshing(false));
+  }
+
+  function loadMore() {
+    if (query.hasNextPage && !query.isFetchingNextPage && !query.isPlaceholderData) {
+      query.fetchNextPage();
+    }
+  }
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item, index }) => (
+        <View style={[styles.item, { paddingBottom: space[gap] }]}>{renderItem(item, index)}</View>
+      )}
+      ListHeaderComponent={header ? <Stack style={styles.header}>{header}</Stack> : null}
+      ListEmptyComponent={<QueryState query={query}>{renderEmpty}</QueryState>}
+      ListFooterComponent={items.length > 0 ? <Footer query={query} /> : null}
+      onEndReached={loadMore}
+      onEndReachedThreshold={2}
+      refreshing={refreshing}
+      onRefresh={refresh}
+      maintainVisibleContentPosition={KEEP_NO_ANCHOR}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      tabIndex={0}
+      {...props}
+    />
+  );
+}
+
+function Footer({ query }) {
+  if (query.isFetchNextPageError && !query.isFetching) {
+    return <ErrorNotice error={query.error} onRetry={query.fetchNextPage} />;
+  }
+  return query.hasNextPage ? <SkeletonList count={1} label="Loading more" /> : null;
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.lg, paddingBottom: space.lg },
+  header: { paddingBottom: space.md },
+  item: { flexGrow: 1 },
+});

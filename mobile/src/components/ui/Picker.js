@@ -1,0 +1,96 @@
+import { useState } from 'react';
+import { toggled } from './Chip';
+import { Button } from './Button';
+import { Field, Labelled, useFieldStyles } from './Field';
+import { Icon } from './Icon';
+import { ListRow } from './ListRow';
+import { Sheet } from './Sheet';
+import { Stack } from './Stack';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const SEARCH_FROM = 9;
+const MAX_SHOWN = 60;
+
+const plain = (text) =>
+  text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[_/]/g, ' ')
+    .trim()
+    .toLowerCase();
+
+/** A field that opens a searchable list of `[{ value, label }]`. With `multiple`, `value` is a list. */
+export function Picker({ label, placeholder = 'Choose', hint, error, disabled, ...choice }) {
+  const styles = useFieldStyles();
+  const [open, setOpen] = useState(false);
+  const chosen = choice.multiple ? choice.value : [choice.value];
+  const summary = choice.options
+    .filter((option) => chosen.includes(option.value))
+    .map((option) => option.label)
+    .join(', ');
+  return (
+    <Labelled label={label} hint={hint} error={error}>
+      <Touchable
+        label={`${label}: ${summary || placeholder}`}
+        disabled={disabled}
+        onPress={() => setOpen(true)}
+        style={[styles.box, Boolean(error) && styles.invalid]}
+      >
+        <Text grow numberOfLines={1} tone={summary ? 'plain' : 'muted'}>
+          {summary || placeholder}
+        </Text>
+        <Icon name="chevron-down" size={18} />
+      </Touchable>
+      {open && <Options title={label} chosen={chosen} onClose={() => setOpen(false)} {...choice} />}
+    </Labelled>
+  );
+}
+
+function Options({ title, options, chosen, multiple, onChange, onClose }) {
+  const [search, setSearch] = useState('');
+  const searchable = options.length >= SEARCH_FROM;
+  const matches = options.filter((option) => plain(option.label).includes(plain(search)));
+
+  function choose(value) {
+    onChange(multiple ? toggled(chosen, value) : value);
+    if (!multiple) onClose();
+  }
+
+  return (
+    <Sheet
+      title={title}
+      tall={searchable}
+      onClose={onClose}
+      footer={multiple && <Button title="Done" onPress={onClose} />}
+    >
+      {searchable && (
+        <Field
+          label="Search"
+          hideLabel
+          placeholder="Search"
+          icon="search"
+          autoCorrect={false}
+          value={search}
+          onChangeText={setSearch}
+        />
+      )}
+      <Stack gap="none" role={multiple ? 'group' : 'radiogroup'} aria-label="Choices">
+        {matches.slice(0, MAX_SHOWN).map((option) => (
+          <ListRow
+            key={String(option.value)}
+            role={multiple ? 'checkbox' : 'radio'}
+            title={option.label}
+            subtitle={option.description}
+            checked={chosen.includes(option.value)}
+            onPress={() => choose(option.value)}
+          />
+        ))}
+      </Stack>
+      {matches.length === 0 && <Text tone="muted">Nothing matches. Try another spelling.</Text>}
+      {matches.length > MAX_SHOWN && (
+        <Text tone="muted">Search to find the other {matches.length - MAX_SHOWN}.</Text>
+      )}
+    </Sheet>
+  );
+}

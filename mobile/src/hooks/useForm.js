@@ -1,0 +1,86 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+
+function check(schema, body) {
+  const { data = body, error } = schema?.safeParse(body) ?? {};
+  const errors = {};
+  for (const { path, message } of error?.issues ?? []) errors[path[0] ?? 'form'] ??= message;
+  return { data, errors };
+}
+
+/**
+ * Form state, checked by a route's own `schema` (its zod body).
+ *
+ * `toBody` turns what was typed into the request, such as a rate's text into cents; keep the
+ * values under the body's field names. `onSubmit(body)` makes the request. A field shows its error
+ * once it has been left or the form sent, or while typing if it is in `live`. The server's field
+ * errors show the same way, and any other failure is `error`, for an ErrorNotice.
+ *
+ *   <Field label="Title" {...form.field('title')} />
+ *   <ChipGroup label="Industry" options={…} {...form.choice('industry')} />
+ */
+export function useForm({
+  schema,
+  initialValues,
+  toBody = (values) => values,
+  live = [],
+  onSubmit,
+  onSuccess,
+}) {
+  const [values, setValues] = useState(initialValues);
+  const [left, setLeft] = useState({});
+  const [sent, setSent] = useState(false);
+  const mutation = useMutation({ mutationFn: (body) => onSubmit(body), onSuccess });
+
+  const checked = check(schema, toBody(values));
+  const isValid = Object.keys(checked.errors).length === 0;
+  const shown = Object.entries(checked.errors).filter(
+    ([name]) => sent || left[name] || (live.includes(name) && values[name] !== initialValues[name]),
+  );
+  const errors = { ...mutation.error?.fields, ...Object.fromEntries(shown) };
+  const isShownAtField = Object.keys(mutation.error?.fields ?? {}).some((name) => name in values);
+  const unplaced = shown.find(([name]) => !(name in values));
+
+  function setValue(name, value) {
+    setValues((before) => ({ ...before, [name]: value }));
+    if (mutation.isError) mutation.reset();
+  }
+
+  function submit() {
+    setSent(true);
+    if (isValid && !mutation.isPending) mutation.mutate(checked.data);
+  }
+
+  function reset(next = initialValues) {
+    setValues(next);
+    setLeft({});
+    setSent(false);
+  }
+
+  const choice = (name) => ({
+    value: values[name],
+    error: errors[name],
+    onChange: (value) => setValue(name, value),
+  });
+
+  const field = (name) => ({
+    value: values[name],
+    error: errors[name],
+    onChangeText: (text) => setValue(name, text),
+    onBlur: () => values[name] && setLeft((before) => ({ ...before, [name]: true })),
+  });
+
+  return {
+    values,
+    errors,
+    error: unplaced ? { message: unplaced[1] } : isShownAtField ? null : mutation.error,
+    isValid,
+    isDirty: JSON.stringify(values) !== JSON.stringify(initialValues),
+    busy: mutation.isPending,
+    field,
+    choice,
+    setValue,
+    submit,
+    reset,
+  };
+}

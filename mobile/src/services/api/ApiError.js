@@ -1,0 +1,19 @@
+export const OFFLINE_MESSAGE = "You're offline";
+
+/**
+ * A failed request, with a `message` fit to show. It has `status`, `offline`, and all that the
+ * server's error held: `code`, and where they apply `fields`, `retryAfterSeconds`, `quote`.
+ */
+export class ApiError extends Error {
+  constructor({ message = 'Something went wrong. Try again.', ...details }) {
+    super(message);
+    Object.assign(this, { name: 'ApiError', code: 'unknown', offline: false }, details);
+  }
+
+  /** From the response of a failed request, which is missing when the server was not reached. */
+  static from(response) {
+    return response
+      ? new ApiError({ ...response.data?.error, status: response.status })
+      : new ApiError({ code: 'offline', message: OFFLINE_MESSAGE, offline: true });
+  }
+}

@@ -1,0 +1,48 @@
+import { ApiError } from './ApiError';
+import { http } from './http';
+import { tokenStorage } from './tokenStorage';
+
+let tokens = null;
+let renewal = null;
+let onRejected = () => {};
+
+/** Says what to do once the server no longer accepts this device's sign-in. */
+export function whenSignInEnds(listener) {
+  onRejected = listener;
+}
+
+export async function saveTokens(fresh) {
+  tokens = fresh;
+  await tokenStorage.write(fresh);
+}
+
+export async function forgetTokens() {
+  tokens = {};
+  await tokenStorage.clear();
+}
+
+export async function getAccessToken() {
+  tokens ??= await tokenStorage.read();
+  return tokens.accessToken ?? renewAccessToken();
+}
+
+/** A token newer than `refused`. Callers at the same time share one request. */
+export async function renewAccessToken(refused) {
+  if (tokens.accessToken && tokens.accessToken !== refused) return tokens.accessToken;
+  renewal ??= tokenStorage.exclusively(requestTokens).finally(() => (renewal = null));
+  return renewal;
+}
+
+async function requestTokens() {
+  const { refreshToken } = tokens;
+  try {
+    if (!refreshToken && !tokenStorage.usesCookie) {
+      throw new ApiError({ status: 401, code: 'signed_out', message: 'Sign in to continue.' });
+    }
+    await saveTokens(await http.post('/auth/refresh', { refreshToken }));
+    return tokens.accessToken;
+  } catch (error) {
+    if (error.status === 401) await onRejected();
+    throw error;
+  }
+}

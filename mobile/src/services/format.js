@@ -1,0 +1,63 @@
+const MINUTE_MS = 60_000;
+const HOUR_MS = 60 * MINUTE_MS;
+const DAY_MS = 24 * HOUR_MS;
+
+const twoDigits = (number) => String(number).padStart(2, '0');
+
+/** "1 expert", "1,204 experts". */
+export const plural = (count, one, many = `${one}s`) =>
+  `${count.toLocaleString('en')} ${count === 1 ? one : many}`;
+
+/** A running timer: "3:10", "1:03:10". */
+export function formatClock(seconds) {
+  const [hours, minutes] = [Math.floor(seconds / 3600), Math.floor(seconds / 60) % 60];
+  return `${hours ? `${hours}:${twoDigits(minutes)}` : minutes}:${twoDigits(seconds % 60)}`;
+}
+
+/** A length in words: "3 min 10 s", "5 h 1 min". */
+export function formatDuration(seconds) {
+  const parts = [
+    [Math.floor(seconds / 3600), 'h'],
+    [Math.floor(seconds / 60) % 60, 'min'],
+    [seconds % 60, 's'],
+  ];
+  return parts.flatMap((part) => (part[0] ? part : [])).join(' ') || '0 s';
+}
+
+/** "just now", "5 min ago", "3 h ago", "2 days ago". */
+export function formatAgo(instant, now = Date.now()) {
+  const elapsed = now - new Date(instant);
+  if (elapsed < MINUTE_MS) return 'just now';
+  if (elapsed < HOUR_MS) return `${Math.floor(elapsed / MINUTE_MS)} min ago`;
+  if (elapsed < DAY_MS) return `${Math.floor(elapsed / HOUR_MS)} h ago`;
+  return `${plural(Math.floor(elapsed / DAY_MS), 'day')} ago`;
+}
+
+const TIME = { hour: 'numeric', minute: '2-digit' };
+const DAY = { weekday: 'short', month: 'short', day: 'numeric' };
+const STYLES = {
+  time: TIME,
+  day: DAY,
+  dayTime: { ...DAY, ...TIME },
+  date: { year: 'numeric', month: 'short', day: 'numeric' },
+};
+
+// Building a formatter costs far more than using one.
+const formatters = new Map();
+
+/** An instant in a zone. `style` is time, day, dayTime or date. */
+export function formatInstant(instant, style, timeZone) {
+  const key = `${style} ${timeZone}`;
+  if (!formatters.has(key)) {
+    formatters.set(key, new Intl.DateTimeFormat('en', { ...STYLES[style], timeZone }));
+  }
+  return formatters.get(key).format(new Date(instant));
+}
+
+/** "Today, 3:30 PM", or "Thu, Jan 7, 3:30 PM" on another day. */
+export function formatWhen(instant, timeZone, now = Date.now()) {
+  const isToday = formatInstant(instant, 'date', timeZone) === formatInstant(now, 'date', timeZone);
+  return isToday
+    ? `Today, ${formatInstant(instant, 'time', timeZone)}`
+    : formatInstant(instant, 'dayTime', timeZone);
+}

@@ -1,0 +1,31 @@
+import NetInfo from '@react-native-community/netinfo';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+import { API_URL } from './api/address';
+
+/** Online means that our own server answers. Returns a function that stops watching. */
+export function watchNetwork() {
+  NetInfo.configure({
+    reachabilityUrl: `${API_URL}/health`,
+    reachabilityMethod: 'GET',
+    reachabilityTest: async (response) => response.ok,
+    reachabilityShortTimeout: 3000,
+    useNativeReachability: false,
+  });
+  const stopNetInfo = NetInfo.addEventListener(({ isInternetReachable }) => {
+    if (typeof isInternetReachable === 'boolean') onlineManager.setOnline(isInternetReachable);
+  });
+  const appState = AppState.addEventListener('change', (state) =>
+    focusManager.setFocused(state === 'active'),
+  );
+  return () => {
+    stopNetInfo();
+    appState.remove();
+  };
+}
+
+export const recheckConnection = () => NetInfo.refresh();
+export const isOnline = () => onlineManager.isOnline();
+export const onOnlineChange = (listener) => onlineManager.subscribe(listener);
+export const useIsOnline = () => useSyncExternalStore(onOnlineChange, isOnline);

@@ -1,0 +1,84 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
+import { useSessionStore } from '@/stores/session';
+import { clearWallet, useWalletStore } from '@/stores/wallet';
+import { api } from './api';
+import { http } from './api/http';
+import { forgetTokens, saveTokens, whenSignInEnds } from './api/tokens';
+import { tokenStorage } from './api/tokenStorage';
+import { clearQueries, restoreQueries } from './queryClient';
+import { openSocket } from './socket';
+
+const ME_KEY = 'me';
+const DEVICE_NAMES = { ios: 'iPhone', android: 'Android phone', web: 'Web browser' };
+
+const cleanUps = new Set([clearQueries, clearWallet]);
+let closeSocket = null;
+
+/** Runs `cleanUp(me)` when the member leaves this device, so that nothing of theirs stays on it. */
+export function onSignOut(cleanUp) {
+  cleanUps.add(cleanUp);
+  return () => cleanUps.delete(cleanUp);
+}
+
+/** Takes a fresh copy of the account, as a reply from `/me` gives it. */
+export function setMe(me) {
+  closeSocket ??= openSocket();
+  useSessionStore.setState({ status: 'signedIn', me });
+  return AsyncStorage.setItem(ME_KEY, JSON.stringify(me));
+}
+
+export async function reloadMe() {
+  const me = await api.get('/me');
+  const before = useSessionStore.getState().me;
+  // Another tab of this browser may have signed in as someone else.
+  if (before && before.id !== me.id) await forgetMember();
+  await setMe(me);
+}
+
+export const updateMe = async (changes) => setMe(await api.patch('/me', changes));
+
+/** Opens from the account kept on the device, so that the app starts offline, then checks it. */
+export async function startSession() {
+  const [kept] = await Promise.all([
+    AsyncStorage.getItem(ME_KEY),
+    restoreQueries(),
+    useWalletStore.persist.rehydrate(),
+  ]);
+  if (kept) await setMe(JSON.parse(kept));
+  await reloadMe().catch(() => {
+    if (!kept) useSessionStore.setState({ status: 'signedOut' });
+  });
+}
+
+export const requestCode = (body) => http.post('/auth/code', body);
+
+export async function signIn(body) {
+  const device = { deviceName: DEVICE_NAMES[Platform.OS], useCookie: tokenStorage.usesCookie };
+  await saveTokens(await http.post('/auth/verify', { ...body, ...device }));
+  await reloadMe();
+}
+
+export async function signOut() {
+  await api.post('/auth/sign-out');
+  await endSession();
+}
+
+/** Forgets the member on this device, once the server has ended their sign-in. */
+export async function endSession() {
+  await forgetTokens();
+  await forgetMember();
+}
+
+async function forgetMember() {
+  const { status, me } = useSessionStore.getState();
+  closeSocket?.();
+  closeSocket = null;
+  // `me` stays in memory until the next sign-in, for screens that are still unmounting.
+  useSessionStore.setState({ status: 'signedOut' });
+  if (status !== 'signedIn') return;
+  await AsyncStorage.removeItem(ME_KEY);
+  await Promise.allSettled([...cleanUps].map(async (cleanUp) => cleanUp(me)));
+}
+
+whenSignInEnds(endSession);

@@ -1,0 +1,24 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { api } from '@/services/api';
+
+export const useWalletStore = create(
+  persist(() => ({ wallet: null }), {
+    name: 'wallet',
+    storage: createJSONStorage(() => AsyncStorage),
+    skipHydration: true,
+  }),
+);
+
+/** Balance and free minutes, kept current by events. Null until first loaded. */
+export const useWallet = () => useWalletStore((state) => state.wallet);
+
+/** Takes a copy from a reply or an event, unless a later one has already come. */
+export function setWallet(wallet) {
+  const held = useWalletStore.getState().wallet;
+  if (!held || wallet.revision >= held.revision) useWalletStore.setState({ wallet });
+}
+
+export const reloadWallet = async () => setWallet(await api.get('/wallet'));
+export const clearWallet = () => useWalletStore.setState({ wallet: null });
