@@ -39,7 +39,7 @@ export function Notice({ title, message, children = message, tone, icon, action,
   );
 }
 
-/** Why a save failed, or nothing while `error` is empty. */
+/** Why a save failed, or nothing while `error` is empty. An error may bring its own `action`. */
 export function ErrorNotice({ error, onRetry }) {
   if (!error) return null;
   return (
@@ -47,7 +47,7 @@ export function ErrorNotice({ error, onRetry }) {
       tone="danger"
       icon={error.offline ? 'cloud-offline' : undefined}
       message={error.message}
-      action={onRetry && { title: 'Retry', onPress: onRetry }}
+      action={error.action ?? (onRetry && { title: 'Retry', onPress: onRetry })}
     />
   );
 }

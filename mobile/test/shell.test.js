@@ -1,0 +1,155 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as SecureStore from 'expo-secure-store';
+import Account from '@/app/(member)/(tabs)/account';
+import { MembersOnly } from '@/components/auth/MembersOnly';
+import { api } from '@/services/api';
+import { saveTokens } from '@/services/api/tokens';
+import { onSignOut, startSession } from '@/services/session';
+import { isConnected } from '@/services/socket';
+import { MAILED_CODE } from './fakes/core';
+import {
+  act,
+  press,
+  refusal,
+  renderScreen,
+  screen,
+  server,
+  setOffline,
+  socket,
+  type,
+  waitFor,
+} from './support';
+
+const app = (
+  <MembersOnly>
+    <Account />
+  </MembersOnly>
+);
+
+async function openApp() {
+  await renderScreen(app, { signedIn: false });
+  await act(startSession);
+}
+
+async function askForCode() {
+  await openApp();
+  await type('E-mail', ' Maya@Example.com ');
+  await press('Send code');
+}
+
+describe('signing in', () => {
+  test('a new account passes a wrong code, then onboarding', async () => {
+    server.data.me.onboarded = false;
+    await askForCode();
+    await type('Code', '000000');
+    await press('Sign in');
+    await screen.findByText('That code is not right.');
+    await type('Code', '123 456');
+    await press('Sign in');
+
+    await press('Continue');
+    await screen.findByText('Enter your name.');
+    await type('Name', '  Maya   L ');
+    await press(/^Time zone/);
+    await type('Search', 'são paulo');
+    await press('America/Sao Paulo', 'radio');
+    await press('Legal', 'checkbox');
+    await press('Continue');
+
+    await screen.findByText('Maya L');
+    expect(server.requestsTo('verifyCode')[1].body.email).toBe('maya@example.com');
+    expect(server.data.me).toMatchObject({ timezone: 'America/Sao_Paulo', industries: ['legal'] });
+    expect(JSON.parse(SecureStore.items.get('tokens'))).toEqual(server.data.tokens);
+  });
+
+  test('the second factor is asked for only when the server wants it', async () => {
+    server.data.me.twoFactor = true;
+    await askForCode();
+    await type('Code', MAILED_CODE);
+    expect(screen.queryByLabelText('Two-factor code')).toBeNull();
+    await press('Sign in');
+    await type('Two-factor code', 'abcd-efgh');
+    await press('Sign in');
+    expect(await screen.findByText('Maya Lopez')).toBeOnTheScreen();
+  });
+
+  test('a rate limit shows the wait', async () => {
+    server.on('requestCode', () => {
+      throw refusal(429, 'rate_limited', 'Slow down.', { retryAfterSeconds: 630 });
+    });
+    await askForCode();
+    expect(await screen.findByText(/Try again in 10 min/)).toBeOnTheScreen();
+  });
+
+  test('offline, it says so and retries with what was typed', async () => {
+    await setOffline();
+    await askForCode();
+    await screen.findByText("You're offline");
+    await setOffline(false);
+    await press('Retry');
+    expect(await screen.findByText(/six digits to maya@example.com/)).toBeOnTheScreen();
+  });
+});
+
+describe('a signed-in device', () => {
+  test('starts offline from the account that it kept', async () => {
+    await saveTokens(server.data.tokens);
+    await AsyncStorage.setItem('me', JSON.stringify(server.data.me));
+    await setOffline();
+    await openApp();
+    expect(await screen.findByText('Maya Lopez')).toBeOnTheScreen();
+    expect(screen.getByText("You're offline")).toBeOnTheScreen();
+  });
+
+  test('refreshes once for many requests with an expired token', async () => {
+    await renderScreen(app);
+    server.data.tokens = { ...server.data.tokens, accessToken: 'newer' };
+    const replies = await Promise.all([1, 2, 3].map(() => api.get('/me')));
+    expect(replies.map((me) => me.id)).toEqual(Array(3).fill(server.data.me.id));
+    expect(server.requestsTo('refreshTokens')).toHaveLength(1);
+  });
+
+  test('returns to sign-in when its refresh token is refused', async () => {
+    await renderScreen(app);
+    server.data.tokens = { accessToken: 'other', refreshToken: 'other' };
+    await act(() => expect(api.get('/me')).rejects.toMatchObject({ status: 401 }));
+    expect(await screen.findByLabelText('E-mail')).toBeOnTheScreen();
+  });
+
+  test('reconnects with a fresh token after a refused handshake', async () => {
+    const stale = server.data.tokens.accessToken;
+    socket.refuses = (token) => token === stale;
+    await renderScreen(app);
+    await waitFor(() => expect(isConnected()).toBe(true));
+    expect(socket.tokens).toEqual([stale, server.data.tokens.accessToken]);
+  });
+
+  test('drops a late wallet event, and reloads after a gap', async () => {
+    await renderScreen(app);
+    const walletAt = (revision, balanceCents) => ({
+      ...server.data.wallet,
+      revision,
+      balanceCents,
+    });
+    await socket.emit('wallet.changed', { payload: walletAt(5, 1250) });
+    await socket.emit('wallet.changed', { payload: walletAt(4, 900) });
+    expect(screen.getByText('$12.50')).toBeOnTheScreen();
+
+    await socket.drop();
+    server.data.wallet = walletAt(6, 50);
+    await socket.reconnect();
+    expect(await screen.findByText('$0.50')).toBeOnTheScreen();
+  });
+
+  test('keeps nothing of the member after signing out', async () => {
+    const cleanUp = jest.fn();
+    onSignOut(cleanUp);
+    await renderScreen(app);
+    await press('Sign out');
+    await screen.findByLabelText('E-mail');
+    expect(cleanUp).toHaveBeenCalledWith(server.data.me);
+    expect(SecureStore.items.size).toBe(0);
+    expect(await AsyncStorage.getItem('me')).toBeNull();
+    expect(isConnected()).toBe(false);
+  });
+});
