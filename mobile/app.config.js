@@ -1,22 +1,75 @@
+const { version } = require('./package.json');
+
+const APP_ID = process.env.APP_ID ?? 'app.payperminute.expert';
+const APP_GROUP = `group.${APP_ID}`;
+const { SERVER_URL, APPLE_TEAM_ID } = process.env;
+
+// Several plugins write the same usage text, and the last one wins, so all are given the same.
+const cameraPermission = 'The camera shows you in video calls and rooms.';
+const microphonePermission = 'The microphone carries your voice in calls and rooms.';
+
 module.exports = {
   name: 'Pay Per Minute Expert',
   slug: 'pay-per-minute-expert',
   scheme: 'payperminute',
-  version: require('./package.json').version,
+  version,
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: 'app.payperminute.expert', supportsTablet: true },
+  ios: {
+    bundleIdentifier: APP_ID,
+    appleTeamId: APPLE_TEAM_ID,
+    supportsTablet: true,
+    entitlements: { 'com.apple.security.application-groups': [APP_GROUP] },
+    infoPlist: {
+      NSLocalNetworkUsageDescription: 'Calls connect directly to someone on the same network.',
+      RTCAppGroupIdentifier: APP_GROUP,
+      RTCScreenSharingExtension: `${APP_ID}.screenshare`,
+    },
+  },
   android: {
-    package: 'app.payperminute.expert',
+    package: APP_ID,
     adaptiveIcon: { foregroundImage: './assets/icon.png', backgroundColor: '#F59E0B' },
+    permissions: ['android.permission.POST_NOTIFICATIONS', 'android.permission.MANAGE_OWN_CALLS'],
+    // The WebRTC plugin asks to draw over other apps, which this one never does.
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
   web: { bundler: 'metro', output: 'single', favicon: './assets/icon.png' },
   plugins: [
     ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],
-    'expo-secure-store',
+    ['expo-secure-store', { faceIDPermission: false }],
     'expo-web-browser',
+    'expo-notifications',
+    [
+      'expo-calendar',
+      {
+        calendarPermission: 'Your calendar hides busy times from booking and shows your bookings.',
+        remindersPermission: 'The calendar library needs this text. Reminders are never read.',
+      },
+    ],
+    [
+      'expo-image-picker',
+      { photosPermission: 'Choose your profile photo.', cameraPermission, microphonePermission },
+    ],
+    [
+      'expo-speech-recognition',
+      {
+        microphonePermission,
+        speechRecognitionPermission: 'Captions turn your speech into text on this phone.',
+      },
+    ],
+    ['@config-plugins/react-native-webrtc', { cameraPermission, microphonePermission }],
+    // Adds the audio and voip background modes.
+    ['expo-callkit-telecom', { cameraPermission, microphonePermission }],
+    [
+      'expo-build-properties',
+      // Telecom needs Android 8.
+      { android: { minSdkVersion: 26 } },
+    ],
+    './plugins/withScreenCaptureService',
+    // Adds targets/screen-share, the iPhone's broadcast extension.
+    '@bacons/apple-targets',
   ],
   experiments: { reactCompiler: true },
   // Phones need the server's address. The web build talks to the server that served it.
-  extra: { serverUrl: process.env.SERVER_URL },
+  extra: { serverUrl: SERVER_URL },
 };

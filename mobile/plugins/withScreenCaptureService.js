@@ -1,6 +1,7 @@
 const { AndroidConfig, withMainApplication } = require('expo/config-plugins');
 
-const ENABLE = 'com.oney.WebRTCModule.WebRTCModuleOptions.getInstance().enableMediaProjectionService = true';
+const ENABLE =
+  'com.oney.WebRTCModule.WebRTCModuleOptions.getInstance().enableMediaProjectionService = true';
 const ANCHOR = 'super.onCreate()';
 
 /** Android shares the screen only from a foreground service, which the WebRTC library leaves off. */
