@@ -13,7 +13,8 @@ const STATS_EVERY_MS = 150;
  *
  * `store` holds `status` (connecting, connected, reconnecting, or refused after a bad signature),
  * `flowing` (media bytes have arrived), the other side's `streams` by slot, and the `state` that it
- * shares: `{ muted, camera, screen }` plus whatever it passed to `share`.
+ * shares: `{ muted, camera, screen }` plus whatever it passed to `share`. With `waits`, nothing is
+ * sent before `start`.
  */
 export function createPeerSession({
   sessionId,
@@ -23,6 +24,7 @@ export function createPeerSession({
   sendSignal,
   sign,
   verify,
+  waits = false,
 }) {
   const store = createStore(() => ({
     status: 'connecting',
@@ -35,6 +37,7 @@ export function createPeerSession({
   let roundStartedAt = 0;
   let wantsOffer = !offers;
   let extraState = {};
+  let started = !waits;
   let closed = false;
   let candidateTimer = null;
   let steps = Promise.resolve();
@@ -151,9 +154,10 @@ export function createPeerSession({
   }
 
   async function repeat() {
+    if (!started) return;
     const isUp = link?.state() === 'connected';
     if (!offers) {
-      if (wantsOffer) sendSignal({ type: 'request', round });
+      if (wantsOffer || link.state() === 'failed') sendSignal({ type: 'request', round });
     } else if (link?.awaitsAnswer()) {
       await sendDescription();
     } else if (!isUp) {
@@ -184,7 +188,11 @@ export function createPeerSession({
     /** Call it when the network has changed. The media keys and the session stay. */
     restartIce() {
       wantsOffer = !offers;
-      enqueue(offers ? offer : repeat);
+      enqueue(offers && started ? offer : repeat);
+    },
+    start() {
+      if (!started) enqueue(repeat);
+      started = true;
     },
     share(state) {
       extraState = { ...extraState, ...state };

@@ -1,3 +1,5 @@
+import { showNotification } from '../push/notifications';
+
 export const canChooseSpeaker = false;
 export const setSpeaker = () => {};
 
@@ -23,25 +25,17 @@ function playRingtone() {
   return () => context.close();
 }
 
-function showNotification({ sessionId, person, hasVideo }) {
-  const options = {
+const announce = ({ sessionId, person, hasVideo }) =>
+  showNotification({
+    title: person.displayName,
     body: hasVideo ? 'Incoming video call' : 'Incoming call',
     tag: sessionId,
     requireInteraction: true,
-  };
-  try {
-    const notification = new Notification(person.displayName, options);
-    notification.onclick = () => window.focus();
-    return () => notification.close();
-  } catch {
-    // Phone browsers have no page notifications. The sound and the ring screen remain.
-    return () => {};
-  }
-}
+  });
 
 /** A browser has no call screen, so an incoming call rings with a sound and a notification. */
 export function openSystemCall(call) {
-  const alerts = call.incoming ? [playRingtone(), showNotification(call)] : [];
+  const alerts = call.incoming ? [playRingtone(), announce(call)] : [];
   const silence = () => alerts.splice(0).forEach((stop) => stop());
   return { begin: silence, setMuted: () => {}, close: silence };
 }

@@ -1,11 +1,7 @@
-import { Platform } from 'react-native';
-
 export { MediaStream, RTCPeerConnection, mediaDevices } from '@livekit/react-native-webrtc';
 
 export const canSwitchCamera = true;
-
-// iOS captures the screen only through a broadcast extension, which this app does not have.
-export const canShareScreen = Platform.OS === 'android';
+export const canShareScreen = true;
 
 /** Stopping a track only disables it on a phone; releasing it frees the camera or microphone. */
 export function closeStream(stream) {

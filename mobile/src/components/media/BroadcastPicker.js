@@ -1,0 +1,2 @@
+/** Android and browsers ask what to share by themselves. */
+export const BroadcastPicker = () => null;

@@ -1,0 +1,29 @@
+import { StyleSheet } from 'react-native';
+import { IconButton, Stack, Text } from '@/components/ui';
+import { space } from '@/theme';
+
+/**
+ * A round control with its `label` under it. `tone` is danger or success, `active` lights it, and
+ * `turned` lays a handset down. Six fit across a phone.
+ */
+export function ControlButton({ label, active, tone, large, turned, ...props }) {
+  return (
+    <Stack gap="xs" align="center" style={!large && styles.slot}>
+      <IconButton
+        label={label}
+        size={large ? 72 : 48}
+        variant={tone ?? (active ? 'selected' : 'soft')}
+        style={turned && styles.turned}
+        {...props}
+      />
+      <Text aria-hidden variant={large ? 'label' : 'caption'} tone="secondary" align="center">
+        {label}
+      </Text>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  slot: { flexBasis: 58, flexGrow: 1, maxWidth: 88, paddingBottom: space.xs },
+  turned: { transform: [{ rotate: '135deg' }] },
+});

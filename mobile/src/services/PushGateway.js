@@ -1,0 +1,23 @@
+import { CALL_EVENTS } from '#common/events/calls.js';
+import { getMe } from '@/stores/session';
+import { askPermission, readPermission, showNotification } from './push/notifications';
+import { onSocketEvent } from './socket';
+
+/**
+ * How calls and reminders reach a device. This version has no push vendor: it is fed by the socket,
+ * so the app has to be open. Each `on…` returns a function that stops it.
+ */
+export const PushGateway = {
+  /** Asks to show notifications. Resolves with granted, denied or undetermined. */
+  register: askPermission,
+  permission: readPermission,
+  notify: showNotification,
+
+  onIncomingCall: (handler) =>
+    onSocketEvent(CALL_EVENTS.ringing, ({ payload: call }) => {
+      if (call.expert.id === getMe().id) handler(call);
+    }),
+
+  /** `handler` gets `{ bookingId, title, body }`. */
+  onReminder: (handler) => onSocketEvent('booking.reminder', ({ payload }) => handler(payload)),
+};
