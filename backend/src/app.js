@@ -1,0 +1,42 @@
+import cors from 'cors';
+import express from 'express';
+import helmet from 'helmet';
+import { settings } from './config/settings.js';
+import { createApiRouter } from './middleware/apiRouter.js';
+import { replyWithError } from './middleware/replyWithError.js';
+import { createWebApp } from './middleware/webApp.js';
+import { notFound } from './platform/errors.js';
+
+// The app's development server runs on another port of the same machine.
+const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
+
+const PAGE_POLICY = {
+  'default-src': ["'self'"],
+  'style-src': ["'self'", "'unsafe-inline'"],
+  'font-src': ["'self'", 'data:'],
+  'img-src': ["'self'", 'data:', 'blob:'],
+  'media-src': ["'self'", 'data:', 'blob:'],
+  'connect-src': ["'self'", 'data:', 'blob:'],
+  'object-src': ["'none'"],
+  'base-uri': ["'self'"],
+  'form-action': ["'self'"],
+  'frame-ancestors': ["'none'"],
+};
+
+export async function createApp({ onReply }) {
+  const app = express();
+  app.set('etag', false);
+  app.set('x-powered-by', false);
+  app.set('trust proxy', settings.PROXY_HOPS);
+
+  if (!settings.production) app.use('/api', cors({ origin: LOOPBACK_ORIGIN, credentials: true }));
+  app.use('/api/v1', await createApiRouter({ onReply }));
+
+  app.use(helmet({ contentSecurityPolicy: { useDefaults: false, directives: PAGE_POLICY } }));
+  app.use(createWebApp());
+  app.use(() => {
+    throw notFound('route');
+  });
+  app.use(replyWithError);
+  return app;
+}

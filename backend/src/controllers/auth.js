@@ -1,0 +1,35 @@
+import { settings } from '../config/settings.js';
+import { DEVICE_IDLE_LIMIT_MS, rotateTokens, signOutDevice } from '../services/auth/devices.js';
+import { signIn } from '../services/auth/signIn.js';
+import { sendSignInCode } from '../services/auth/signInCodes.js';
+
+const COOKIE = 'refresh_token';
+
+const cookieOptions = () => ({
+  httpOnly: true,
+  sameSite: 'strict',
+  secure: settings.PUBLIC_URL.startsWith('https:'),
+  path: '/api/v1/auth',
+});
+
+function moveToCookie(response, { accessToken, refreshToken }) {
+  response.cookie(COOKIE, refreshToken, { ...cookieOptions(), maxAge: DEVICE_IDLE_LIMIT_MS });
+  return { accessToken };
+}
+
+export const requestCode = ({ body }) => sendSignInCode(body.email);
+
+export async function verifyCode({ body, response }) {
+  const tokens = await signIn(body);
+  return body.useCookie ? moveToCookie(response, tokens) : tokens;
+}
+
+export async function refreshTokens({ body, request, response }) {
+  if (body.refreshToken) return rotateTokens(body.refreshToken);
+  return moveToCookie(response, await rotateTokens(String(request.cookies[COOKIE])));
+}
+
+export async function signOut({ deviceId, response }) {
+  await signOutDevice(deviceId);
+  response.clearCookie(COOKIE, cookieOptions());
+}

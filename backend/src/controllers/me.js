@@ -1,0 +1,5 @@
+import { describeAccount, updateAccount } from '../services/members/accounts.js';
+
+export const getMe = ({ userId, deviceId }) => describeAccount({ userId, deviceId });
+
+export const updateMe = ({ userId, deviceId, body }) => updateAccount({ userId, deviceId }, body);

@@ -1,0 +1,60 @@
+import express from 'express';
+import { settings } from '../config/settings.js';
+import { loadLists } from '../platform/loadFolder.js';
+import { parseInput } from '../platform/parseInput.js';
+import { identifyCaller } from '../services/auth/accessTokens.js';
+import { limitAccount, limitAddress } from './rateLimits.js';
+
+const DEFAULT_MAX_BODY_BYTES = 64 * 1024;
+const INPUT_PARTS = ['params', 'query', 'headers', 'body'];
+
+async function requireSignIn(request, response, next) {
+  request.caller = await identifyCaller(
+    /^Bearer +(\S+)$/i.exec(request.headers.authorization)?.[1],
+  );
+  next();
+}
+
+// A route that `consumes` another media type gets its body as bytes; a form is left to its guard.
+function bodyParsers({ body, consumes, maxBodyBytes: limit = DEFAULT_MAX_BODY_BYTES }) {
+  if (consumes === 'multipart/form-data') return [];
+  if (consumes) return [express.raw({ type: () => true, limit })];
+  return body ? [express.json({ limit })] : [];
+}
+
+function toHandler(route, onReply) {
+  const checkedParts = INPUT_PARTS.filter((part) => route[part]);
+  return async (request, response) => {
+    const input = { ...request.caller, request, response };
+    if (route.consumes) input.body = request.body ?? Buffer.alloc(0);
+    for (const part of checkedParts) input[part] = parseInput(route[part], request[part] ?? {});
+
+    response.setHeader('Cache-Control', 'no-store');
+    response.setHeader('X-Content-Type-Options', 'nosniff');
+    const reply = await route.handle(input);
+    // A route that `produces` another media type has written to the response itself.
+    if (route.produces) return;
+    onReply?.(route, reply ?? {});
+    response.json(reply ?? {});
+  };
+}
+
+// `/experts/suggestions` has to be tried before `/experts/:id`.
+const parameterCount = (route) => route.path.split(':').length;
+
+export async function createApiRouter({ onReply }) {
+  const router = express.Router();
+  const forMembers = [requireSignIn, limitAccount(settings.API_RATE_LIMIT)];
+  const forAnyone = [limitAddress(settings.API_RATE_LIMIT)];
+  const routes = (await loadLists('routes')).sort((a, b) => parameterCount(a) - parameterCount(b));
+  for (const route of routes) {
+    router[route.method](
+      route.path,
+      route.access === 'public' ? forAnyone : forMembers,
+      route.guards,
+      bodyParsers(route),
+      toHandler(route, onReply),
+    );
+  }
+  return router;
+}

@@ -1,0 +1,9 @@
+import { toRefusal } from '../platform/toRefusal.js';
+
+export function replyWithError(error, request, response, next) {
+  if (response.headersSent) return next(error);
+  const refusal = toRefusal(error);
+  const { retryAfterSeconds } = refusal.details;
+  if (retryAfterSeconds) response.set('Retry-After', retryAfterSeconds);
+  response.status(refusal.status).type('json').json({ error: refusal });
+}

@@ -1,0 +1,16 @@
+import { counter, createdAt, defineModel, required } from '../platform/defineModel.js';
+
+/** One sign-in. Deleting it signs the device out. */
+export const Device = defineModel(
+  'Device',
+  {
+    userId: required(String),
+    name: required(String),
+    // Counts refreshes. `receivedGeneration` catches up once the newest tokens have been used.
+    generation: counter,
+    receivedGeneration: counter,
+    refreshedAt: required(Date),
+    createdAt,
+  },
+  { indexes: [[{ userId: 1, _id: -1 }], [{ refreshedAt: 1 }]] },
+);

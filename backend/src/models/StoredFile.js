@@ -1,0 +1,8 @@
+import { defineModel } from '../platform/defineModel.js';
+
+/** GridFS's record of a file. */
+export const StoredFile = defineModel(
+  'StoredFile',
+  { length: Number, uploadDate: Date, metadata: Object },
+  { collection: 'fs.files', indexes: [[{ 'metadata.ownerId': 1 }]] },
+);

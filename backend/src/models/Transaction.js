@@ -1,0 +1,25 @@
+import { createdAt, defineModel, oneOf, required } from '../platform/defineModel.js';
+
+/** One row of the ledger. Rows are never changed or removed. */
+export const Transaction = defineModel(
+  'Transaction',
+  {
+    // The rows of one entry share a key and sum to zero.
+    key: required(String),
+    line: required(Number),
+    // A member has `wallet` and `earnings`. The platform has `fees`, `promotions` (which pays for
+    // free minutes) and `provider` (money that crosses to and from the payment service).
+    account: oneOf(['wallet', 'earnings', 'fees', 'promotions', 'provider']),
+    userId: String,
+    counterpartId: String,
+    type: oneOf(['topup', 'charge', 'earning', 'fee', 'payout', 'refund']),
+    amountCents: required(Number),
+    sessionId: String,
+    receipt: Object,
+    // On earnings: the part that free minutes paid for, and when the hold ends.
+    platformFundedCents: Number,
+    availableAt: Date,
+    createdAt,
+  },
+  { indexes: [[{ key: 1, line: 1 }, { unique: true }], [{ userId: 1, _id: -1 }]] },
+);

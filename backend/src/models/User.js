@@ -1,0 +1,18 @@
+import { createdAt, defineModel, oneOf, required } from '../platform/defineModel.js';
+
+export const User = defineModel(
+  'User',
+  {
+    email: required(String),
+    displayName: { type: String, default: '' },
+    photoUrl: { type: String, default: null },
+    timezone: { type: String, default: 'UTC' },
+    country: { type: String, default: null },
+    industries: [String],
+    captionLanguage: { type: String, default: 'en' },
+    twoFactor: { type: Boolean, default: false },
+    state: oneOf(['active', 'closing', 'anonymized'], 'active'),
+    createdAt,
+  },
+  { indexes: [[{ email: 1 }, { unique: true }]] },
+);

@@ -1,0 +1,53 @@
+import { AllowedCountry } from '../models/AllowedCountry.js';
+import { BannedTerm } from '../models/BannedTerm.js';
+import { Block } from '../models/Block.js';
+import { Connection, ProcessLease } from '../models/Connection.js';
+import { Device } from '../models/Device.js';
+import { Event, EventSequence } from '../models/Event.js';
+import { ExpertProfile } from '../models/ExpertProfile.js';
+import { LocalSecret } from '../models/LocalSecret.js';
+import { Meter } from '../models/Meter.js';
+import { RelayedPacket } from '../models/RelayedPacket.js';
+import { Seat } from '../models/Seat.js';
+import { SignInCode } from '../models/SignInCode.js';
+import { StoredFile } from '../models/StoredFile.js';
+import { Transaction } from '../models/Transaction.js';
+import { Wallet } from '../models/Wallet.js';
+import { deleteFiles } from '../providers/files.js';
+
+/*
+ * Each file here lists an area's collections for export and deletion:
+ *
+ *   { model, owned: (userId) => filter, hide?: [field], erase }
+ *
+ * The export holds the `owned` documents less the `hide` fields. `erase` runs when the account is
+ * anonymized: 'delete', 'keep' (money records, which hold only ids), or `(filter, userId) => …`.
+ * A file may also export `onClosure(userId)`, which runs as soon as deletion is asked for and must
+ * be safe to repeat, and `impersonal`, its collections that hold nobody's data.
+ */
+
+const byId = (userId) => ({ _id: userId });
+const byUser = (userId) => ({ userId });
+
+export const impersonal = [
+  AllowedCountry,
+  BannedTerm,
+  LocalSecret,
+  ProcessLease,
+  RelayedPacket,
+  SignInCode,
+];
+
+export default [
+  { model: Block, owned: (userId) => ({ blockerId: userId }), erase: 'delete' },
+  { model: Connection, owned: byUser, erase: 'delete' },
+  { model: Device, owned: byUser, erase: 'delete' },
+  { model: Event, owned: byUser, erase: 'delete' },
+  { model: EventSequence, owned: byId, erase: 'delete' },
+  { model: ExpertProfile, owned: byId, erase: 'delete' },
+  { model: Meter, owned: (id) => ({ $or: [{ payerId: id }, { payeeId: id }] }), erase: 'keep' },
+  { model: Seat, owned: byId, erase: 'delete' },
+  { model: StoredFile, owned: (userId) => ({ 'metadata.ownerId': userId }), erase: deleteFiles },
+  { model: Transaction, owned: byUser, erase: 'keep' },
+  { model: Wallet, owned: byId, erase: 'keep' },
+];

@@ -1,0 +1,18 @@
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+export const systemClock = { now: () => new Date() };
+let source = systemClock;
+
+/** The time that every rule goes by. */
+export const clock = {
+  now: () => source.now(),
+  after: (milliseconds) => new Date(source.now().getTime() + milliseconds),
+  ago: (milliseconds) => clock.after(-milliseconds),
+};
+
+export function injectClock(injected) {
+  source = injected;
+}

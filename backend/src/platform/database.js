@@ -1,0 +1,46 @@
+import mongoose from 'mongoose';
+import { MongoDBStorage, Umzug } from 'umzug';
+import { StartupError } from './errors.js';
+import { loadFolder } from './loadFolder.js';
+
+async function migrate() {
+  const { db } = mongoose.connection;
+  const migrations = await loadFolder('migrations');
+  const storage = new MongoDBStorage({ collection: db.collection('migrations') });
+  const known = new Set(migrations.map(({ name }) => name));
+  const unknown = (await storage.executed()).find((name) => !known.has(name));
+  if (unknown) {
+    throw new StartupError(
+      `A newer version has changed this database (${unknown}). Upgrade first.`,
+    );
+  }
+  // Processes that start together may each run a migration, so every one is safe to repeat.
+  await new Umzug({ migrations, storage, context: db, logger: undefined }).up();
+}
+
+async function createCollections() {
+  await loadFolder('models');
+  await Promise.all(
+    Object.values(mongoose.models).map(async (model) => {
+      await model.createCollection();
+      await model.createIndexes();
+    }),
+  );
+}
+
+/** Connects, and brings the stored data and the indexes up to this version. */
+export async function connectDatabase(uri) {
+  try {
+    await mongoose.connect(uri, { w: 'majority', serverSelectionTimeoutMS: 15_000 });
+  } catch (error) {
+    throw new StartupError(`Cannot reach the database at MONGODB_URI: ${error.message}`);
+  }
+  const { setName, msg } = await mongoose.connection.db.command({ hello: 1 });
+  if (!setName && msg !== 'isdbgrid') {
+    throw new StartupError('MONGODB_URI must name a replica set, which transactions need.');
+  }
+  await migrate();
+  await createCollections();
+}
+
+export const disconnectDatabase = () => mongoose.disconnect();

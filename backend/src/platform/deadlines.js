@@ -1,0 +1,50 @@
+import pMap from 'p-map';
+import { clock, SECOND } from './clock.js';
+import { loadLists } from './loadFolder.js';
+import { log } from './log.js';
+import { repeat } from './repeat.js';
+
+const HANDLERS_AT_ONCE = 16;
+const lastRuns = new WeakMap();
+
+/**
+ * A deadline is `{ name, model, field, handle }`, and optionally `filter`, `afterMs`, `everyMs` and
+ * `atOnce`. `handle(document)` is called while `field + afterMs` lies in the past, by any process
+ * and perhaps twice, so it checks again and then moves or clears the field. A handler that throws
+ * is tried again at the next poll. The field needs an index.
+ */
+async function handleDue(deadline, signal) {
+  const { name, model, field, filter, afterMs = 0, atOnce = HANDLERS_AT_ONCE, handle } = deadline;
+  const due = model
+    .find({ ...filter, [field]: { $lte: clock.ago(afterMs) } })
+    .lean()
+    .cursor({ batchSize: 100 });
+  const handleOne = async (document) => {
+    if (signal?.aborted) return;
+    try {
+      await handle(document);
+    } catch (error) {
+      log.error({ err: error }, `Deadline "${name}" failed`);
+    }
+  };
+  await pMap(due, handleOne, { concurrency: atOnce });
+}
+
+// Runs of one deadline queue up in a process, so that a finished run means nothing is still due.
+function runInTurn(deadline, signal) {
+  const next = () => handleDue(deadline, signal);
+  const run = (lastRuns.get(deadline) ?? Promise.resolve()).then(next, next);
+  lastRuns.set(deadline, run);
+  return run;
+}
+
+export async function runDueDeadlines() {
+  for (const deadline of await loadLists('deadlines')) await runInTurn(deadline);
+}
+
+export async function watchDeadlines() {
+  const stops = (await loadLists('deadlines')).map((deadline) =>
+    repeat(deadline.name, deadline.everyMs ?? SECOND, (signal) => runInTurn(deadline, signal)),
+  );
+  return () => Promise.all(stops.map((stop) => stop()));
+}

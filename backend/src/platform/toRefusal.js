@@ -1,0 +1,27 @@
+import mongoose from 'mongoose';
+import { Refusal } from './errors.js';
+import { log } from './log.js';
+
+const { MongoNetworkError, MongoServerSelectionError } = mongoose.mongo;
+
+const MESSAGES_BY_PARSER_ERROR = {
+  'entity.parse.failed': () => ['invalid_json', 'The request body is not valid JSON.'],
+  'entity.too.large': ({ limit }) => [
+    'too_large',
+    `That is too large. The limit is ${Math.floor(limit / 1024).toLocaleString('en')} KB.`,
+  ],
+};
+
+/** What a caller is told about an error. Faults are logged, and their details stay on the server. */
+export function toRefusal(error) {
+  if (error instanceof Refusal) return error;
+  if (error.status >= 400 && error.status < 500) {
+    const known = MESSAGES_BY_PARSER_ERROR[error.type]?.(error);
+    return new Refusal(error.status, ...(known ?? ['bad_request', 'The request is malformed.']));
+  }
+  log.error({ err: error }, 'Request failed');
+  if (error instanceof MongoNetworkError || error instanceof MongoServerSelectionError) {
+    return new Refusal(503, 'unavailable', 'The service is busy. Try again in a moment.');
+  }
+  return new Refusal(500, 'server_error', 'Something went wrong on our side. Try again.');
+}

@@ -1,0 +1,25 @@
+import { HEARTBEAT_EVERY_MS, SILENCE_CUTOFF_MS } from '#common/liveSession.js';
+import { clock, SECOND } from '../platform/clock.js';
+
+const OVERDUE_MS = HEARTBEAT_EVERY_MS + 2 * SECOND;
+const ANSWER_TIMEOUT_MS = 3 * SECOND;
+
+const lastHeartbeats = new Map();
+
+export const expectHeartbeats = (socket) => lastHeartbeats.set(socket, clock.now());
+
+/** Returns whether the socket was sending heartbeats. */
+export const stopExpectingHeartbeats = (socket) => lastHeartbeats.delete(socket);
+
+/** Asks each socket whose heartbeat is overdue for one, since a locked phone slows its timers. */
+export async function promptQuietSockets(quietMs = OVERDUE_MS) {
+  const now = clock.now();
+  const answers = [];
+  for (const [socket, heardAt] of lastHeartbeats) {
+    if (now - heardAt > SILENCE_CUTOFF_MS) lastHeartbeats.delete(socket);
+    else if (now - heardAt >= quietMs) {
+      answers.push(socket.timeout(ANSWER_TIMEOUT_MS).emitWithAck('prompt'));
+    }
+  }
+  await Promise.allSettled(answers);
+}

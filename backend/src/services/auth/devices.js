@@ -1,0 +1,51 @@
+import { Device } from '../../models/Device.js';
+import { clock, DAY, SECOND } from '../../platform/clock.js';
+import { isSameSecret, keyedHash } from '../../platform/secrets.js';
+import { afterCommit } from '../../platform/transaction.js';
+import { disconnectDevice } from '../../realtime/events.js';
+import { forgetAccessTokens, issueAccessToken, signedOut } from './accessTokens.js';
+
+export const DEVICE_IDLE_LIMIT_MS = 90 * DAY;
+
+// Two tabs of one browser can refresh at the same moment with the same cookie.
+const ROTATION_GRACE_MS = 20 * SECOND;
+
+const refreshTokenFor = (deviceId, generation) =>
+  `${deviceId}.${generation}.${keyedHash('refresh token', `${deviceId}.${generation}`)}`;
+
+export const tokensFor = (device) => ({
+  accessToken: issueAccessToken(device),
+  refreshToken: refreshTokenFor(device._id, device.generation),
+});
+
+export function addDevice(userId, name = 'Unnamed device') {
+  return Device.create({ userId, name, refreshedAt: clock.now() });
+}
+
+export async function signOutDevice(deviceId) {
+  await Device.deleteOne({ _id: deviceId });
+  afterCommit(() => forgetAccessTokens(deviceId));
+  disconnectDevice(deviceId);
+}
+
+/** Each refresh token works once. A spent one that comes back was copied, and signs the device out. */
+export async function rotateTokens(refreshToken = '') {
+  const [deviceId, generationText] = refreshToken.split('.');
+  const generation = Number(generationText);
+  if (!isSameSecret(refreshToken, refreshTokenFor(deviceId, generation))) throw signedOut();
+
+  const rotated = await Device.findOneAndUpdate(
+    { _id: deviceId, generation, refreshedAt: { $gt: clock.ago(DEVICE_IDLE_LIMIT_MS) } },
+    { generation: generation + 1, refreshedAt: clock.now() },
+    { returnDocument: 'after' },
+  ).lean();
+  if (rotated) return tokensFor(rotated);
+
+  const device = await Device.findById(deviceId).lean();
+  if (device?.generation === generation + 1) {
+    const replyWasLost = device.receivedGeneration < device.generation;
+    if (replyWasLost || device.refreshedAt > clock.ago(ROTATION_GRACE_MS)) return tokensFor(device);
+  }
+  await signOutDevice(deviceId);
+  throw signedOut();
+}

@@ -1,0 +1,52 @@
+import { settings } from '../../config/settings.js';
+import { ExpertProfile } from '../../models/ExpertProfile.js';
+import { User } from '../../models/User.js';
+import { Wallet } from '../../models/Wallet.js';
+import { inTransaction } from '../../platform/transaction.js';
+import { usesTestMoney } from '../../providers/payments/index.js';
+import { refreshListing } from '../earners/listing.js';
+import { toPerson } from './people.js';
+import { assertAllowedWording } from './wording.js';
+
+export function createAccount(fields) {
+  return inTransaction(async () => {
+    const user = await User.create(fields);
+    await Wallet.create({ _id: user._id });
+    return user.toObject();
+  });
+}
+
+export async function describeAccount({ userId, deviceId }) {
+  const user = await User.findById(userId).lean();
+  const { email, timezone, country, industries, captionLanguage, twoFactor } = user;
+  return {
+    ...toPerson(user),
+    displayName: user.displayName,
+    email,
+    timezone,
+    country,
+    industries,
+    captionLanguage,
+    twoFactor,
+    onboarded: user.displayName !== '',
+    deviceId,
+    currency: settings.CURRENCY,
+    testMoney: usesTestMoney(),
+  };
+}
+
+/** Changes an account, and the copies of its fields that its earner profile keeps. */
+export function changeAccount(userId, changes) {
+  return inTransaction(async () => {
+    const user = await User.findByIdAndUpdate(userId, changes, { returnDocument: 'after' }).lean();
+    const { displayName, photoUrl, timezone, country } = user;
+    await ExpertProfile.updateOne({ _id: userId }, { displayName, photoUrl, timezone, country });
+    await refreshListing(userId);
+  });
+}
+
+export async function updateAccount(caller, changes) {
+  await assertAllowedWording({ displayName: changes.displayName });
+  await changeAccount(caller.userId, changes);
+  return describeAccount(caller);
+}

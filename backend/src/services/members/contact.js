@@ -1,0 +1,21 @@
+import { Block } from '../../models/Block.js';
+import { User } from '../../models/User.js';
+import { forbidden, notFound } from '../../platform/errors.js';
+
+/** Refuses a call, message, booking, hire or room between two accounts that may not meet. */
+export async function assertCanContact(userId, otherId) {
+  if (userId === otherId) throw forbidden('own_account', 'That is your own account.');
+  if (!(await User.exists({ _id: otherId, state: 'active' }))) throw notFound('member');
+
+  const blocks = await Block.find({
+    $or: [
+      { blockerId: userId, blockedId: otherId },
+      { blockerId: otherId, blockedId: userId },
+    ],
+  }).lean();
+  if (blocks.some(({ blockerId }) => blockerId === userId)) {
+    throw forbidden('blocked', 'You blocked this member. Unblock them in Settings first.');
+  }
+  // Worded so that it does not tell someone that they were blocked.
+  if (blocks.length > 0) throw forbidden('unreachable', 'This member cannot be reached.');
+}

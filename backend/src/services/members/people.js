@@ -1,0 +1,16 @@
+import { User } from '../../models/User.js';
+
+/** How one member appears to another: never the address. */
+export const toPerson = ({ _id, displayName, photoUrl, state }) => ({
+  id: _id,
+  displayName: displayName || (state === 'active' ? 'New member' : 'Former member'),
+  photoUrl,
+});
+
+/** A Map from each of these ids to its person, in one query. */
+export async function peopleById(ids) {
+  const users = await User.find({ _id: { $in: [...new Set(ids)] } })
+    .select('displayName photoUrl state')
+    .lean();
+  return new Map(users.map((user) => [user._id, toPerson(user)]));
+}

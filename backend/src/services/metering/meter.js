@@ -1,0 +1,172 @@
+import { CORE_EVENTS } from '#common/events/core.js';
+import { wholeSeconds } from '#common/price.js';
+import { Meter } from '../../models/Meter.js';
+import { clock, MINUTE } from '../../platform/clock.js';
+import { newId } from '../../platform/defineModel.js';
+import { inTransaction } from '../../platform/transaction.js';
+import { signal } from '../../realtime/events.js';
+import { postEntry } from '../wallet/ledger.js';
+import { adjustWallet, findWallet, insufficientFunds } from '../wallet/wallets.js';
+import {
+  activeMs,
+  closeOut,
+  countFreeHolds,
+  coveredMinutes,
+  coveredSeconds,
+  extraHolds,
+  timeAtReading,
+  walletChangeFor,
+} from './meterMath.js';
+import { billableUntil } from './seats.js';
+import { settlementRows } from './settlementRows.js';
+
+export const findMeter = (id) => Meter.findById(id).lean();
+
+/** A meter as both sides see it. */
+export function toMeterView(meter) {
+  const { sessionId, kind, state, revision, payerId, payeeId, rateCents, earlierSeconds } = meter;
+  const { from, to } = meter.spans.at(-1);
+  return {
+    id: meter._id,
+    ...{ sessionId, kind, state, revision, payerId, payeeId, rateCents, earlierSeconds },
+    bankedMs: meter.receipt ? meter.receipt.seconds * 1000 : activeMs(meter, to ?? from),
+    runningSince: state === 'running' ? from : null,
+    coveredMinutes: coveredMinutes(meter),
+    freeMinutesHeld: countFreeHolds(meter.holds),
+    receipt: meter.receipt ?? null,
+  };
+}
+
+async function store(meter) {
+  meter.revision += 1;
+  if (meter.state === 'running') meter.nextMinuteAt = timeAtReading(meter, coveredSeconds(meter));
+  else delete meter.nextMinuteAt;
+  await Meter.replaceOne({ _id: meter._id }, meter, { upsert: true });
+  return toMeterView(meter);
+}
+
+async function storeAndTell(meter) {
+  const view = await store(meter);
+  const event = { type: CORE_EVENTS.meterChanged, sessionId: meter.sessionId, payload: view };
+  signal([meter.payerId, meter.payeeId], event);
+  return view;
+}
+
+/** Reserves what the meter needs to read `seconds`, and returns whether the funds reached. */
+async function reserveThrough(meter, seconds) {
+  if (coveredSeconds(meter) >= seconds) return true;
+  const holds = extraHolds(meter, await findWallet(meter.payerId), seconds);
+  if (holds.length > 0) {
+    await adjustWallet(meter.payerId, walletChangeFor(holds, meter.rateCents, 1));
+    meter.holds.push(...holds);
+  }
+  return coveredSeconds(meter) >= seconds;
+}
+
+const reserveCurrentMinute = (meter) =>
+  reserveThrough(meter, wholeSeconds(activeMs(meter, clock.now())) + 1);
+
+async function run(meter) {
+  meter.state = 'running';
+  meter.spans.push({ from: clock.now() });
+  if (!(await reserveCurrentMinute(meter))) throw insufficientFunds();
+}
+
+/** Ends the running span at `at`. A process that was down may have minutes to reserve first. */
+async function halt(meter, at) {
+  await reserveThrough(meter, wholeSeconds(activeMs(meter, at)));
+  const span = meter.spans.at(-1);
+  const fundedUntil = timeAtReading(meter, coveredSeconds(meter));
+  span.to ??= new Date(Math.max(span.from, Math.min(at, fundedUntil)));
+}
+
+async function settle(meter, endAt) {
+  await halt(meter, endAt);
+  const { receipt, release } = closeOut(meter, endAt);
+  const rows = settlementRows(meter, receipt);
+  await postEntry({ key: `meter:${meter._id}`, sessionId: meter.sessionId, rows, release });
+  const endedAt = new Date(Math.max(meter.createdAt, Math.min(endAt, meter.spans.at(-1).to)));
+  Object.assign(meter, { state: 'settled', receipt, endedAt });
+}
+
+function newMeter({ sessionId, id = sessionId, earlierSeconds = 0, ...terms }) {
+  const { kind, payerId, payeeId, rateCents } = terms;
+  const fresh = { revision: 0, spans: [], holds: [], createdAt: clock.now() };
+  return { _id: id, sessionId, kind, payerId, payeeId, rateCents, earlierSeconds, ...fresh };
+}
+
+async function stopTime({ sessionId, payerId, payeeId }, { actorId, at }) {
+  const heardUntil = await billableUntil({ sessionId, userIds: [payerId, payeeId], actorId });
+  return at < heardUntil ? at : heardUntil;
+}
+
+// Applies `change` to a meter in one of these states, and leaves any other as it is.
+function changeMeter(id, states, change) {
+  return inTransaction(async () => {
+    const meter = await findMeter(id);
+    if (!states.includes(meter?.state)) return meter && toMeterView(meter);
+    await change(meter);
+    return storeAndTell(meter);
+  });
+}
+
+/**
+ * Starts billing `{ kind, sessionId, payerId, payeeId, rateCents }`, or refuses with a 402. The
+ * meter's `id` is the session's unless given. A room visit passes the last visit's
+ * `receipt.seconds` as `earlierSeconds`. This and the three below return the meter's view.
+ */
+export function openMeter(terms) {
+  return inTransaction(async () => {
+    const meter = newMeter(terms);
+    await run(meter);
+    return storeAndTell(meter);
+  });
+}
+
+/** `ending` is `{ actorId?, at? }`: who asked, and a latest time. A dropped side makes it earlier. */
+export const pauseMeter = (id, ending = {}) =>
+  changeMeter(id, ['running'], async (meter) => {
+    await halt(meter, await stopTime(meter, ending));
+    meter.state = 'paused';
+  });
+
+export const resumeMeter = (id) => changeMeter(id, ['paused'], run);
+
+/** Charges once, however often and from wherever it is called. Null when no meter was opened. */
+export const settleMeter = (id, ending = {}) =>
+  changeMeter(id, ['running', 'paused'], async (meter) =>
+    settle(meter, await stopTime(meter, ending)),
+  );
+
+/** Opens and settles a meter of exactly one minute, for a chat window. */
+export function chargeOneMinute(terms) {
+  return inTransaction(async () => {
+    const meter = newMeter({ id: newId(), ...terms });
+    await run(meter);
+    await settle(meter, new Date(+meter.spans[0].from + MINUTE));
+    return store(meter);
+  });
+}
+
+/** Reserves the minute that has just started. When funds have run out, calls `end(meter)`. */
+export function reserveDueMinute(id, end) {
+  return inTransaction(async () => {
+    const meter = await Meter.findOne({ _id: id, nextMinuteAt: { $lte: clock.now() } }).lean();
+    if (!meter) return;
+    const funded = await reserveCurrentMinute(meter);
+    await storeAndTell(meter);
+    if (!funded) await end(meter);
+  });
+}
+
+/** Whether one of the two is paying the other in a call, room or work session right now. */
+export async function sharesLiveMeter(userId, otherId) {
+  const live = { $in: ['running', 'paused'] };
+  const found = await Meter.exists({
+    $or: [
+      { payerId: userId, state: live, payeeId: otherId },
+      { payerId: otherId, state: live, payeeId: userId },
+    ],
+  }).hint({ payerId: 1, state: 1 });
+  return Boolean(found);
+}

@@ -1,0 +1,76 @@
+import {
+  billableMinutes,
+  METER_POLICIES,
+  priceSession,
+  secondsCoveredBy,
+  wholeSeconds,
+} from '#common/price.js';
+import { freeMinutesIn, monthOf, spendableCentsOf } from '../wallet/wallets.js';
+
+const FROM_WALLET = 'wallet';
+
+/** Time on the meter at `until`: earlier visits included, pauses left out. */
+export function activeMs({ earlierSeconds, spans }, until) {
+  const lengthOf = ({ from, to }) => Math.max(0, Math.min(to ?? until, until) - from);
+  return spans.reduce((total, span) => total + lengthOf(span), earlierSeconds * 1000);
+}
+
+/** When the meter reads `seconds`, supposing that its last span goes on. */
+export function timeAtReading({ earlierSeconds, spans }, seconds) {
+  let remainingMs = (seconds - earlierSeconds) * 1000;
+  for (const { from, to } of spans.slice(0, -1)) {
+    if (remainingMs < to - from) return new Date(+from + remainingMs);
+    remainingMs -= to - from;
+  }
+  return new Date(+spans.at(-1).from + remainingMs);
+}
+
+export const coveredMinutes = ({ kind, earlierSeconds, holds }) =>
+  billableMinutes(kind, earlierSeconds) + holds.length;
+
+export const coveredSeconds = (meter) => secondsCoveredBy(meter.kind, coveredMinutes(meter));
+
+export const countFreeHolds = (holds) => holds.filter((hold) => hold !== FROM_WALLET).length;
+
+/** The holds that take the meter to `seconds`, or as far as the wallet reaches. */
+export function extraHolds(meter, wallet, seconds) {
+  const { kind, rateCents } = meter;
+  const holds = [];
+  const held = (source) => holds.filter((hold) => hold === source).length;
+  for (let minute = coveredMinutes(meter); minute < billableMinutes(kind, seconds); minute += 1) {
+    const month = monthOf(timeAtReading(meter, secondsCoveredBy(kind, minute)));
+    if (METER_POLICIES[kind].usesFreeMinutes && freeMinutesIn(wallet, month) > held(month)) {
+      holds.push(month);
+    } else if (spendableCentsOf(wallet) >= (held(FROM_WALLET) + 1) * rateCents) {
+      holds.push(FROM_WALLET);
+    } else break;
+  }
+  return holds;
+}
+
+/** What taking (`sign` 1) or giving back (`sign` -1) these holds does to a wallet. */
+export function walletChangeFor(holds, rateCents, sign) {
+  const change = { reservedCents: 0, freeMinutesUsed: {} };
+  for (const hold of holds) {
+    if (hold === FROM_WALLET) change.reservedCents += sign * rateCents;
+    else change.freeMinutesUsed[hold] = (change.freeMinutesUsed[hold] ?? 0) + sign;
+  }
+  return change;
+}
+
+/** The receipt for a meter that ends at `endAt`, and the wallet change that ends its holds. */
+export function closeOut(meter, endAt) {
+  const { kind, rateCents, earlierSeconds, holds } = meter;
+  const seconds = Math.min(wholeSeconds(activeMs(meter, endAt)), coveredSeconds(meter));
+  const used = billableMinutes(kind, seconds) - billableMinutes(kind, earlierSeconds);
+  const terms = { kind, rateCents, seconds, earlierSeconds };
+  const freeMinutes = countFreeHolds(holds.slice(0, used));
+  return {
+    receipt: { ...terms, ...priceSession({ ...terms, freeMinutes }) },
+    // Reserved money all comes back, since the charge takes its place. Used free minutes do not.
+    release: {
+      reservedCents: walletChangeFor(holds, rateCents, -1).reservedCents,
+      freeMinutesUsed: walletChangeFor(holds.slice(used), rateCents, -1).freeMinutesUsed,
+    },
+  };
+}

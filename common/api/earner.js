@@ -1,0 +1,72 @@
+import { z } from 'zod';
+import { COUNTRIES } from '../countries.js';
+import { cents, id, industry, language, line, paragraphs, rateCents, setOf } from './fields.js';
+
+export const MAX_PHOTO_BYTES = 15 * 1024 * 1024;
+const COUNTRY_MESSAGE = 'Choose a country by its two-letter code, such as US.';
+
+/** The rules of a profile's fields, for the form, the route and the roster import. */
+export const earnerFields = {
+  rateCents,
+  headline: line({ min: 1, max: 100, label: 'a headline' }),
+  bio: paragraphs({ max: 2000, label: 'a bio' }),
+  industries: setOf(industry, 5, 'Choose up to five industries.').min(1, 'Choose an industry.'),
+  skills: setOf(line({ min: 1, max: 40, label: 'a skill' }), 15, 'List up to 15 skills.'),
+  languages: setOf(language, 10, 'Choose up to ten languages.'),
+  country: z.string(COUNTRY_MESSAGE).trim().toUpperCase().pipe(z.enum(COUNTRIES, COUNTRY_MESSAGE)),
+};
+
+const earner = z.object({
+  id,
+  displayName: z.string(),
+  photoUrl: z.string().nullable(),
+  rateCents: cents.nullable(),
+  headline: z.string(),
+  bio: z.string(),
+  industries: z.array(z.string()),
+  skills: z.array(z.string()),
+  languages: z.array(z.string()),
+  country: z.string().nullable(),
+  available: z.boolean(),
+  hasPayoutAccount: z.boolean(),
+  verified: z.boolean(),
+  listed: z.boolean(),
+  avgRating: z.number().nullable(),
+  reviewCount: z.int(),
+  obstacle: z
+    .object({ code: z.string(), message: z.string() })
+    .nullable()
+    .describe('What still keeps this profile out of Discover.'),
+});
+
+export const earnerApi = {
+  getEarner: { method: 'get', path: '/me/earner', summary: 'Your earner profile', reply: earner },
+  updateEarner: {
+    method: 'patch',
+    path: '/me/earner',
+    summary: 'Change your rate, profile or country',
+    body: z.object(earnerFields).partial(),
+    reply: earner,
+  },
+  setAvailability: {
+    method: 'put',
+    path: '/me/earner/availability',
+    summary: 'Switch whether members can call you',
+    body: z.object({ available: z.boolean() }),
+    reply: earner,
+  },
+  createPayoutAccount: {
+    method: 'post',
+    path: '/me/earner/payout-account',
+    summary: 'Set up the account that payouts go to',
+    reply: earner.extend({
+      onboardingUrl: z.url().optional().describe('Where the payment service asks for details.'),
+    }),
+  },
+  getEarnerRules: {
+    method: 'get',
+    path: '/earner-rules',
+    summary: 'The country whitelist and the banned terms',
+    reply: z.object({ countries: z.array(z.string()), bannedTerms: z.array(z.string()) }),
+  },
+};
