@@ -2,10 +2,14 @@ export const MIN_RATE_CENTS = 25;
 export const MAX_RATE_CENTS = 10_000;
 export const RATE_RANGE_MESSAGE = 'Enter a rate of 0.25–100, with at most two decimals.';
 
-// A sign or code may stand on either side. Three digits after a separator could be
-// thousands or decimals, so they match nothing.
-const TYPED_AMOUNT =
-  /^(?:\p{L}{0,3}\p{Sc}|\p{L}{3})?\s*(\d{1,3}(?:\s\d{3})+|\d*)(?:\s*[.,]\s*(\d{0,2}))?\s*(?:\p{Sc}|\p{L}{3})?$/u;
+// A currency's sign may stand on either side, and its code in front. The cent sign is left out,
+// since "50¢" is not 50.00. Three digits after a separator could be thousands or decimals, so they
+// match nothing.
+const SIGN = '(?!¢)\\p{Sc}';
+const TYPED_AMOUNT = new RegExp(
+  `^(?:[a-z]{0,3}${SIGN}|[a-z]{3})?\\s*(\\d{1,3}(?:\\s\\d{3})+|\\d*)(?:\\s*[.,]\\s*(\\d{0,2}))?\\s*(?:${SIGN})?$`,
+  'iu',
+);
 const MAX_TYPED_LENGTH = 24;
 
 /** Cents from an amount as people type it ("14,99", " $ 5 "), or null when it is unclear. */

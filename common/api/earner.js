@@ -1,6 +1,16 @@
 import { z } from 'zod';
 import { COUNTRIES } from '../countries.js';
-import { cents, id, industry, language, line, paragraphs, rateCents, setOf } from './fields.js';
+import {
+  cents,
+  id,
+  idParams,
+  industry,
+  language,
+  line,
+  paragraphs,
+  rateCents,
+  setOf,
+} from './fields.js';
 
 export const MAX_PHOTO_BYTES = 15 * 1024 * 1024;
 const COUNTRY_MESSAGE = 'Choose a country by its two-letter code, such as US.';
@@ -39,6 +49,8 @@ const earner = z.object({
     .describe('What still keeps this profile out of Discover.'),
 });
 
+const photo = z.object({ photoUrl: z.string().nullable() });
+
 export const earnerApi = {
   getEarner: { method: 'get', path: '/me/earner', summary: 'Your earner profile', reply: earner },
   updateEarner: {
@@ -62,6 +74,24 @@ export const earnerApi = {
     reply: earner.extend({
       onboardingUrl: z.url().optional().describe('Where the payment service asks for details.'),
     }),
+  },
+  uploadPhoto: {
+    method: 'put',
+    path: '/me/photo',
+    summary: 'Set your photo, sent as the form field `photo`',
+    consumes: 'multipart/form-data',
+    reply: photo,
+  },
+  removePhoto: { method: 'delete', path: '/me/photo', summary: 'Remove your photo', reply: photo },
+  getPhoto: {
+    method: 'get',
+    path: '/photos/:id',
+    summary: 'A profile photo, by the address that a card gives',
+    access: 'public',
+    // Scrolling a list asks for many at once.
+    requestsPerMinute: 12_000,
+    params: idParams,
+    produces: 'image/webp',
   },
   getEarnerRules: {
     method: 'get',

@@ -45,12 +45,12 @@ const parameterCount = (route) => route.path.split(':').length;
 export async function createApiRouter({ onReply }) {
   const router = express.Router();
   const forMembers = [requireSignIn, limitAccount(settings.API_RATE_LIMIT)];
-  const forAnyone = [limitAddress(settings.API_RATE_LIMIT)];
+  const forAnyone = (route) => limitAddress(route.requestsPerMinute ?? settings.API_RATE_LIMIT);
   const routes = (await loadLists('routes')).sort((a, b) => parameterCount(a) - parameterCount(b));
   for (const route of routes) {
     router[route.method](
       route.path,
-      route.access === 'public' ? forAnyone : forMembers,
+      route.access === 'public' ? forAnyone(route) : forMembers,
       route.guards,
       bodyParsers(route),
       toHandler(route, onReply),

@@ -17,7 +17,7 @@ export const requiredInProduction = [
 ];
 
 export default {
-  PORT: count(0).max(65_535).default(4000),
+  PORT: count(0).max(65_535).default(3000),
   HOST: z.string().optional(),
   PUBLIC_URL: z
     .url({ protocol: /^https?$/ })

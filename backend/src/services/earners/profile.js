@@ -1,0 +1,81 @@
+import { ExpertProfile } from '../../models/ExpertProfile.js';
+import { User } from '../../models/User.js';
+import { forbidden } from '../../platform/errors.js';
+import { inTransaction } from '../../platform/transaction.js';
+import { payments } from '../../providers/payments/index.js';
+import { changeAccount } from '../members/accounts.js';
+import { assertAllowedWording, listBannedTerms } from '../members/wording.js';
+import {
+  findListingObstacle,
+  findObstacle,
+  listAllowedCountries,
+  refreshListing,
+  startsVerified,
+} from './listing.js';
+
+/** The stored profile, or a blank one that is not stored until something is saved. */
+async function loadProfile(userId) {
+  const stored = await ExpertProfile.findById(userId);
+  if (stored) return stored;
+  const { displayName, photoUrl, timezone, country } = await User.findById(userId).lean();
+  const copied = { displayName, photoUrl, timezone, country };
+  return new ExpertProfile({ _id: userId, ...copied, verified: startsVerified() });
+}
+
+function saveProfile(userId, changes) {
+  return inTransaction(async () => {
+    await (await loadProfile(userId)).set(changes).save();
+    await refreshListing(userId);
+  });
+}
+
+export async function describeEarner(userId) {
+  const profile = (await loadProfile(userId)).toObject();
+  const { displayName, photoUrl, country, rateCents, headline, bio, industries } = profile;
+  const { skills, languages, available, verified, listed, avgRating, reviewCount } = profile;
+  return {
+    ...{ id: userId, displayName, photoUrl, country, rateCents, headline, bio, industries },
+    ...{ skills, languages, available, verified, listed, avgRating, reviewCount },
+    hasPayoutAccount: Boolean(profile.payoutAccountId),
+    obstacle: await findListingObstacle(profile),
+  };
+}
+
+export async function updateProfile(userId, { country, ...changes }) {
+  const { headline, bio, skills } = changes;
+  await assertAllowedWording({ headline, bio, skills });
+  await inTransaction(async () => {
+    if (country) await changeAccount(userId, { country });
+    await saveProfile(userId, changes);
+  });
+  return describeEarner(userId);
+}
+
+export async function switchAvailability(userId, available) {
+  const obstacle = available && (await findListingObstacle(await loadProfile(userId)));
+  if (obstacle) throw forbidden(obstacle.code, obstacle.message);
+  await saveProfile(userId, { available });
+  return describeEarner(userId);
+}
+
+export async function setUpPayoutAccount(userId) {
+  const profile = await loadProfile(userId);
+  const obstacle = await findObstacle(profile);
+  if (obstacle && obstacle.code !== 'payout_account_missing') {
+    throw forbidden(obstacle.code, obstacle.message);
+  }
+  const { email } = await User.findById(userId).lean();
+  // The key is the same each time, so asking again reopens the one account.
+  const { accountId, onboardingUrl } = await payments().createConnectedAccount({
+    idempotencyKey: `payout-account:${userId}`,
+    userId,
+    email,
+    country: profile.country,
+  });
+  await saveProfile(userId, { payoutAccountId: accountId });
+  return { ...(await describeEarner(userId)), onboardingUrl };
+}
+
+export async function describeEarnerRules() {
+  return { countries: await listAllowedCountries(), bannedTerms: await listBannedTerms() };
+}
