@@ -1,0 +1,37 @@
+import { expect, expectAccessible, test } from './support/index.js';
+
+test('a link opens signed in, from compressed files that the browser may keep', async ({
+  server,
+  openAs,
+}) => {
+  const scripts = [];
+  const page = await openAs(await server.member(), {
+    path: '/account',
+    beforeLoad: (opened) =>
+      opened.on('response', (response) => {
+        if (response.request().resourceType() === 'script') scripts.push(response.headers());
+      }),
+  });
+  await expect(page.getByText('Maya Member')).toBeVisible();
+  await expectAccessible(page);
+
+  expect(scripts.length).toBeGreaterThan(0);
+  for (const headers of scripts) {
+    expect(headers['content-encoding']).toBe('br');
+    expect(headers['cache-control']).toContain('immutable');
+  }
+});
+
+test('a link survives sign-in, and an uncaught error is noticed', async ({
+  page,
+  signIn,
+  pageProblems,
+}) => {
+  await page.goto('/account');
+  await signIn(page, { email: 'ada@example.com', name: 'Ada Byron' });
+  await expect(page.getByText('Ada Byron')).toBeVisible();
+
+  await page.evaluate(() => void Promise.reject(new Error('planted')));
+  await expect.poll(() => pageProblems).toEqual([expect.stringContaining('planted')]);
+  pageProblems.length = 0;
+});

@@ -1,0 +1,25 @@
+import { defineConfig } from '@playwright/test';
+import { PHONE } from './e2e/support/viewports.js';
+import { chromiumLaunchOptions } from './scripts/setup/browser.js';
+
+export default defineConfig({
+  testDir: 'e2e',
+  // The server runs inside the worker as it is, without Playwright's compile step.
+  build: { external: ['**/backend/**', '**/common/**', '**/scripts/**'] },
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  reportSlowTests: null,
+  use: {
+    launchOptions: chromiumLaunchOptions(),
+    viewport: PHONE,
+    locale: 'en-US',
+    timezoneId: 'UTC',
+    permissions: ['camera', 'microphone', 'notifications'],
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+  },
+});
