@@ -4,6 +4,7 @@ export const BOOKING_NOTICE_MINUTES = 15;
 export const BOOKING_HORIZON_DAYS = 60;
 export const LATE_CANCEL_MINUTES = 60;
 export const MAX_CALENDAR_BYTES = 10 * 1024 * 1024;
+export const TOO_LARGE_MESSAGE = `This calendar is larger than ${MAX_CALENDAR_BYTES / 2 ** 20} MB.`;
 export const MAX_RANGES_A_DAY = 4;
 export const MAX_PHONE_BUSY_TIMES = 1000;
 

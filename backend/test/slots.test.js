@@ -5,7 +5,8 @@ import fc from 'fast-check';
 import { schedulingApi } from '#common/api/scheduling.js';
 import { minutesOfDay, parseTimeOfDay, WEEKDAYS } from '#common/scheduling.js';
 import { freeSlots } from '../src/services/scheduling/time/freeSlots.js';
-import { DAY, HOUR, MINUTE, overlaps } from '../src/services/scheduling/time/intervals.js';
+import { DAY, HOUR, MINUTE } from '../src/platform/clock.js';
+import { overlaps } from '../src/services/scheduling/time/intervals.js';
 import { minuteText } from './support/calendars.js';
 
 const NEW_YORK = 'America/New_York';

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import {
   BOOKING_DURATIONS,
+  MAX_CALENDAR_BYTES,
   MAX_PHONE_BUSY_TIMES,
   MAX_RANGES_A_DAY,
   parseTimeOfDay,
@@ -38,7 +39,7 @@ const hoursRange = z
     error: 'End after the start. Put hours after midnight on the next day.',
   });
 
-const hoursOfDay = z
+export const hoursOfDay = z
   .array(hoursRange)
   .max(MAX_RANGES_A_DAY, `Use at most ${MAX_RANGES_A_DAY} ranges a day.`)
   .overwrite((ranges) => [...ranges].sort((a, b) => a.from.localeCompare(b.from)))
@@ -81,6 +82,7 @@ const source = z.object({
   label: z.string().describe('A host or a file name. The private address is never sent back.'),
   syncedAt: instant.describe('When the copy in use was read.'),
   problem: z.string().nullable().describe('Why the latest refresh failed.'),
+  thisDevice: z.boolean().describe('True for the phone that the caller is using.'),
 });
 
 const calendar = hours.extend({
@@ -132,6 +134,8 @@ export const schedulingApi = {
     method: 'post',
     path: '/calendar/import',
     summary: 'Take busy times from a text/calendar body. It replaces the file of the same name.',
+    consumes: 'text/calendar',
+    maxBodyBytes: MAX_CALENDAR_BYTES,
     query: z.object({
       name: line({ min: 1, max: 255, label: 'a file name' }).default('Uploaded file'),
     }),
@@ -148,6 +152,7 @@ export const schedulingApi = {
     method: 'put',
     path: '/calendar/phone',
     summary: 'Replace the busy times from the phone’s own calendars',
+    maxBodyBytes: 128 * MAX_PHONE_BUSY_TIMES,
     body: z.object({ items: z.array(period).max(MAX_PHONE_BUSY_TIMES) }),
     reply: source,
   },
@@ -173,7 +178,8 @@ export const schedulingApi = {
   readFeed: {
     method: 'get',
     path: '/calendar/feed.ics',
-    summary: 'The private feed, as text/calendar',
+    summary: 'The private feed of bookings',
+    produces: 'text/calendar',
     access: 'public',
     query: z.object({ token: z.string().max(100) }),
   },

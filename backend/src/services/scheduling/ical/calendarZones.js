@@ -1,5 +1,5 @@
 import { timezone } from '#common/api/fields.js';
-import { MINUTE } from '../time/intervals.js';
+import { MINUTE } from '../../../platform/clock.js';
 import { namedZone } from '../time/wallClock.js';
 import { unreadable } from './CalendarProblem.js';
 import { windowsZone } from './parseComponents.js';

@@ -1,4 +1,5 @@
-import { DAY, mergeIntervals } from '../time/intervals.js';
+import { DAY } from '../../../platform/clock.js';
+import { mergeIntervals } from '../time/intervals.js';
 import { startOfWallDay, toInstant, toWall } from '../time/wallClock.js';
 import { CalendarProblem, tooComplex, unreadable } from './CalendarProblem.js';
 import { calendarZones } from './calendarZones.js';
@@ -7,6 +8,7 @@ import { recurrences } from './recurrences.js';
 
 const REPEATS_AHEAD_MS = 2 * 366 * DAY;
 const MAX_OCCURRENCES = 200_000;
+const MAX_KEPT = 25_000;
 
 const NO_ZONE = () => 0;
 
@@ -88,6 +90,13 @@ function* busyTimesOf(calendar, horizon) {
   }
 }
 
+/** The oldest history gives way to the limit, but nothing that is still to come. */
+function latestOf(intervals, now) {
+  const merged = mergeIntervals(intervals);
+  if (merged.at(-MAX_KEPT - 1)?.end > now - DAY) throw tooComplex();
+  return merged.slice(-MAX_KEPT);
+}
+
 /**
  * The busy times in iCalendar text. `fixed` are instants. `floating` are wall times (all-day
  * events, and times with no zone), which fall wherever the owner lives when they are looked up.
@@ -101,7 +110,7 @@ export function extractBusyTimes({ text, now }) {
       if (fixed.length + floating.length > MAX_OCCURRENCES) throw tooComplex();
     }
   }
-  return { fixed: mergeIntervals(fixed), floating: mergeIntervals(floating) };
+  return { fixed: latestOf(fixed, now), floating: latestOf(floating, now) };
 }
 
 /** The reader thread's entry. An error loses its class and code between threads. */

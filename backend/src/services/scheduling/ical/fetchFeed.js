@@ -2,7 +2,7 @@ import { lookup } from 'node:dns/promises';
 import { once } from 'node:events';
 import https from 'node:https';
 import ipaddr from 'ipaddr.js';
-import { MAX_CALENDAR_BYTES } from '#common/scheduling.js';
+import { MAX_CALENDAR_BYTES, TOO_LARGE_MESSAGE } from '#common/scheduling.js';
 import { CalendarProblem } from './CalendarProblem.js';
 
 const MAX_REDIRECTS = 4;
@@ -54,8 +54,7 @@ async function readBody(response) {
   for await (const chunk of response) {
     bytes += chunk.length;
     if (bytes > MAX_CALENDAR_BYTES) {
-      const message = `This calendar is larger than ${MAX_CALENDAR_BYTES / 2 ** 20} MB.`;
-      throw new CalendarProblem('calendar_too_large', message);
+      throw new CalendarProblem('calendar_too_large', TOO_LARGE_MESSAGE);
     }
     chunks.push(chunk);
   }

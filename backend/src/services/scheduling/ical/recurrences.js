@@ -1,5 +1,5 @@
 import { RRuleTemporal } from 'rrule-temporal';
-import { DAY } from '../time/intervals.js';
+import { DAY } from '../../../platform/clock.js';
 import { toWall } from '../time/wallClock.js';
 import { tooComplex, unreadable } from './CalendarProblem.js';
 import { readTime } from './parseComponents.js';

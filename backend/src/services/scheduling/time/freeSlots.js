@@ -1,5 +1,6 @@
 import { minutesOfDay, SLOT_MINUTES, WEEKDAYS } from '#common/scheduling.js';
-import { DAY, mergeIntervals, MINUTE } from './intervals.js';
+import { DAY, MINUTE } from '../../../platform/clock.js';
+import { mergeIntervals } from './intervals.js';
 import { namedZone, startOfWallDay, toInstants, toWall } from './wallClock.js';
 
 /** One local day's hours as instants. `day` is the wall time of its midnight. */

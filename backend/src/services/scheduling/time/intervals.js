@@ -1,9 +1,5 @@
 // An interval is `{ start, end }` in epoch milliseconds, with the end left out.
 
-export const MINUTE = 60_000;
-export const HOUR = 60 * MINUTE;
-export const DAY = 24 * HOUR;
-
 export const overlaps = (a, b) => a.start < b.end && b.start < a.end;
 
 export const intervalOf = ({ startAt, endAt }) => ({

@@ -2,7 +2,7 @@
 // in UTC. Its days all have 24 hours, and the server's own zone never enters.
 import { tzOffset } from '@date-fns/tz';
 import { LRUCache } from 'lru-cache';
-import { DAY, MINUTE } from './intervals.js';
+import { DAY, MINUTE } from '../../../platform/clock.js';
 
 const exactOffset = (zone, instant) => Math.round(tzOffset(zone, new Date(instant)) * MINUTE);
 

@@ -1,0 +1,36 @@
+import { ExpertProfile } from '../../models/ExpertProfile.js';
+import { Schedule } from '../../models/Schedule.js';
+import { clock } from '../../platform/clock.js';
+import { forbidden } from '../../platform/errors.js';
+import { accountZone } from './busyTimes.js';
+import { changeFreeTime } from './nextBookable.js';
+import { listSources } from './sources.js';
+import { namedZone, toWall } from './time/wallClock.js';
+
+export async function describeCalendar({ userId, deviceId }) {
+  const [schedule, { timezone }, profile, sources] = await Promise.all([
+    Schedule.findById(userId).lean(),
+    accountZone(userId),
+    ExpertProfile.exists({ _id: userId }),
+    listSources({ userId, deviceId }),
+  ]);
+  const wallNow = toWall(clock.now().getTime(), namedZone(timezone));
+  const today = new Date(wallNow).toISOString().slice(0, 10);
+  return {
+    timezone,
+    isEarner: Boolean(profile),
+    weeklyHours: schedule?.weeklyHours ?? {},
+    daysOff: (schedule?.daysOff ?? []).filter((day) => day >= today).sort(),
+    sources,
+    hasFeed: Boolean(schedule?.feedTokenHash),
+  };
+}
+
+export async function replaceHours(caller, hours) {
+  const _id = caller.userId;
+  if (!(await ExpertProfile.exists({ _id }))) {
+    throw forbidden('not_an_earner', 'Set up your profile in Earn before you set hours.');
+  }
+  await changeFreeTime([_id], () => Schedule.updateOne({ _id }, hours));
+  return describeCalendar(caller);
+}

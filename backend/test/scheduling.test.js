@@ -1,0 +1,395 @@
+import assert from 'node:assert/strict';
+import { after, before, describe, test } from 'node:test';
+import { WEEKDAYS } from '#common/scheduling.js';
+import { settings } from '../src/config/settings.js';
+import { Block } from '../src/models/Block.js';
+import { Booking } from '../src/models/Booking.js';
+import { CalendarSource } from '../src/models/CalendarSource.js';
+import { Event } from '../src/models/Event.js';
+import { ExpertProfile } from '../src/models/ExpertProfile.js';
+import { onClosure } from '../src/personalData/scheduling.js';
+import { DAY, HOUR, MINUTE } from '../src/platform/clock.js';
+import { log } from '../src/platform/log.js';
+import { findBookingInProgress } from '../src/services/scheduling/findBookingInProgress.js';
+import { feedNetwork, isPublicAddress } from '../src/services/scheduling/ical/fetchFeed.js';
+import { advanceBooking } from '../src/services/scheduling/reminders.js';
+import { giveSampleHours } from '../src/services/scheduling/sampleHours.js';
+import {
+  calendarOf,
+  event,
+  minuteText,
+  realCalendars,
+  startFeedServer,
+} from './support/calendars.js';
+import { eventually } from './support/eventually.js';
+import { startTestServer } from './support/testServer.js';
+
+let server;
+let feed;
+before(async () => {
+  feed = await startFeedServer();
+  server = await startTestServer({ startAt: '2027-01-04T00:00:00Z' });
+});
+after(async () => {
+  await server.stop();
+  feed.close();
+});
+
+const weeklyHours = Object.fromEntries(WEEKDAYS.map((day) => [day, [{ from: '9', to: '17' }]]));
+
+/** An hour of the UTC day that is `days` from the clock's. */
+const at = (days, hour) =>
+  new Date((Math.floor(server.clock.now() / DAY) + days) * DAY + hour * HOUR);
+const stamp = (date) => date.toISOString().replace(/[-:]|\.\d+/g, '');
+const meeting = (start, ...more) =>
+  calendarOf(event(`DTSTART:${stamp(start)}`, 'DURATION:PT1H', 'SUMMARY:Dentist', ...more));
+
+async function expertWithHours(fields) {
+  const expert = await server.earner(fields);
+  await expert.put('/calendar/hours', { weeklyHours }).expect(200);
+  return expert;
+}
+const pair = () => Promise.all([server.member(), expertWithHours()]);
+const book = (member, expert, startAt, more) =>
+  member.post('/bookings', {
+    expertId: expert.id,
+    startAt,
+    durationMin: 30,
+    rateCents: 200,
+    ...more,
+  });
+const booked = async (...request) => (await book(...request).expect(200)).body;
+const refusalOf = async (request) => (await request).body.error?.code;
+const upload = (account, text, query = '') =>
+  account.post(`/calendar/import${query}`).type('text/calendar').send(text);
+const nextBookable = async ({ id }) => (await ExpertProfile.findById(id)).nextBookableAt;
+
+async function isOffered(member, expert, start, query) {
+  const { body } = await member.get(`/experts/${expert.id}/slots`, query).expect(200);
+  return body.slots.includes(start.toISOString());
+}
+async function busyOf(account, from, to) {
+  const { body } = await account.get('/calendar/busy', { from, to }).expect(200);
+  return body.items.map(({ startAt, endAt }) => [minuteText(startAt), minuteText(endAt)]);
+}
+const mailsTo = async ({ email }, subject) =>
+  (await server.mailTo(email)).filter((mail) => mail.includes(`Subject: ${subject}`));
+
+describe('booking', () => {
+  test('ten requests at once for one slot make one booking', async () => {
+    const expert = await expertWithHours();
+    const members = await Promise.all(Array.from({ length: 10 }, () => server.member()));
+    const refusals = await Promise.all(
+      members.map((one) => refusalOf(book(one, expert, at(1, 9)))),
+    );
+    assert.deepEqual(refusals.filter(Boolean), Array(9).fill('slot_unavailable'));
+    assert.equal(await Booking.countDocuments({ expertId: expert.id }), 1);
+  });
+
+  test('nobody is in two bookings at once, on either side', async () => {
+    const [a, b, c] = await Promise.all([1, 2, 3].map(() => expertWithHours()));
+    const race = [
+      book(a, b, at(1, 9), { durationMin: 60 }),
+      book(a, c, at(1, 9.5)),
+      book(c, a, at(1, 9.5)),
+    ];
+    const statuses = (await Promise.all(race)).map(({ status }) => status);
+    assert.deepEqual(statuses.sort(), [200, 409, 409]);
+    assert.equal(await refusalOf(book(a, b, at(1, 9.5))), 'own_booking_overlaps');
+    await booked(a, b, at(1, 10));
+  });
+
+  test('only a time on offer, at the rate seen, with someone who may be met', async () => {
+    const [member, expert] = await pair();
+    const daysOff = [at(2, 0).toISOString().slice(0, 10)];
+    await expert.put('/calendar/hours', { weeklyHours, daysOff }).expect(200);
+    for (const start of [at(-1, 9), at(1, 8.5), at(1, 9.25), at(1, 17), at(2, 9), at(61, 9)]) {
+      assert.equal(await refusalOf(book(member, expert, start)), 'slot_unavailable');
+    }
+    await book(member, expert, at(1, 16.5), { durationMin: 60 }).expect(409);
+    const { body } = await book(member, expert, at(1, 9), { rateCents: 150 }).expect(409);
+    assert.deepEqual(body.error.quote, { rateCents: 200 });
+    assert.equal(await refusalOf(book(expert, expert, at(1, 9))), 'own_account');
+    await book(expert, member, at(1, 9)).expect(404);
+    await member.put('/calendar/hours', { weeklyHours }).expect(403);
+    await Block.create({ blockerId: expert.id, blockedId: member.id });
+    await book(member, expert, at(1, 9)).expect(403);
+    await member.get(`/experts/${expert.id}/slots`).expect(403);
+  });
+
+  test('a booking keeps the lower rate, and is in progress from five minutes early to its end', async () => {
+    const [member, expert] = await pair();
+    const start = at(1, 9);
+    await booked(member, expert, start);
+    for (const [rateCents, callRateCents] of [
+      [500, 200],
+      [120, 120],
+    ]) {
+      await ExpertProfile.updateOne({ _id: expert.id }, { rateCents });
+      assert.equal((await member.get('/bookings')).body.items[0].callRateCents, callRateCents);
+    }
+    const inProgressAt = async (minutes, memberId = member.id, expertId = expert.id) => {
+      await server.clock.advanceTo(+start + minutes * MINUTE);
+      return (await findBookingInProgress({ memberId, expertId }))?.rateCents;
+    };
+    assert.equal(await inProgressAt(-6), undefined);
+    assert.equal(await inProgressAt(-5), 200);
+    assert.equal(await inProgressAt(0, expert.id, member.id), undefined);
+    assert.equal(await inProgressAt(29), 200);
+    assert.equal(await inProgressAt(30), undefined);
+    const [past] = (await expert.get('/bookings', { when: 'past' })).body.items;
+    assert.deepEqual([past.state, past.role, past.partner.id], ['done', 'expert', member.id]);
+    assert.equal(await refusalOf(member.post(`/bookings/${past.id}/cancel`)), 'booking_over');
+  });
+
+  test('either side cancels and frees the slot, and within an hour it is logged', async (t) => {
+    const warn = t.mock.method(log, 'warn');
+    const [member, expert] = await pair();
+    const [first, second] = [at(1, 10), at(1, 10.5)];
+    const [late, early] = [
+      await booked(member, expert, first),
+      await booked(member, expert, second),
+    ];
+    await server.clock.advanceTo(first - HOUR);
+    await (await server.member()).post(`/bookings/${late.id}/cancel`).expect(404);
+
+    assert.equal((await expert.post(`/bookings/${early.id}/cancel`)).body.cancelledLate, false);
+    for (const side of [member, expert]) {
+      const { body } = await side.post(`/bookings/${late.id}/cancel`).expect(200);
+      assert.deepEqual([body.cancelledLate, body.cancelledByMe], [true, side === member]);
+    }
+    const logged = warn.mock.calls.map((call) => call.arguments[0]);
+    assert.deepEqual(logged, [{ bookingId: late.id, userId: member.id }]);
+    assert.ok(await isOffered(member, expert, first));
+  });
+
+  test('pages hold each booking once, also with the same start', async () => {
+    const [member, expert] = await pair();
+    const ids = [];
+    for (const hour of [9, 10, 10, 10, 11]) {
+      ids.unshift((await booked(member, expert, at(1, hour))).id);
+      await member.post(`/bookings/${ids[0]}/cancel`).expect(200);
+    }
+    const seen = [];
+    let cursor;
+    do {
+      const { body } = await member.get('/bookings', { when: 'past', limit: 2, cursor });
+      seen.push(...body.items.map(({ id }) => id));
+      cursor = body.nextCursor;
+    } while (cursor);
+    assert.deepEqual(seen, ids);
+  });
+
+  test('closing an account cancels its bookings on both sides and drops its calendars', async () => {
+    const [member, expert] = await pair();
+    const other = await expertWithHours();
+    await booked(member, expert, at(1, 9));
+    await booked(expert, other, at(1, 10));
+    await upload(expert, meeting(at(2, 9))).expect(200);
+    const { path } = (await expert.post('/calendar/feed')).body;
+    await onClosure(expert.id);
+    await onClosure(expert.id);
+    assert.deepEqual(await Booking.distinct('state', { partyIds: expert.id }), ['cancelled']);
+    assert.equal(await CalendarSource.countDocuments({ userId: expert.id }), 0);
+    assert.equal(await nextBookable(expert), null);
+    await server.anonymous.get(path).expect(404);
+  });
+});
+
+describe('reminders and mail', () => {
+  const remindersOf = ({ id }) => Event.countDocuments({ userId: id, type: 'booking.reminder' });
+
+  test('come 24 hours and 15 minutes before, once each, across restarts', async () => {
+    const expert = await expertWithHours();
+    const member = await server.member({ timezone: 'Asia/Tokyo' });
+    const start = at(3, 9);
+    const { id } = await booked(member, expert, start);
+    const expectReminders = async (count) => {
+      for (const side of [member, expert]) {
+        assert.equal(await remindersOf(side), count);
+        assert.equal((await mailsTo(side, 'Reminder')).length, count);
+      }
+    };
+    await server.clock.advanceTo(start - DAY - 1000);
+    await expectReminders(0);
+    const beforeReminder = await Booking.findById(id).lean();
+    await server.restart(() => server.clock.jump(60));
+    await server.clock.advance(0);
+    await advanceBooking(beforeReminder);
+    await server.restart();
+    await server.clock.advanceTo(start - 16 * MINUTE);
+    await expectReminders(1);
+
+    const socket = await member.connect();
+    await server.clock.advanceTo(start - 15 * MINUTE);
+    const { payload } = await socket.next('booking.reminder');
+    assert.equal(payload.title, 'Reminder: call with Elena Expert');
+    assert.match(payload.body, /6:00 PM GMT\+9, for 30 minutes/);
+    await server.clock.advanceTo(+start + HOUR);
+    await expectReminders(2);
+  });
+
+  test('an invitation outlasts a mail failure, and its cancellation stops the reminders', async (t) => {
+    const [member, expert] = await pair();
+    t.mock.method(log, 'error', () => {});
+    // A file cannot be written below a file.
+    const { DATA_DIR } = settings;
+    settings.DATA_DIR = import.meta.filename;
+    const { id, startAt } = await booked(member, expert, at(3, 9));
+    await server.clock.advance(0);
+    settings.DATA_DIR = DATA_DIR;
+    assert.deepEqual(await mailsTo(member, 'Booked'), []);
+    await server.clock.advance(120);
+
+    const [invitation, ...more] = await mailsTo(member, 'Booked');
+    assert.deepEqual(more, []);
+    assert.match(invitation, /text\/calendar;.*method=REQUEST/);
+    assert.ok(invitation.includes(`DTSTART:${stamp(new Date(startAt))}`));
+    assert.ok(!invitation.includes(expert.email.slice(0, 8)));
+
+    await member.post(`/bookings/${id}/cancel`).expect(200);
+    await server.clock.advanceTo(new Date(startAt) - MINUTE);
+    const [cancellation] = await mailsTo(expert, 'Cancelled');
+    assert.match(cancellation, new RegExp(`METHOD:CANCEL.*UID:${id}.*SEQUENCE:1`, 's'));
+    assert.equal(await remindersOf(member), 0);
+  });
+
+  test('the private feed lists bookings until it is replaced or revoked', async () => {
+    const [member, expert] = await pair();
+    const { id } = await booked(member, expert, at(1, 9));
+    const first = (await expert.post('/calendar/feed')).body.path;
+    const { text } = await server.anonymous.get(first).expect('Content-Type', /text\/calendar/);
+    assert.match(text, new RegExp(`UID:${id}.*SUMMARY:Call with Maya Member`, 's'));
+
+    const second = (await expert.post('/calendar/feed')).body.path;
+    await server.anonymous.get(first).expect(404);
+    await member.post(`/bookings/${id}/cancel`);
+    assert.doesNotMatch((await server.anonymous.get(second).expect(200)).text, /VEVENT/);
+    await expert.delete('/calendar/feed').expect(200);
+    await server.anonymous.get(second).expect(404);
+  });
+});
+
+describe('connected calendars', () => {
+  test('real files give their busy times, each replacing the one before', async () => {
+    const owner = await server.member();
+    await upload(owner, meeting(new Date('2020-10-28T12:00Z'))).expect(200);
+    assert.equal((await busyOf(owner, '2020-10-28T00:00Z', '2020-10-29T00:00Z')).length, 1);
+    for (const { file, text, fromUtc, toUtc, busyUtc } of realCalendars()) {
+      await upload(owner, text).expect(200);
+      assert.deepEqual(await busyOf(owner, fromUtc, toUtc), busyUtc, file);
+    }
+  });
+
+  test('an all-day event blocks the owner’s local day, wherever they move', async () => {
+    const owner = await server.member({ timezone: 'America/Los_Angeles' });
+    await upload(owner, calendarOf(event('DTSTART;VALUE=DATE:20230105'))).expect(200);
+    const busy = () => busyOf(owner, '2023-01-01T00:00:00Z', '2023-02-01T00:00:00Z');
+    assert.deepEqual(await busy(), [['2023-01-05T08:00Z', '2023-01-06T08:00Z']]);
+    await owner.patch('/me', { timezone: 'Asia/Tokyo' }).expect(200);
+    assert.deepEqual(await busy(), [['2023-01-04T15:00Z', '2023-01-05T15:00Z']]);
+  });
+
+  test('a busy event of either side hides a slot, and a transparent one hides none', async () => {
+    const [member, expert] = await pair();
+    await upload(expert, meeting(at(1, 10), 'TRANSP:TRANSPARENT')).expect(200);
+    assert.ok(await isOffered(member, expert, at(1, 10)));
+    const { body: source } = await upload(expert, meeting(at(1, 10))).expect(200);
+    await upload(expert, meeting(at(1, 12)), '?name=home.ics').expect(200);
+    const items = [{ startAt: at(1, 14), endAt: at(1, 15) }];
+    assert.ok((await member.put('/calendar/phone', { items })).body.thisDevice);
+
+    const offered = [9.5, 10, 10.5, 11, 12, 14].map((hour) =>
+      isOffered(member, expert, at(1, hour)),
+    );
+    assert.deepEqual(await Promise.all(offered), [true, false, false, true, false, false]);
+    assert.equal(await isOffered(member, expert, at(1, 9.5), { durationMin: 60 }), false);
+    await book(member, expert, at(1, 10)).expect(409);
+    assert.doesNotMatch(JSON.stringify(await CalendarSource.find().lean()), /Dentist/);
+
+    await member.delete(`/calendar/sources/${source.id}`).expect(404);
+    await expert.delete(`/calendar/sources/${source.id}`).expect(200);
+    assert.ok(await isOffered(member, expert, at(1, 10)));
+  });
+
+  test('a file that is no calendar gets a message that says so, and the last copy stays', async () => {
+    const owner = await server.member();
+    await upload(owner, meeting(at(1, 10))).expect(200);
+    for (const text of ['name,when\nDentist,Monday', '']) {
+      assert.match((await upload(owner, text).expect(400)).body.error.message, /not a calendar/);
+    }
+    assert.equal((await busyOf(owner, at(1, 0), at(2, 0))).length, 1);
+  });
+
+  test('an address is refreshed, and its last good copy outlasts a failure', async () => {
+    const owner = await server.member();
+    const [from, to, first, second] = [at(3, 0), at(4, 0), at(3, 10), at(3, 12)];
+    const state = async () => {
+      const [{ problem, syncedAt }] = (await owner.get('/calendar')).body.sources;
+      const [[start]] = await busyOf(owner, from, to);
+      return { start, problem, age: (server.clock.now() - new Date(syncedAt)) / MINUTE };
+    };
+    feed.serve(meeting(first));
+    const address = ` ${feed.url.replace('https', 'WEBCAL')}/secret.ics\n`;
+    const { body } = await owner.post('/calendar/sources', { address }).expect(200);
+    assert.doesNotMatch(JSON.stringify(body), /secret/);
+
+    feed.answer = (request, response) => response.writeHead(404).end();
+    await server.clock.advance(30 * 60);
+    const problem = 'The calendar’s server answered 404. Copy the address again.';
+    assert.deepEqual(await state(), { start: minuteText(first), problem, age: 30 });
+
+    feed.serve(meeting(second));
+    await server.clock.advance(30 * 60);
+    assert.deepEqual(await state(), { start: minuteText(second), problem: null, age: 0 });
+    await owner.delete(`/calendar/sources/${body.id}`).expect(200);
+  });
+
+  test('an address that is not public https is refused', async (t) => {
+    t.mock.method(feedNetwork, 'isAllowed', isPublicAddress);
+    const owner = await server.member();
+    const connect = (address) => refusalOf(owner.post('/calendar/sources', { address }));
+    const { connections } = feed;
+    assert.equal(await connect(feed.url), 'address_not_public');
+    assert.equal(await connect(feed.url.replace('https', 'http')), 'invalid_input');
+    assert.equal(feed.connections, connections);
+  });
+});
+
+describe('the next bookable time', () => {
+  test('follows hours, bookings, busy times and the clock', async () => {
+    await server.clock.advanceTo(at(1, 0));
+    const [member, expert] = await pair();
+    const expectNext = (time) =>
+      eventually(async () => assert.deepEqual(await nextBookable(expert), time));
+    await expectNext(at(0, 9));
+    const { id } = await booked(member, expert, at(0, 9));
+    await expectNext(at(0, 9.5));
+    await upload(expert, meeting(at(0, 9.5))).expect(200);
+    await expectNext(at(0, 10.5));
+    await member.post(`/bookings/${id}/cancel`);
+    await expectNext(at(0, 9));
+    await server.clock.advanceTo(at(0, 16.3));
+    await expectNext(at(1, 9));
+    await expert.put('/calendar/hours', { weeklyHours: {} }).expect(200);
+    await expectNext(null);
+  });
+
+  test('follows a change of time zone', async () => {
+    await server.clock.advanceTo(at(1, 0));
+    const expert = await expertWithHours();
+    await expert.patch('/me', { timezone: 'America/New_York' }).expect(200);
+    assert.deepEqual(await nextBookable(expert), at(0, 14));
+  });
+
+  test('is the first slot on offer for sample experts', async () => {
+    const member = await server.member();
+    const zones = ['Asia/Kolkata', 'America/Denver', 'Europe/Berlin'];
+    const experts = await Promise.all(zones.map((timezone) => server.earner({ timezone })));
+    await giveSampleHours(experts.map(({ id }) => id));
+    for (const expert of experts) {
+      const { body } = await member.get(`/experts/${expert.id}/slots`);
+      assert.equal((await nextBookable(expert)).toISOString(), body.slots[0]);
+    }
+  });
+});
