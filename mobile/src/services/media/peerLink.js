@@ -1,9 +1,11 @@
 import { MEDIA_SLOTS, STATE_CHANNEL, candidatesOf, fingerprintOf } from '#common/peerSignals.js';
 import { MediaStream, RTCPeerConnection } from './webrtc';
 
+const configurationFor = (ice) => ({ ...ice, bundlePolicy: 'max-bundle' });
+
 /** One RTCPeerConnection with a fixed place for microphone, camera, screen and state. */
-export function createPeerLink({ iceServers, onCandidate, onChange, onOpen, onRemoteState }) {
-  const connection = new RTCPeerConnection({ iceServers, bundlePolicy: 'max-bundle' });
+export function createPeerLink({ ice, onCandidate, onChange, onOpen, onRemoteState }) {
+  const connection = new RTCPeerConnection(configurationFor(ice));
   const channel = connection.createDataChannel(STATE_CHANNEL.label, STATE_CHANNEL.options);
   const knownCandidates = new Set();
   let remoteFingerprint = null;
@@ -39,8 +41,7 @@ export function createPeerLink({ iceServers, onCandidate, onChange, onOpen, onRe
     remoteStreams: () => remoteStreams,
     /** False when the other side has started over, as after a reload, and needs a new link. */
     canContinueWith: (sdp) => !remoteFingerprint || remoteFingerprint === fingerprintOf(sdp),
-    setIceServers: (servers) =>
-      connection.setConfiguration({ iceServers: servers, bundlePolicy: 'max-bundle' }),
+    renewIce: (renewed) => connection.setConfiguration(configurationFor(renewed)),
 
     async offer() {
       const iceRestart = slots().length > 0;

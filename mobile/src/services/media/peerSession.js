@@ -20,7 +20,7 @@ export function createPeerSession({
   sessionId,
   offers,
   localMedia,
-  getIceServers,
+  getIceConfiguration,
   sendSignal,
   sign,
   verify,
@@ -88,12 +88,12 @@ export function createPeerSession({
 
   /** TURN credentials are short-lived, so every round fetches its own. */
   async function prepareLink({ fresh }) {
-    const iceServers = await getIceServers();
+    const ice = await getIceConfiguration();
     if (closed) throw new Error('The session has closed.');
-    if (link && !fresh) return link.setIceServers(iceServers);
+    if (link && !fresh) return link.renewIce(ice);
     link?.close();
     link = createPeerLink({
-      iceServers,
+      ice,
       onCandidate: sendDescriptionSoon,
       onChange: onConnectionChange,
       onOpen: shareState,

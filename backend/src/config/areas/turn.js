@@ -1,0 +1,24 @@
+import { z } from 'zod';
+
+const turnUrl = z
+  .string()
+  .regex(
+    /^turns?:[^\s/]+$/i,
+    'List addresses such as turn:turn.example.com:3478, with commas between.',
+  );
+
+export default {
+  TURN_URLS: z
+    .string()
+    .transform((list) => list.split(/[\s,]+/).filter(Boolean))
+    .pipe(z.array(turnUrl))
+    .default([]),
+  TURN_SECRET: z.string().min(16, 'Use at least 16 characters.').optional(),
+  TURN_RELAY_ONLY: z.stringbool().default(false),
+};
+
+/** What is wrong with these settings taken together. */
+export const check = ({ TURN_URLS, TURN_SECRET, TURN_RELAY_ONLY }) => [
+  ...(TURN_URLS.length > 0 && !TURN_SECRET ? ['TURN_URLS needs TURN_SECRET'] : []),
+  ...(TURN_RELAY_ONLY && TURN_URLS.length === 0 ? ['TURN_RELAY_ONLY needs TURN_URLS'] : []),
+];

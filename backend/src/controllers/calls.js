@@ -1,0 +1,31 @@
+import * as records from '../services/calls/callRecords.js';
+import * as connecting from '../services/calls/connecting.js';
+import { hangUp } from '../services/calls/ending.js';
+import { findNotes, saveNotes } from '../services/calls/notes.js';
+import { ringExpert } from '../services/calls/ringing.js';
+import { describeIceServers } from '../services/media/iceServers.js';
+
+export const ring = ({ userId, deviceId, body: { rateCents, ...call } }) =>
+  ringExpert({ callerId: userId, callerDeviceId: deviceId, seenRateCents: rateCents, ...call });
+
+export const listCalls = ({ userId, query }) => records.listCallsOf(userId, query);
+
+export const getCurrentCall = ({ userId }) => records.describeLiveCall(userId);
+
+export const getCall = ({ userId, params }) => records.describeOwnCall(userId, params.id);
+
+export const acceptCall = ({ userId, deviceId, params }) =>
+  connecting.acceptCall({ userId, deviceId, ...params });
+
+export const declineCall = ({ userId, params }) => connecting.declineCall({ userId, ...params });
+
+export const reportMedia = ({ userId, params }) => connecting.reportMedia({ userId, ...params });
+
+export const endCall = ({ userId, params, body }) => hangUp({ userId, ...params, ...body });
+
+export const getCallNotes = ({ userId, params }) => findNotes({ userId, callId: params.id });
+
+export const saveCallNotes = ({ userId, params, body }) =>
+  saveNotes({ userId, callId: params.id, ...body });
+
+export const getIceServers = ({ userId }) => describeIceServers(userId);

@@ -1,0 +1,15 @@
+import { peerSignal, sealedCaption } from '#common/api/calls.js';
+import { CALL_EVENTS, PEER_EVENTS } from '#common/events/calls.js';
+import { relayToPartner } from '../../services/media/relay.js';
+
+const relayed = (type, payload) => ({
+  type,
+  payload,
+  inSession: true,
+  handle: (event) => relayToPartner({ ...event, type }),
+});
+
+export default [
+  relayed(PEER_EVENTS.signal, peerSignal),
+  relayed(CALL_EVENTS.caption, sealedCaption),
+];

@@ -1,0 +1,65 @@
+import { Call } from '../../models/Call.js';
+import { notFound } from '../../platform/errors.js';
+import { findPage } from '../../platform/paging.js';
+import { publish } from '../../realtime/events.js';
+import { peopleById } from '../members/people.js';
+import { findMeter, toMeterView } from '../metering/meter.js';
+import { findSeat } from '../metering/seats.js';
+
+export const CALL_KINDS = ['call', 'video'];
+
+export const involving = (userId) => ({ $or: [{ callerId: userId }, { expertId: userId }] });
+const sidesOf = (call) => [call.callerId, call.expertId];
+
+export const findCall = (id) => Call.findById(id).lean();
+
+export async function requireOwnCall(userId, id) {
+  const call = await findCall(id);
+  if (!call || !sidesOf(call).includes(userId)) throw notFound('call');
+  return call;
+}
+
+function toView(call, people, meter = null) {
+  const { kind, state, revision, rateCents, callerDeviceId, rungAt } = call;
+  const { reason = null, expertDeviceId = null, connectedAt = null, endedAt = null } = call;
+  return {
+    id: call._id,
+    ...{ kind, state, reason, revision, rateCents, callerDeviceId, expertDeviceId },
+    ...{ rungAt, connectedAt, endedAt, meter },
+    caller: people.get(call.callerId),
+    expert: people.get(call.expertId),
+    receipt: call.receipt ?? null,
+  };
+}
+
+export async function describeCall(call, meter) {
+  if (call.state === 'active') meter ??= toMeterView(await findMeter(call._id));
+  return toView(call, await peopleById(sidesOf(call)), meter);
+}
+
+/** Stores a changed call and tells both sides, inside a transaction. Returns its view. */
+export async function storeAndAnnounce(call, type, meter) {
+  call.revision += 1;
+  await Call.replaceOne({ _id: call._id }, call, { upsert: true });
+  const view = await describeCall(call, meter);
+  await publish(sidesOf(call), { type, sessionId: call._id, payload: view });
+  return view;
+}
+
+export async function findLiveCall(userId) {
+  const seat = await findSeat(userId);
+  return CALL_KINDS.includes(seat?.kind) ? findCall(seat.sessionId) : null;
+}
+
+export async function listCallsOf(userId, query) {
+  const { items, nextCursor } = await findPage(Call, involving(userId), query);
+  const people = await peopleById(items.flatMap(sidesOf));
+  return { items: items.map((call) => toView(call, people)), nextCursor };
+}
+
+export const describeOwnCall = async (userId, id) => describeCall(await requireOwnCall(userId, id));
+
+export async function describeLiveCall(userId) {
+  const call = await findLiveCall(userId);
+  return { call: call && (await describeCall(call)) };
+}

@@ -1,0 +1,61 @@
+import { RING_TIMEOUT_MS } from '#common/calls.js';
+import { CALL_EVENTS } from '#common/events/calls.js';
+import { Call } from '../../models/Call.js';
+import { Connection } from '../../models/Connection.js';
+import { clock, MINUTE } from '../../platform/clock.js';
+import { newId } from '../../platform/defineModel.js';
+import { conflict, tooManyRequests } from '../../platform/errors.js';
+import { inTransaction } from '../../platform/transaction.js';
+import { requireListedEarner } from '../earners/listing.js';
+import { assertCanContact } from '../members/contact.js';
+import { assertCanAffordMinute, assertRateUnchanged } from '../metering/quotes.js';
+import { takeSeats } from '../metering/seats.js';
+import { storeAndAnnounce } from './callRecords.js';
+
+// Ringing is free and makes an expert Busy, so it is limited.
+const MAX_MISSED_CALLS = 5;
+const MISSED_CALLS_WINDOW_MS = 10 * MINUTE;
+const RECENT_CALLS_READ = 50;
+
+async function assertNotPestering(callerId, expertId) {
+  const recent = await Call.find({ callerId }, 'expertId state rungAt')
+    .sort({ _id: -1 })
+    .limit(RECENT_CALLS_READ)
+    .lean();
+  const missed = recent.filter((call) => call.expertId === expertId && call.state === 'missed');
+  const waitMs = missed[MAX_MISSED_CALLS - 1]?.rungAt - clock.ago(MISSED_CALLS_WINDOW_MS);
+  if (waitMs > 0) throw tooManyRequests(waitMs);
+}
+
+async function agreeRate({ expertId, seenRateCents }) {
+  const profile = await requireListedEarner(expertId);
+  if (!profile.available || !(await Connection.exists({ userId: expertId }))) {
+    throw conflict(
+      'expert_offline',
+      `${profile.displayName} is offline. Send a message or book a time.`,
+    );
+  }
+  assertRateUnchanged(seenRateCents, profile.rateCents);
+  return profile.rateCents;
+}
+
+/** Rings an expert. Both are seated from now on, and the rate is locked. */
+export async function ringExpert({ callerId, callerDeviceId, expertId, kind, seenRateCents }) {
+  await assertCanContact(callerId, expertId);
+  const rateCents = await agreeRate({ callerId, expertId, seenRateCents });
+  await assertCanAffordMinute({ payerId: callerId, kind, rateCents });
+  await assertNotPestering(callerId, expertId);
+
+  return inTransaction(async () => {
+    const call = {
+      _id: newId(),
+      ...{ kind, rateCents, callerId, callerDeviceId, expertId },
+      state: 'ringing',
+      revision: 0,
+      rungAt: clock.now(),
+      givesUpAt: clock.after(RING_TIMEOUT_MS),
+    };
+    await takeSeats([callerId, expertId], { sessionId: call._id, kind, actorId: callerId });
+    return storeAndAnnounce(call, CALL_EVENTS.ringing);
+  });
+}

@@ -1,0 +1,23 @@
+import { createHmac } from 'node:crypto';
+import { settings } from '../../config/settings.js';
+import { conflict } from '../../platform/errors.js';
+import { findSeat } from '../metering/seats.js';
+
+const CREDENTIAL_SECONDS = 3600;
+
+/** coturn's `use-auth-secret` scheme. It goes by real time, because coturn checks the expiry. */
+function turnServerFor(userId) {
+  const username = `${Math.floor(Date.now() / 1000) + CREDENTIAL_SECONDS}:${userId}`;
+  const credential = createHmac('sha1', settings.TURN_SECRET).update(username).digest('base64');
+  return { urls: settings.TURN_URLS, username, credential };
+}
+
+export async function describeIceServers(userId) {
+  if (!(await findSeat(userId))) {
+    throw conflict('not_in_session', 'Start a call, room or work session first.');
+  }
+  return {
+    iceServers: settings.TURN_URLS.length > 0 ? [turnServerFor(userId)] : [],
+    iceTransportPolicy: settings.TURN_RELAY_ONLY ? 'relay' : 'all',
+  };
+}

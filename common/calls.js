@@ -1,0 +1,22 @@
+export const RING_TIMEOUT_MS = 30_000;
+export const CONNECT_TIMEOUT_MS = 30_000;
+
+export const LIVE_CALL_STATES = ['ringing', 'connecting', 'active'];
+export const isLive = (call) => LIVE_CALL_STATES.includes(call.state);
+
+/** Why a call is `missed`, and why one is `ended`. */
+export const MISSED_REASONS = ['declined', 'unanswered', 'cancelled'];
+export const ENDED_REASONS = [
+  'hung_up',
+  'no_media',
+  'connection_lost',
+  'out_of_funds',
+  'unverified',
+];
+
+/** What captions and notes are sealed for, so that an envelope cannot be reused elsewhere. */
+export const captionAddress = (callId) => ({ purpose: 'call-caption', id: callId });
+export const notesAddress = (callId) => ({ purpose: 'call-notes', id: callId });
+
+export const MAX_CAPTION_CHARACTERS = 1000;
+export const MAX_NOTES_BYTES = 512 * 1024;
