@@ -96,7 +96,10 @@ export const earnerApi = {
   getEarnerRules: {
     method: 'get',
     path: '/earner-rules',
-    summary: 'The country whitelist and the banned terms',
-    reply: z.object({ countries: z.array(z.string()), bannedTerms: z.array(z.string()) }),
+    summary: 'Every country and whether earners may live there, and the banned terms',
+    reply: z.object({
+      countries: z.array(z.object({ code: z.string(), name: z.string(), allowed: z.boolean() })),
+      bannedTerms: z.array(z.string()),
+    }),
   },
 };

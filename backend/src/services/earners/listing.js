@@ -1,3 +1,4 @@
+import { COUNTRIES } from '#common/countries.js';
 import { settings } from '../../config/settings.js';
 import { AllowedCountry } from '../../models/AllowedCountry.js';
 import { ExpertProfile } from '../../models/ExpertProfile.js';
@@ -8,6 +9,16 @@ import { inTransaction } from '../../platform/transaction.js';
 const countryNames = new Intl.DisplayNames('en', { type: 'region' });
 
 export const listAllowedCountries = () => AllowedCountry.distinct('_id');
+
+/** Named here because the phone's JavaScript engine has no `Intl.DisplayNames`. */
+export async function describeCountries() {
+  const allowed = new Set(await listAllowedCountries());
+  return COUNTRIES.map((code) => ({
+    code,
+    name: countryNames.of(code),
+    allowed: allowed.has(code),
+  })).sort((a, b) => a.name.localeCompare(b.name, 'en'));
+}
 
 export const countryNotAllowedMessage = (country) =>
   `Earning is not available in ${countryNames.of(country)} yet, because we cannot pay out there. You can still call and message experts.`;

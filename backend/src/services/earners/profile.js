@@ -6,9 +6,9 @@ import { payments } from '../../providers/payments/index.js';
 import { changeAccount } from '../members/accounts.js';
 import { assertAllowedWording, listBannedTerms } from '../members/wording.js';
 import {
+  describeCountries,
   findListingObstacle,
   findObstacle,
-  listAllowedCountries,
   refreshListing,
   startsVerified,
 } from './listing.js';
@@ -77,5 +77,5 @@ export async function setUpPayoutAccount(userId) {
 }
 
 export async function describeEarnerRules() {
-  return { countries: await listAllowedCountries(), bannedTerms: await listBannedTerms() };
+  return { countries: await describeCountries(), bannedTerms: await listBannedTerms() };
 }
