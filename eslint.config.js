@@ -29,10 +29,9 @@ const zones = [
 
 export default defineConfig([
   globalIgnores(['**/{dist,.expo,.cache,.data,test-results}/', 'mobile/{ios,android}/']),
-  { ignores: ['mobile/**'], extends: [js.configs.recommended] },
+  { ignores: ['mobile/**'], extends: [js.configs.recommended], plugins: { import: importPlugin } },
   { files: ['mobile/**'], extends: [expo] },
   {
-    plugins: { import: importPlugin },
     languageOptions: { ecmaVersion: 'latest' },
     settings: { 'import/resolver': { [resolver]: {} }, 'import/ignore': ['node_modules'] },
     rules: {
@@ -49,7 +48,13 @@ export default defineConfig([
     ignores: ['mobile/src/**', 'common/**'],
     languageOptions: { globals: globals.nodeBuiltin },
   },
-  { files: ['**/*.cjs', 'mobile/*.js'], languageOptions: { globals: globals.node } },
+  { files: ['common/test/**'], languageOptions: { globals: globals.nodeBuiltin } },
+  {
+    // These run in Node, and are no part of a bundle.
+    files: ['**/*.cjs', 'mobile/*.js', 'mobile/{test,plugins,targets}/**'],
+    languageOptions: { globals: globals.node },
+    rules: { 'expo/no-env-var-destructuring': 'off' },
+  },
   { files: ['common/**'], languageOptions: { globals: globals['shared-node-browser'] } },
   {
     // The workspace would let these through, but the installed package has only its dependencies.
