@@ -1,4 +1,5 @@
 const OFF_LOOPBACK = /^(http|ws)s?:\/\/(?!(127\.0\.0\.1|localhost|\[::1\])[:/])/;
+const SCRIPT_ERROR = /^(Type|Reference|Range)?Error: .*\n\s+at /;
 
 /** Adds to `problems` each uncaught error, and each request that would leave this machine. */
 export async function watchContext(context, problems) {
@@ -7,8 +8,12 @@ export async function watchContext(context, problems) {
     problems.push(`Request to ${route.request().url()}`);
     return route.abort();
   });
-  // The page's own policy stops most of them, sockets included, before they are requests.
   context.on('console', (message) => {
+    // React logs an error that the crash screen caught, and does not throw it again.
+    if (message.type() === 'error' && SCRIPT_ERROR.test(message.text())) {
+      problems.push(`Crashed: ${message.text()}`);
+    }
+    // The page's own policy stops most outside requests, sockets included, before they are made.
     const [, address = ''] = message.text().match(/'(\w+:\/\/.*?)'.*Content Security Policy/) ?? [];
     if (OFF_LOOPBACK.test(address)) problems.push(`Request to ${address}`);
   });
