@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { spawn, spawnSync } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, readFile, rm, stat, truncate, writeFile } from 'node:fs/promises';
 import os from 'node:os';
@@ -8,6 +8,7 @@ import { after, test } from 'node:test';
 import mongoose from 'mongoose';
 import { backUp, restore } from '../src/providers/database/backup.js';
 import { shareLocalDatabase, startLocalDatabase } from '../src/providers/database/localDatabase.js';
+import { withoutDatabaseTools } from './support/databaseTools.js';
 
 const root = await mkdtemp(path.join(os.tmpdir(), 'ppme local database '));
 after(() => rm(root, { recursive: true, force: true }));
@@ -48,14 +49,9 @@ test('the local database keeps its data when mongod is killed, and on a new port
   assert.deepEqual(await once(bystander, 'exit'), [0, null]);
 });
 
-const canGetTools = ['mongodump', 'micromamba'].some(
-  (name) => !spawnSync(name, ['--version']).error,
-);
-const skip = !canGetTools && 'needs the MongoDB Database Tools or micromamba';
-
 test(
   'a backup taken during transactions restores to one consistent moment',
-  { skip },
+  { skip: withoutDatabaseTools },
   async (t) => {
     const [source, target] = await Promise.all([
       openDatabase(t, 'source'),

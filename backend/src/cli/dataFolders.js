@@ -6,7 +6,7 @@ import { fileURLToPath } from 'node:url';
 const INSTALL_FOLDER = fileURLToPath(new URL('../../..', import.meta.url));
 const DEMO_MARKER = 'demo';
 
-export const databaseFolder = (dataDir) => path.join(dataDir, 'db');
+export const databaseFolder = (dataDir) => path.join(dataDir, 'database');
 
 /** A checkout keeps its data inside it. A package must not, as an upgrade replaces its folder. */
 function dataHome(env) {

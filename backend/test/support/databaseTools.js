@@ -1,0 +1,8 @@
+import { spawnSync } from 'node:child_process';
+
+const isInstalled = (program) => !spawnSync(program, ['--version']).error;
+
+/** The reason to skip a backup test on this machine, or false. */
+export const withoutDatabaseTools =
+  !['mongodump', 'micromamba'].some(isInstalled) &&
+  'needs the MongoDB Database Tools or micromamba';
