@@ -1,5 +1,5 @@
 import { formatMoney } from '#common/money.js';
-import { formatInstant, formatWhen } from '@/services/format';
+import { formatInstant, formatSoon, formatWhen } from '@/services/format';
 import { useMe } from '@/stores/session';
 
 /** Money in the installation's currency, and times in the member's zone. */
@@ -12,6 +12,7 @@ export function useFormat() {
     time: (instant) => formatInstant(instant, 'time', timezone),
     day: (instant) => formatInstant(instant, 'day', timezone),
     date: (instant) => formatInstant(instant, 'date', timezone),
+    soon: (instant) => formatSoon(instant, timezone),
     when: (instant) => formatWhen(instant, timezone),
   };
 }

@@ -38,6 +38,7 @@ const DAY = { weekday: 'short', month: 'short', day: 'numeric' };
 const STYLES = {
   time: TIME,
   day: DAY,
+  weekdayTime: { weekday: 'short', ...TIME },
   dayTime: { ...DAY, ...TIME },
   date: { year: 'numeric', month: 'short', day: 'numeric' },
 };
@@ -45,7 +46,7 @@ const STYLES = {
 // Building a formatter costs far more than using one.
 const formatters = new Map();
 
-/** An instant in a zone. `style` is time, day, dayTime or date. */
+/** An instant in a zone. `style` is time, day, weekdayTime, dayTime or date. */
 export function formatInstant(instant, style, timeZone) {
   const key = `${style} ${timeZone}`;
   if (!formatters.has(key)) {
@@ -54,10 +55,19 @@ export function formatInstant(instant, style, timeZone) {
   return formatters.get(key).format(new Date(instant));
 }
 
+const isSameDay = (one, other, timeZone) =>
+  formatInstant(one, 'date', timeZone) === formatInstant(other, 'date', timeZone);
+
 /** "Today, 3:30 PM", or "Thu, Jan 7, 3:30 PM" on another day. */
 export function formatWhen(instant, timeZone, now = Date.now()) {
-  const isToday = formatInstant(instant, 'date', timeZone) === formatInstant(now, 'date', timeZone);
-  return isToday
+  return isSameDay(instant, now, timeZone)
     ? `Today, ${formatInstant(instant, 'time', timeZone)}`
     : formatInstant(instant, 'dayTime', timeZone);
+}
+
+/** A coming time in few words: "3:30 PM" today, "Thu 3:30 PM" this week, then "Thu, Jan 14". */
+export function formatSoon(instant, timeZone, now = Date.now()) {
+  if (isSameDay(instant, now, timeZone)) return formatInstant(instant, 'time', timeZone);
+  const isThisWeek = new Date(instant) - now < 6 * DAY_MS;
+  return formatInstant(instant, isThisWeek ? 'weekdayTime' : 'day', timeZone);
 }

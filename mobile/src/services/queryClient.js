@@ -5,6 +5,7 @@ import { QueryClient } from '@tanstack/react-query';
 import Constants from 'expo-constants';
 
 const KEPT_MS = 7 * 24 * 60 * 60 * 1000;
+const STARTED_AT = Date.now();
 const STORED_PER_KIND = 20;
 const STORED_PAGES = 2;
 
@@ -26,6 +27,9 @@ export const queryClient = new QueryClient({
  * (the key's first part) the newest 20 are kept, and of a paged query the first two pages.
  */
 export const KEPT_ON_DEVICE = { meta: { persist: true }, gcTime: KEPT_MS };
+
+/** Whether a query's data came from the device and has not been fetched again since. */
+export const isFromEarlierRun = ({ dataUpdatedAt }) => dataUpdatedAt < STARTED_AT;
 
 function newestOfEachKind(queries) {
   const counts = new Map();

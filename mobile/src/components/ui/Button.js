@@ -9,6 +9,7 @@ const VARIANTS = {
   secondary: { fill: 'card', ink: 'text', edge: 'border' },
   soft: { fill: 'field', ink: 'text' },
   selected: { fill: 'accentTint', ink: 'accentText', edge: 'accent' },
+  liked: { fill: 'accentTint', ink: 'accentText' },
   quiet: { ink: 'accentText' },
   plain: { ink: 'secondaryText' },
   danger: { fill: 'danger', ink: 'onDanger' },
@@ -26,7 +27,7 @@ function useVariant(variant, disabled) {
 }
 
 /**
- * `variant`: primary, secondary, soft, selected, quiet, plain, danger or success. `label` replaces
+ * `variant`: primary, secondary, soft, selected, liked, quiet, plain, danger or success. `label` replaces
  * the title for screen readers. `grow` shares a Row's width.
  */
 export function Button({

@@ -1,0 +1,190 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+import { Button, Card, Row, Stack, Text, Touchable } from '@/components/ui';
+import { useAvailabilityAlert, useLiveExpert } from '@/hooks/useExpert';
+import { useFormat } from '@/hooks/useFormat';
+import { openQuote } from '@/stores/discover';
+import { makeStyles, radius, space } from '@/theme';
+import {
+  industriesOf,
+  Portrait,
+  Rating,
+  ShortlistButton,
+  Status,
+  TenMinutePrice,
+} from './ExpertFacts';
+import { Marked } from './Marked';
+
+const SKILLS_SHOWN = 3;
+
+export const openProfile = (expert) => router.push(`/expert/${expert.id}`);
+
+/**
+ * An expert in a list, kept live. `preview` draws the given values as they are, with no actions,
+ * for an earner's own card. `action` replaces the button at the bottom right.
+ */
+export function ExpertCard({ preview, ...props }) {
+  return preview ? <CardLayout {...props} /> : <LiveCard {...props} />;
+}
+
+function LiveCard({ expert: listed, action }) {
+  const expert = useLiveExpert(listed);
+  return (
+    <CardLayout expert={expert} onOpen={() => openProfile(expert)}>
+      <ShortlistButton expert={listed} />
+      {action ?? <ContactButton expert={expert} />}
+    </CardLayout>
+  );
+}
+
+/** The best next step: call now, else book, else wait to be told. */
+export function ContactButton({ expert, ...props }) {
+  const { id, displayName, status, nextBookableAt } = expert;
+  if (expert.unlisted) return null;
+  if (status === 'available' || status === null) {
+    const label = `Call ${displayName}`;
+    return (
+      <Button
+        small
+        icon="call"
+        title="Call"
+        label={label}
+        onPress={() => openQuote(id)}
+        {...props}
+      />
+    );
+  }
+  if (!nextBookableAt) return <NotifyButton expert={expert} {...props} />;
+  return (
+    <Button
+      small
+      variant="secondary"
+      title="Book"
+      label={`Book ${displayName}`}
+      onPress={() => router.push(`/book/${id}`)}
+      {...props}
+    />
+  );
+}
+
+function NotifyButton({ expert, ...props }) {
+  const { isSet, toggle } = useAvailabilityAlert(expert);
+  const title = isSet ? 'Alert on' : 'Notify me';
+  return (
+    <Button
+      small
+      variant={isSet ? 'selected' : 'secondary'}
+      title={title}
+      label={`${title}: ${expert.displayName}`}
+      onPress={toggle}
+      {...props}
+    />
+  );
+}
+
+function CardLayout({ expert, onOpen, children }) {
+  const styles = useStyles();
+  const { money } = useFormat();
+  const Body = onOpen ? Touchable : View;
+  const words = expert.match?.words;
+  const hasRate = Boolean(expert.rateCents);
+  return (
+    <Card testID="expert-card" gap="none" style={styles.card}>
+      <Body onPress={onOpen} style={styles.body}>
+        <Row gap="md">
+          <Portrait expert={expert} size={52} />
+          <Stack gap={2} grow>
+            <Marked words={words} variant="subheading" numberOfLines={2}>
+              {expert.displayName}
+            </Marked>
+            <Rating expert={expert} words={words}>
+              {industriesOf(expert)}
+            </Rating>
+          </Stack>
+          <Stack gap="none" align="end">
+            <Text variant="heading" tone="accent">
+              {hasRate ? money(expert.rateCents) : '–'}
+            </Text>
+            <Text variant="caption" tone="muted">
+              per min
+            </Text>
+          </Stack>
+        </Row>
+        {Boolean(expert.headline) && (
+          <Marked words={words} numberOfLines={2}>
+            {expert.headline}
+          </Marked>
+        )}
+        {Boolean(expert.match?.snippet) && (
+          <Marked words={words} variant="small" tone="secondary" numberOfLines={2}>
+            {expert.match.snippet}
+          </Marked>
+        )}
+        <Skills expert={expert} />
+      </Body>
+      <Row gap="xs" style={styles.footer}>
+        <Stack gap={1} grow>
+          <Status expert={expert} />
+          {hasRate && <TenMinutePrice rateCents={expert.rateCents} />}
+        </Stack>
+        {children}
+      </Row>
+    </Card>
+  );
+}
+
+export function Skills({ expert, ...props }) {
+  const styles = useStyles();
+  if (expert.skills.length === 0 && !expert.sample) return null;
+  return (
+    <Row gap={6} wrap {...props}>
+      {expert.skills.slice(0, SKILLS_SHOWN).map((skill, index) => (
+        <Marked
+          key={index}
+          words={expert.match?.words}
+          variant="caption"
+          tone="secondary"
+          numberOfLines={1}
+          style={styles.tag}
+        >
+          {skill}
+        </Marked>
+      ))}
+      {expert.sample && (
+        <Text variant="caption" tone="muted" style={styles.sample}>
+          Sample
+        </Text>
+      )}
+    </Row>
+  );
+}
+
+const useStyles = makeStyles((colors) => {
+  const tag = {
+    maxWidth: '100%',
+    paddingHorizontal: space.sm,
+    paddingVertical: 3,
+    overflow: 'hidden',
+    borderRadius: radius.sm,
+    borderWidth: 1,
+  };
+  return {
+    card: { flexGrow: 1, padding: 0 },
+    body: {
+      flexGrow: 1,
+      gap: 10,
+      padding: space.lg,
+      paddingBottom: space.md,
+      borderRadius: radius.lg,
+    },
+    footer: {
+      minHeight: 64,
+      marginHorizontal: space.lg,
+      paddingVertical: 10,
+      borderTopWidth: 1,
+      borderColor: colors.border,
+    },
+    tag: { ...tag, borderColor: colors.field, backgroundColor: colors.field },
+    sample: { ...tag, borderColor: colors.border, borderStyle: 'dashed' },
+  };
+});

@@ -1,0 +1,133 @@
+import { View } from 'react-native';
+import { INDUSTRY_LABELS } from '#common/industries.js';
+import { Avatar, Icon, IconButton, Row, Text } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import { setShortlisted, useIsShortlisted } from '@/hooks/useShortlist';
+import { quoteCall, TYPICAL_MINUTES } from '@/services/discover/quote';
+import { plural } from '@/services/format';
+import { useWallet } from '@/stores/wallet';
+import { makeStyles, radius } from '@/theme';
+import { Marked } from './Marked';
+
+export const STATUS_LABELS = { available: 'Available', busy: 'Busy', offline: 'Offline' };
+const STATUS_TONES = { available: 'success', busy: 'warning', offline: 'secondary' };
+
+export const industriesOf = (expert) =>
+  expert.industries.map((industry) => INDUSTRY_LABELS[industry]).join(', ');
+
+export const answerRateOf = ({ answerRate }) =>
+  typeof answerRate === 'number' ? `${Math.round(answerRate * 100)}%` : '–';
+
+/** The avatar, with the verified badge on its rim. */
+export function Portrait({ expert, size }) {
+  const styles = useStyles();
+  return (
+    <View>
+      <Avatar person={expert} size={size} />
+      {expert.verified && (
+        <View role="img" aria-label="Verified" style={styles.verified}>
+          <Icon name="checkmark-circle" size={Math.max(18, size * 0.27)} color="success" />
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** A dot and a word, then the next bookable time of one who cannot be called. Unknown shows nothing. */
+export function Status({ expert: { status, nextBookableAt } }) {
+  const styles = useStyles();
+  const format = useFormat();
+  if (!status) return null;
+  return (
+    <Row gap={6}>
+      <View style={[styles.dot, styles[status]]} />
+      <Text variant="label" tone={STATUS_TONES[status]}>
+        {STATUS_LABELS[status]}
+      </Text>
+      {status !== 'available' && nextBookableAt && (
+        <Text variant="small" tone="muted" style={styles.shrink}>
+          Next {format.soon(nextBookableAt)}
+        </Text>
+      )}
+    </Row>
+  );
+}
+
+/** "★ 4.8 (120)" or "New", followed by any `children`. */
+export function Rating({ expert: { avgRating, reviewCount }, words, children }) {
+  const styles = useStyles();
+  const isRated = reviewCount > 0 && avgRating !== null;
+  const label = isRated
+    ? `Rated ${avgRating.toFixed(1)} in ${plural(reviewCount, 'review')}`
+    : 'New';
+  return (
+    <Row gap={6}>
+      <Row role="img" aria-label={label} gap={3}>
+        <Icon name={isRated ? 'star' : 'sparkles'} size={13} color="primary" />
+        <Text variant="label">{isRated ? avgRating.toFixed(1) : 'New'}</Text>
+        {isRated && (
+          <Text variant="small" tone="muted">
+            ({reviewCount.toLocaleString('en')})
+          </Text>
+        )}
+      </Row>
+      {Boolean(children) && (
+        <Marked words={words} variant="small" tone="muted" numberOfLines={1} style={styles.shrink}>
+          {`· ${children}`}
+        </Marked>
+      )}
+    </Row>
+  );
+}
+
+/** What ten minutes would cost this member, beside the full price when free minutes lower it. */
+export function TenMinutePrice({ rateCents }) {
+  const styles = useStyles();
+  const { money } = useFormat();
+  const { chargeCents, grossCents } = quoteCall({ rateCents, wallet: useWallet() });
+  return (
+    <Row gap={6} wrap style={styles.tight}>
+      <Text variant="small" tone="secondary">
+        {TYPICAL_MINUTES} min:{' '}
+        <Text variant="label">{chargeCents ? money(chargeCents) : 'Free'}</Text>
+      </Text>
+      {chargeCents < grossCents && (
+        <Text aria-hidden variant="small" tone="muted" style={styles.struck}>
+          {money(grossCents)}
+        </Text>
+      )}
+    </Row>
+  );
+}
+
+export function ShortlistButton({ expert, variant = 'plain' }) {
+  const shortlisted = useIsShortlisted(expert.id);
+  return (
+    <IconButton
+      role="checkbox"
+      aria-checked={shortlisted}
+      label={`Shortlist ${expert.displayName}`}
+      icon={shortlisted ? 'heart' : 'heart-outline'}
+      variant={shortlisted ? 'liked' : variant}
+      onPress={() => setShortlisted(expert, !shortlisted)}
+    />
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  verified: {
+    position: 'absolute',
+    right: -2,
+    bottom: -2,
+    paddingHorizontal: 1,
+    borderRadius: radius.pill,
+    backgroundColor: colors.card,
+  },
+  dot: { width: 8, height: 8, borderRadius: radius.pill },
+  available: { backgroundColor: colors.success },
+  busy: { backgroundColor: colors.primary },
+  offline: { borderWidth: 1.5, borderColor: colors.control },
+  shrink: { flexShrink: 1 },
+  tight: { rowGap: 0 },
+  struck: { textDecorationLine: 'line-through' },
+}));

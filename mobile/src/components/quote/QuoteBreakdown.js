@@ -1,0 +1,72 @@
+import { DetailRow, Divider, Icon, Row, Stack, Text } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import { formatDuration } from '@/services/format';
+import { makeStyles, radius, space } from '@/theme';
+
+/** The arithmetic of a `quoteCall`, line by line, and the rules behind it. */
+export function QuoteBreakdown({ quote, minutes, rateCents, wallet }) {
+  const styles = useStyles();
+  const { money } = useFormat();
+  const { billableMinutes, freeMinutesUsed, grossCents, chargeCents } = quote;
+  return (
+    <>
+      <Stack gap="sm" style={styles.sum}>
+        <DetailRow label="First minute" value="Free" tone="success" />
+        <DetailRow
+          label={`${billableMinutes} min × ${money(rateCents)}`}
+          value={money(grossCents)}
+        />
+        {freeMinutesUsed > 0 && (
+          <DetailRow
+            label={`${freeMinutesUsed} of your ${wallet.freeMinutesLeft} free minutes`}
+            value={`−${money(grossCents - chargeCents)}`}
+            tone="success"
+          />
+        )}
+        <Divider />
+        <DetailRow strong label={`You pay for ${minutes} min`} value={money(chargeCents)} />
+        {freeMinutesUsed > 0 && (
+          <Text variant="small" tone="muted">
+            {money(grossCents)} without free minutes, which cover calls and video only.
+          </Text>
+        )}
+      </Stack>
+      <Stack gap="sm">
+        {wallet && quote.canStart && (
+          <Rule
+            icon="hourglass-outline"
+            tone={quote.longestSeconds < minutes * 60 ? 'warning' : 'secondary'}
+          >
+            Your funds last {formatDuration(quote.longestSeconds)} at this rate.
+          </Rule>
+        )}
+        <Rule icon="timer-outline">
+          Billing starts when the call connects. After the first, each started minute counts in
+          full.
+        </Rule>
+        <Rule icon="exit-outline">This is an estimate. Hang up at any time.</Rule>
+      </Stack>
+    </>
+  );
+}
+
+function Rule({ icon, tone = 'secondary', children }) {
+  return (
+    <Row align="start">
+      <Icon name={icon} size={16} color="mutedText" />
+      <Text variant="small" tone={tone} grow>
+        {children}
+      </Text>
+    </Row>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  sum: {
+    padding: space.lg,
+    borderRadius: radius.lg,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.page,
+  },
+}));

@@ -1,0 +1,81 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useEffect } from 'react';
+import { toast } from '@/components/ui';
+import { api } from '@/services/api';
+import { KEPT_ON_DEVICE, queryClient } from '@/services/queryClient';
+import { noteAlert, useDiscoverStore } from '@/stores/discover';
+import { noteFetchedExperts, useLiveExperts, watchExpert } from '@/stores/liveExperts';
+
+const LISTS_OF_CARDS = ['discover', 'search', 'similar', 'shortlist'];
+
+/** Fetches a reply whose `items` are experts, and notes how each of them stands. */
+export async function fetchExperts(path, config) {
+  const reply = await api.get(path, config);
+  noteFetchedExperts(reply.items);
+  return reply;
+}
+
+export const expertQuery = (id) => ({
+  ...KEPT_ON_DEVICE,
+  queryKey: ['expert', id],
+  async queryFn({ signal }) {
+    const profile = await api.get(`/experts/${encodeURIComponent(id)}`, { signal });
+    noteFetchedExperts([profile]);
+    noteAlert(id, profile.alertSet);
+    return profile;
+  },
+});
+
+const cardFromLists = (id) =>
+  LISTS_OF_CARDS.flatMap((kind) => queryClient.getQueriesData({ queryKey: [kind] }))
+    .flatMap(([, data]) => data?.pages ?? data ?? [])
+    .flatMap((page) => page.items)
+    .find((card) => card.id === id);
+
+/** A profile's query, and `expert`: the profile, or until it loads the card from a list. */
+export function useExpert(id) {
+  const query = useQuery(expertQuery(id));
+  const isGone = query.error?.status === 404 || query.error?.status === 400;
+  return { query, isGone, expert: isGone ? undefined : (query.data ?? cardFromLists(id)) };
+}
+
+/** The expert as they stand now. `status` is null when that is not known, as when offline. */
+export function useLiveExpert(expert) {
+  const { id } = expert;
+  const isFocused = useIsFocused();
+  const live = useLiveExperts((experts) => experts[id]);
+  useEffect(() => (isFocused ? watchExpert(id) : undefined), [id, isFocused]);
+  return {
+    ...expert,
+    status: live?.status ?? null,
+    rateCents: live?.rateCents ?? expert.rateCents,
+    nextBookableAt: live?.nextBookableAt ?? null,
+    unlisted: live?.rateCents === null,
+  };
+}
+
+export const useSimilarExperts = (id) =>
+  useQuery({
+    queryKey: ['similar', id],
+    queryFn: ({ signal }) => fetchExperts(`/experts/${id}/similar`, { signal }),
+    refetchOnWindowFocus: false,
+  });
+
+/** "Tell me when they're available": one notice, which can be called off. */
+export function useAvailabilityAlert({ id, displayName }) {
+  const isSet = useDiscoverStore((state) => Boolean(state.alerts[id]));
+  const { mutate } = useMutation({
+    mutationFn: (change) => api[change.isSet ? 'put' : 'delete'](`/experts/${change.id}/alert`),
+    onMutate: (change) => noteAlert(change.id, change.isSet),
+    onSuccess(_, change) {
+      if (change.isSet) toast(`We'll tell you when ${change.displayName} is available.`);
+    },
+    onError(error, change) {
+      noteAlert(change.id, !change.isSet);
+      toast(error.message);
+    },
+    scope: { id: 'alerts' },
+  });
+  return { isSet, toggle: () => mutate({ id, displayName, isSet: !isSet }) };
+}

@@ -1,0 +1,39 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { onSignOut } from '@/services/session';
+
+const MAX_RECENT_SEARCHES = 6;
+const EMPTY = { recentSearches: [], alerts: {}, quote: null };
+
+export const useDiscoverStore = create(
+  persist(() => EMPTY, {
+    name: 'discover',
+    storage: createJSONStorage(() => AsyncStorage),
+    partialize: ({ recentSearches }) => ({ recentSearches }),
+  }),
+);
+
+onSignOut(() => useDiscoverStore.setState(EMPTY));
+
+/** Keeps a search, in place of any that it completes. */
+export function rememberSearch(typed) {
+  const text = typed.trim();
+  if (!text) return;
+  useDiscoverStore.setState(({ recentSearches }) => {
+    const others = recentSearches.filter(
+      (old) => !text.toLowerCase().startsWith(old.toLowerCase()),
+    );
+    return { recentSearches: [text, ...others].slice(0, MAX_RECENT_SEARCHES) };
+  });
+}
+
+export const forgetSearches = () => useDiscoverStore.setState({ recentSearches: [] });
+
+export const noteAlert = (expertId, isSet) =>
+  useDiscoverStore.setState(({ alerts }) => ({ alerts: { ...alerts, [expertId]: isSet } }));
+
+/** Opens the quote for a call, over whichever screen is showing. */
+export const openQuote = (expertId, kind = 'call') =>
+  useDiscoverStore.setState({ quote: { expertId, kind } });
+export const closeQuote = () => useDiscoverStore.setState({ quote: null });

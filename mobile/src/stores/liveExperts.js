@@ -1,0 +1,59 @@
+import throttle from 'lodash/throttle';
+import { create } from 'zustand';
+import { MAX_WATCHED_EXPERTS } from '#common/discover.js';
+import { DISCOVER_EVENTS } from '#common/events/discover.js';
+import { isConnected, send } from '@/services/socket';
+
+const WATCH_EVERY_MS = 150;
+
+/**
+ * Status, rate and next bookable time by expert id. It is kept apart from the lists, so a change
+ * redraws one card and reorders nothing, and it is never stored, so a saved list has no live dots.
+ */
+export const useLiveExperts = create(() => ({}));
+
+const viewsOnScreen = new Map();
+let followed = new Set();
+
+/** Takes what the server has just said about some experts. */
+export function updateExperts(experts) {
+  const known = useLiveExperts.getState();
+  const changes = {};
+  for (const { id, status, rateCents, nextBookableAt } of experts) {
+    const fresh = { status, rateCents, nextBookableAt };
+    if (Object.keys(fresh).some((key) => fresh[key] !== known[id]?.[key])) changes[id] = fresh;
+  }
+  if (Object.keys(changes).length > 0) useLiveExperts.setState(changes);
+}
+
+/** Takes cards from a reply. An event may have overtaken it, so followed experts are left alone. */
+export const noteFetchedExperts = (experts) =>
+  updateExperts(experts.filter(({ id }) => !followed.has(id)));
+
+export function forgetLiveExperts() {
+  followed = new Set();
+  useLiveExperts.setState({}, true);
+}
+
+async function sendWatchList() {
+  if (!isConnected()) return;
+  const ids = [...viewsOnScreen.keys()].slice(-MAX_WATCHED_EXPERTS);
+  // A list that is lost with the connection is sent again after reconnecting.
+  const reply = await send(DISCOVER_EVENTS.watch, { payload: { ids } }).catch(() => null);
+  followed = new Set(reply ? ids : []);
+  updateExperts(reply?.experts ?? []);
+}
+
+export const syncWatchList = throttle(sendWatchList, WATCH_EVERY_MS, { leading: false });
+
+/** Follows an expert until the returned function is called. */
+export function watchExpert(id) {
+  viewsOnScreen.set(id, (viewsOnScreen.get(id) ?? 0) + 1);
+  syncWatchList();
+  return () => {
+    const views = viewsOnScreen.get(id) - 1;
+    if (views > 0) viewsOnScreen.set(id, views);
+    else viewsOnScreen.delete(id);
+    syncWatchList();
+  };
+}
