@@ -31,7 +31,7 @@ export function ToastHost() {
 
   function act() {
     dismissToast();
-    current.action.onPress();
+    current?.action.onPress();
   }
 
   return (
