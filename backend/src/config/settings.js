@@ -3,7 +3,8 @@ import { z } from 'zod';
 import { StartupError } from '../platform/errors.js';
 import { loadFolder } from '../platform/loadFolder.js';
 
-// Each area exports a zod shape of its variables, and may list those that production must set.
+// Each area exports a zod shape of its variables. It may also list those that production must set,
+// and `check` them against each other.
 const areas = await loadFolder('config/areas');
 const schema = z.object(Object.assign({}, ...areas.map((area) => area.default)));
 const requiredInProduction = areas.flatMap((area) => area.requiredInProduction ?? []);
@@ -24,6 +25,7 @@ export function loadSettings(env) {
       .filter((name) => !given[name])
       .map((name) => `${name} is required in production`),
     ...(error?.issues ?? []).map((issue) => `${issue.path[0]}: ${issue.message}`),
+    ...(data ? areas.flatMap((area) => area.check?.(data) ?? []) : []),
   ];
   if (problems.length > 0) {
     throw new StartupError(['Check these settings:', ...problems].join('\n  '));

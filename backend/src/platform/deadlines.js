@@ -8,15 +8,16 @@ const HANDLERS_AT_ONCE = 16;
 const lastRuns = new WeakMap();
 
 /**
- * A deadline is `{ name, model, field, handle }`, and optionally `filter`, `afterMs`, `everyMs` and
- * `atOnce`. `handle(document)` is called while `field + afterMs` lies in the past, by any process
+ * A deadline is `{ name, model, field, handle }`, and optionally `filter`, `select`, `afterMs`,
+ * `everyMs` and `atOnce`. `handle(document)` is called while `field + afterMs` lies in the past, by any process
  * and perhaps twice, so it checks again and then moves or clears the field. A handler that throws
  * is tried again at the next poll. The field needs an index.
  */
 async function handleDue(deadline, signal) {
-  const { name, model, field, filter, afterMs = 0, atOnce = HANDLERS_AT_ONCE, handle } = deadline;
+  const { name, model, field, filter, select, handle } = deadline;
+  const { afterMs = 0, atOnce = HANDLERS_AT_ONCE } = deadline;
   const due = model
-    .find({ ...filter, [field]: { $lte: clock.ago(afterMs) } })
+    .find({ ...filter, [field]: { $lte: clock.ago(afterMs) } }, select)
     .lean()
     .cursor({ batchSize: 100 });
   const handleOne = async (document) => {

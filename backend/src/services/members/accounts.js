@@ -5,6 +5,7 @@ import { Wallet } from '../../models/Wallet.js';
 import { inTransaction } from '../../platform/transaction.js';
 import { usesTestMoney } from '../../providers/payments/index.js';
 import { refreshListing } from '../earners/listing.js';
+import { refreshNextBookable } from '../scheduling/nextBookable.js';
 import { toPerson } from './people.js';
 import { assertAllowedWording } from './wording.js';
 
@@ -42,6 +43,7 @@ export function changeAccount(userId, changes) {
     const { displayName, photoUrl, timezone, country } = user;
     await ExpertProfile.updateOne({ _id: userId }, { displayName, photoUrl, timezone, country });
     await refreshListing(userId);
+    if (changes.timezone) await refreshNextBookable([userId]);
   });
 }
 
