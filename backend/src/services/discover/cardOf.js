@@ -1,0 +1,17 @@
+import { shownRating } from './index/scores.js';
+
+/** What every view of an expert shows of an ExpertProfile, but for the status. */
+export const cardOf = (profile) => ({
+  id: profile._id,
+  displayName: profile.displayName,
+  photoUrl: profile.photoUrl ?? null,
+  verified: profile.verified,
+  sample: profile.sample,
+  headline: profile.headline,
+  industries: profile.industries,
+  skills: profile.skills,
+  avgRating: shownRating(profile),
+  reviewCount: profile.reviewCount,
+  rateCents: profile.rateCents ?? null,
+  nextBookableAt: profile.nextBookableAt?.toISOString() ?? null,
+});

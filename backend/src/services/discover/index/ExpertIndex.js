@@ -1,0 +1,143 @@
+import { RATE_BAR_STARTS } from '#common/discover.js';
+import { LANGUAGES } from '#common/languages.js';
+import { cardOf } from '../cardOf.js';
+import { SkillSuggestions } from '../text/SkillSuggestions.js';
+import { Vocabulary } from '../text/Vocabulary.js';
+import { industrySetOf, setBit } from './bits.js';
+import { Order } from './Order.js';
+import { fingerprintOf, newcomerLift, shownRating, soonnessOf, sortKeysOf } from './scores.js';
+import { SlotSpace } from './SlotSpace.js';
+import { TextStore } from './TextStore.js';
+import { Threshold } from './Threshold.js';
+
+const ORDERS = ['merit', 'recommended', 'price_asc', 'price_desc', 'rating', 'soonest'];
+
+const wordingOf = ({ displayName, headline, skills, bio }) =>
+  JSON.stringify([displayName, headline, skills, bio]);
+
+/**
+ * The listed experts, laid out for searching. It holds data and keeps it true through edits;
+ * `searchIndex.js` asks the questions. It knows nothing of the database or the clock.
+ */
+export class ExpertIndex {
+  #slots = new Map();
+  #day = 0;
+
+  /** `expectedSize` only saves regrowing. */
+  constructor(expectedSize = 0) {
+    const space = new SlotSpace(expectedSize * 1.02);
+    this.space = space;
+    this.vocabulary = new Vocabulary(space);
+    this.suggestions = new SkillSuggestions();
+    this.listed = space.bitset();
+    this.available = space.bitset();
+    this.busy = space.bitset();
+    this.newcomers = space.bitset();
+    this.speakers = new Map(LANGUAGES.map((language) => [language, space.bitset()]));
+    this.rates = space.column(Uint16Array);
+    this.fingerprints = space.column(Float64Array);
+    this.ratings = new Threshold(space);
+    this.soonness = new Threshold(space);
+    this.orders = Object.fromEntries(ORDERS.map((name) => [name, new Order(space)]));
+    this.cards = new TextStore(space);
+    this.bios = new TextStore(space);
+  }
+
+  get size() {
+    return this.#slots.size;
+  }
+
+  ids() {
+    return this.#slots.keys();
+  }
+
+  slotOf(id) {
+    return this.#slots.get(id);
+  }
+
+  statusAt(slot) {
+    if (this.available.has(slot)) return 'available';
+    return this.busy.has(slot) ? 'busy' : 'offline';
+  }
+
+  /** A card with all of its skills. */
+  cardAt(slot) {
+    const card = JSON.parse(this.cards.read(slot));
+    card.status = this.statusAt(slot);
+    return card;
+  }
+
+  /** Adds an ExpertProfile, or replaces the one with its id. */
+  put(profile, status) {
+    const industrySet = industrySetOf(profile.industries);
+    const bar = RATE_BAR_STARTS.findLastIndex((start) => start <= profile.rateCents);
+    let slot = this.#slots.get(profile._id);
+    const staysPut =
+      slot !== undefined &&
+      this.space.fits(slot, industrySet, bar) &&
+      wordingOf(this.#textAt(slot)) === wordingOf(profile);
+    if (!staysPut) {
+      this.remove(profile._id);
+      slot = this.space.take(industrySet, bar);
+      this.#slots.set(profile._id, slot);
+      this.listed.add(slot);
+      this.bios.write(slot, profile.bio);
+      this.vocabulary.add(slot, profile);
+      this.suggestions.count(profile.skills, 1);
+    }
+    this.#writeFigures(slot, profile);
+    this.setStatus(profile._id, status);
+  }
+
+  remove(id) {
+    const slot = this.#slots.get(id);
+    if (slot === undefined) return;
+    const text = this.#textAt(slot);
+    this.vocabulary.remove(slot, text);
+    this.suggestions.count(text.skills, -1);
+    for (const name of ORDERS) this.orders[name].set(slot, 0);
+    this.listed.remove(slot);
+    this.newcomers.remove(slot);
+    this.#slots.delete(id);
+    this.space.release(slot);
+  }
+
+  setStatus(id, status) {
+    const slot = this.#slots.get(id);
+    if (slot === undefined) return;
+    setBit(this.available, slot, status === 'available');
+    setBit(this.busy, slot, status === 'busy');
+  }
+
+  /** Draws the newcomers' lifts for a day, counted from any fixed date. */
+  setDay(day) {
+    if (day === this.#day) return;
+    this.#day = day;
+    this.newcomers.forEach((slot) => this.#recommend(slot));
+  }
+
+  #textAt(slot) {
+    return { ...this.cardAt(slot), bio: this.bios.read(slot) };
+  }
+
+  #writeFigures(slot, profile) {
+    this.cards.write(slot, JSON.stringify(cardOf(profile)));
+    this.rates.values[slot] = profile.rateCents;
+    this.fingerprints.values[slot] = fingerprintOf(profile._id);
+    this.ratings.set(slot, shownRating(profile) ?? 0);
+    this.soonness.set(slot, soonnessOf(profile.nextBookableAt));
+    setBit(this.newcomers, slot, profile.reviewCount === 0);
+    this.speakers.forEach((speakers, language) => {
+      setBit(speakers, slot, profile.languages.includes(language));
+    });
+    const keys = sortKeysOf(profile);
+    for (const name in keys) this.orders[name].set(slot, keys[name]);
+    this.#recommend(slot);
+  }
+
+  #recommend(slot) {
+    const fingerprint = this.fingerprints.values[slot];
+    const lift = this.newcomers.has(slot) ? newcomerLift(fingerprint, this.#day) : 0;
+    this.orders.recommended.set(slot, this.orders.merit.keys.values[slot] + lift);
+  }
+}

@@ -1,0 +1,123 @@
+import { createHighlighter } from '../text/highlight.js';
+import { matchText } from '../text/matchText.js';
+import { bestSlots } from './bestSlots.js';
+import { industrySetOf } from './bits.js';
+import { filterSlots } from './filterSlots.js';
+import { AVAILABLE_POINTS, BUSY_POINTS, SOONEST_POINTS } from './scores.js';
+
+const SKILLS_ON_A_CARD = 3;
+const SIMILAR_COUNT = 6;
+
+/**
+ * Paging has two stages. At first a position lists the experts shown, and the next page is the best
+ * of the rest, so no change between pages can repeat or skip one. That list cannot grow for ever:
+ * from this depth on, the order leaves out what changes by the minute, and a position adds the last
+ * score shown.
+ */
+export const LIVE_DEPTH = 150;
+const FIRST_PAGE = { shown: [], after: null };
+
+/** What each name in `dropFilter` takes away. The text is last, as the thing least gladly lost. */
+const FILTER_FIELDS = {
+  availableNow: ['availableNow'],
+  bookable: ['bookableBefore'],
+  rate: ['minRateCents', 'maxRateCents'],
+  minRating: ['minRating'],
+  language: ['language'],
+  industry: ['industry'],
+  q: ['textSlots'],
+};
+
+function filterToDrop(index, filters) {
+  let best = null;
+  for (const [filter, fields] of Object.entries(FILTER_FIELDS)) {
+    if (fields.every((field) => filters[field] === undefined) || (filter === 'q' && best)) continue;
+    const without = { ...filters };
+    for (const field of fields) without[field] = undefined;
+    const { total } = filterSlots(index, without);
+    if (total > (best?.total ?? 0)) best = { filter, total };
+  }
+  return best;
+}
+
+function rankingOf(index, { sort, interests }, text, live) {
+  const { orders, available, busy } = index;
+  if (sort !== 'recommended') {
+    const nowFirst = [{ slots: available, points: SOONEST_POINTS }];
+    return { order: orders[sort], boosts: live && sort === 'soonest' ? [nowFirst] : [], interests: 0 };
+  }
+  const reachable = [
+    { slots: available, points: AVAILABLE_POINTS },
+    { slots: busy, points: BUSY_POINTS },
+  ];
+  return {
+    order: live ? orders.recommended : orders.merit,
+    boosts: [...(text?.boosts ?? []), ...(live ? [reachable] : [])],
+    interests: industrySetOf(interests),
+  };
+}
+
+function cardsOf(index, ranked, words) {
+  const highlight = words && createHighlighter(words);
+  return ranked.map(({ slot }) => {
+    const card = index.cardAt(slot);
+    const marked = highlight?.(card, () => index.bios.read(slot));
+    card.skills = (marked ?? card).skills.slice(0, SKILLS_ON_A_CARD);
+    card.match = marked?.match ?? null;
+    return card;
+  });
+}
+
+/**
+ * One page of a search. `request` has the filters of `GET /experts`, with `bookableBefore` as a
+ * time, and the viewer's `interests` and `hiddenIds`. `next` is the position of the next page.
+ */
+export function searchIndex(index, request, { shown, after } = FIRST_PAGE) {
+  index.space.returnAll();
+  const text = request.q ? matchText(index, request.q) : undefined;
+  const filters = { ...request, textSlots: text?.slots };
+  const { slots, total, facets } = filterSlots(index, filters);
+
+  const live = shown.length < LIVE_DEPTH;
+  const ranked = bestSlots(index, {
+    ...rankingOf(index, request, text, live),
+    slots,
+    limit: request.limit + 1,
+    shown: new Set(shown),
+    after,
+  });
+  const page = ranked.slice(0, request.limit);
+  const next = live
+    ? { shown: [...shown, ...page.map(({ fingerprint }) => fingerprint)], after: null }
+    : { shown, after: page.at(-1) };
+
+  return {
+    items: cardsOf(index, page, text?.words),
+    total,
+    next: ranked.length > page.length ? next : null,
+    facets,
+    partialMatch: text?.partial ?? false,
+    dropFilter: total === 0 ? filterToDrop(index, filters) : null,
+  };
+}
+
+/** Cards of the experts who share an industry with a card, those with its skills first. */
+export function findSimilar(index, { id, skills, headline, industries }, hiddenIds) {
+  index.space.returnAll();
+  const text = matchText(index, [...skills, headline].join(' '), { anyWord: true });
+  const { slots } = filterSlots(index, { industry: industries, hiddenIds: [id, ...hiddenIds] });
+  const ranking = rankingOf(index, { sort: 'recommended', interests: [] }, text, true);
+  return cardsOf(index, bestSlots(index, { ...ranking, slots, limit: SIMILAR_COUNT }));
+}
+
+/** The quartiles of an industry's rates. */
+export function rateQuartiles(index, industry, hiddenIds) {
+  index.space.returnAll();
+  const { slots, total } = filterSlots(index, { industry: [industry], hiddenIds });
+  const rates = new Uint16Array(total);
+  let filled = 0;
+  slots.forEach((slot) => (rates[filled++] = index.rates.values[slot]));
+  rates.sort();
+  const at = (share) => rates[Math.ceil(total * share) - 1] ?? null;
+  return { count: total, lowCents: at(0.25), medianCents: at(0.5), highCents: at(0.75) };
+}

@@ -1,0 +1,105 @@
+import { stemmer } from 'stemmer';
+import { INDUSTRY_LABELS } from '#common/industries.js';
+import { Postings } from './Postings.js';
+import { SYNONYM_TERMS } from './synonyms.js';
+import { termsOf } from './terms.js';
+import { TypoFinder } from './TypoFinder.js';
+
+export const FIELDS = { title: 0, skills: 1, bio: 2 };
+const LONGEST_KEYED_PREFIX = 3;
+
+/** A profile's texts by field, from the one that says most about it to the one that says least. */
+const textsOf = ({ displayName, headline, skills, industries, bio }) => [
+  [displayName, headline],
+  [...skills, ...industries.map((industry) => INDUSTRY_LABELS[industry])],
+  [bio],
+];
+
+// The stemmer would file these under business, organization and university.
+const FALSE_RELATIVES = new Set(['busy', 'organic', 'organ', 'universe', 'universal']);
+const stemOf = (term) =>
+  /^[a-z]{4,30}$/.test(term) && !FALSE_RELATIVES.has(term) ? stemmer(term) : term;
+
+function append(lists, key, entry) {
+  const list = lists.get(key);
+  if (list) list.push(entry);
+  else lists.set(key, [entry]);
+}
+
+/**
+ * Every term in use, as an entry `{ term, size, postings }`. A profile is counted once for a term,
+ * under the best field that holds it.
+ */
+export class Vocabulary {
+  typos = new TypoFinder();
+  #space;
+  #entries = new Map();
+  #byPrefix = new Map();
+  #byStem = new Map();
+  #visit = 0;
+
+  constructor(space) {
+    this.#space = space;
+    // A mistyped "lawyer" finds an attorney even when no profile says "lawyer".
+    for (const term of SYNONYM_TERMS) this.#create(term);
+  }
+
+  add(slot, profile) {
+    this.#eachEntry(profile, (entry, field) => {
+      entry.size += 1;
+      (entry.postings[field] ??= new Postings()).add(slot, this.#space);
+    });
+  }
+
+  remove(slot, profile) {
+    this.#eachEntry(profile, (entry, field) => {
+      entry.size -= 1;
+      entry.postings[field].remove(slot);
+    });
+  }
+
+  /** The entries of those terms that are known. */
+  lookUp(terms) {
+    const entries = [];
+    for (const term of terms) {
+      const entry = this.#entries.get(term);
+      if (entry) entries.push(entry);
+    }
+    return entries;
+  }
+
+  startingWith(prefix) {
+    const entries = this.#byPrefix.get(prefix.slice(0, LONGEST_KEYED_PREFIX)) ?? [];
+    if (prefix.length <= LONGEST_KEYED_PREFIX) return entries;
+    return entries.filter(({ term }) => term.startsWith(prefix));
+  }
+
+  /** Words of the same family, such as investing and investment. */
+  sharingStem(term) {
+    return this.#byStem.get(stemOf(term)) ?? [];
+  }
+
+  #eachEntry(profile, act) {
+    this.#visit += 1;
+    textsOf(profile).forEach((texts, field) => {
+      for (const text of texts) {
+        for (const { term } of termsOf(text)) {
+          const entry = this.#entries.get(term) ?? this.#create(term);
+          if (entry.visit !== this.#visit) act(entry, field);
+          entry.visit = this.#visit;
+        }
+      }
+    });
+  }
+
+  #create(term) {
+    const entry = { term, size: 0, postings: [null, null, null], visit: 0 };
+    this.#entries.set(term, entry);
+    this.typos.add(term);
+    append(this.#byStem, stemOf(term), entry);
+    for (let length = Math.min(term.length, LONGEST_KEYED_PREFIX); length > 0; length -= 1) {
+      append(this.#byPrefix, term.slice(0, length), entry);
+    }
+    return entry;
+  }
+}
