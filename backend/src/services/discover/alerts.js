@@ -1,0 +1,57 @@
+import { DISCOVER_EVENTS } from '#common/events/discover.js';
+import { ExpertMark } from '../../models/ExpertMark.js';
+import { ExpertProfile } from '../../models/ExpertProfile.js';
+import { repeat } from '../../platform/repeat.js';
+import { inTransaction } from '../../platform/transaction.js';
+import { publish } from '../../realtime/events.js';
+import { readStatuses } from './profiles.js';
+import { findBlockedIds } from './viewers.js';
+
+const CHECK_EVERY_MS = 250;
+const EXPERTS_AT_ONCE = 2000;
+const NOTICES_AT_ONCE = 100;
+
+const unchecked = new Set();
+
+/** Notes that an expert may have become available. Many are then looked up in one query. */
+export function checkAlertsOf(expertId) {
+  unchecked.add(expertId);
+}
+
+/** Every process tries this. Removing the alerts in the same transaction lets only one succeed. */
+function sendSomeNotices({ _id: expertId, displayName }) {
+  return inTransaction(async () => {
+    const alerts = await ExpertMark.find({ expertId, kind: 'alert' }).limit(NOTICES_AT_ONCE).lean();
+    await ExpertMark.deleteMany({ _id: { $in: alerts.map(({ _id }) => _id) } });
+    const blockedIds = await findBlockedIds(expertId);
+    const waiting = alerts.map(({ userId }) => userId).filter((id) => !blockedIds.includes(id));
+    const payload = { expertId, displayName };
+    await publish(waiting, { type: DISCOVER_EVENTS.expertAvailable, payload });
+    if (alerts.length === NOTICES_AT_ONCE) checkAlertsOf(expertId);
+  });
+}
+
+async function sendNotices(expertIds) {
+  const awaited = await ExpertMark.distinct('expertId', {
+    expertId: { $in: expertIds },
+    kind: 'alert',
+  });
+  if (awaited.length === 0) return;
+  const profiles = await ExpertProfile.find({ _id: { $in: awaited }, listed: true }).lean();
+  const statuses = await readStatuses(profiles);
+  for (const profile of profiles) {
+    if (statuses.get(profile._id) === 'available') await sendSomeNotices(profile);
+  }
+}
+
+export function startSendingAlerts() {
+  return repeat('Availability alerts', CHECK_EVERY_MS, async () => {
+    const expertIds = [...unchecked].slice(0, EXPERTS_AT_ONCE);
+    if (expertIds.length === 0) return;
+    for (const id of expertIds) unchecked.delete(id);
+    await sendNotices(expertIds).catch((error) => {
+      expertIds.forEach(checkAlertsOf);
+      throw error;
+    });
+  });
+}

@@ -1,0 +1,67 @@
+import { Connection } from '../../models/Connection.js';
+import { ExpertMark } from '../../models/ExpertMark.js';
+import { ExpertProfile } from '../../models/ExpertProfile.js';
+import { Seat } from '../../models/Seat.js';
+import { notFound } from '../../platform/errors.js';
+import { cardOf } from './cardOf.js';
+import { statusOf } from './statusOf.js';
+import { findBlockedIds } from './viewers.js';
+
+/** Of these profiles, the viewer's own and the listed ones with no block either way, in order. */
+export async function findVisibleProfiles(userId, ids) {
+  const [profiles, blockedIds] = await Promise.all([
+    ExpertProfile.find({ _id: { $in: ids } }).lean(),
+    findBlockedIds(userId),
+  ]);
+  return profiles
+    .filter(({ _id, listed }) => _id === userId || (listed && !blockedIds.includes(_id)))
+    .sort((a, b) => ids.indexOf(a._id) - ids.indexOf(b._id));
+}
+
+export async function requireVisibleProfile(userId, expertId) {
+  const [profile] = await findVisibleProfiles(userId, [expertId]);
+  if (!profile) throw notFound('expert');
+  return profile;
+}
+
+/** Each profile's status by id, from the database. */
+export async function readStatuses(profiles) {
+  const ids = profiles.map(({ _id }) => _id);
+  const [connectedIds, seatedIds] = await Promise.all([
+    Connection.distinct('userId', { userId: { $in: ids } }),
+    Seat.distinct('_id', { _id: { $in: ids } }),
+  ]);
+  return new Map(
+    profiles.map(({ _id, available }) => [
+      _id,
+      statusOf({ available, connected: connectedIds.includes(_id), seated: seatedIds.includes(_id) }),
+    ]),
+  );
+}
+
+/** Profiles in full, as one member sees them. */
+export async function describeProfiles(userId, profiles) {
+  const [statuses, marks] = await Promise.all([
+    readStatuses(profiles),
+    ExpertMark.find({ userId }).lean(),
+  ]);
+  const marked = new Set(marks.map(({ kind, expertId }) => `${kind} ${expertId}`));
+  return profiles.map((profile) => ({
+    ...cardOf(profile),
+    status: statuses.get(profile._id),
+    bio: profile.bio,
+    languages: profile.languages,
+    timezone: profile.timezone,
+    answerRate: profile.callsRung ? Math.min(1, profile.callsAnswered / profile.callsRung) : null,
+    ratingCounts: profile.ratingCounts,
+    memberSince: profile.createdAt,
+    own: profile._id === userId,
+    shortlisted: marked.has(`shortlist ${profile._id}`),
+    alertSet: marked.has(`alert ${profile._id}`),
+  }));
+}
+
+export async function describeExpert(userId, expertId) {
+  const [expert] = await describeProfiles(userId, [await requireVisibleProfile(userId, expertId)]);
+  return expert;
+}

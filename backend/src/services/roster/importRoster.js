@@ -1,0 +1,103 @@
+import { hash } from 'node:crypto';
+import pMap, { pMapIterable } from 'p-map';
+import { ExpertProfile } from '../../models/ExpertProfile.js';
+import { RosterLine } from '../../models/RosterLine.js';
+import { User } from '../../models/User.js';
+import { newId } from '../../platform/defineModel.js';
+import { inTransaction } from '../../platform/transaction.js';
+import { payments, usesTestMoney } from '../../providers/payments/index.js';
+import { changeAccount } from '../members/accounts.js';
+import { insertEarners } from './insertEarners.js';
+import { readRoster } from './readRoster.js';
+
+const BATCH_SIZE = 500;
+const BATCHES_AT_ONCE = 3;
+const UPDATES_AT_ONCE = 8;
+
+/** A real payout account needs its owner's details, so only a test one is made here. */
+async function testPayoutAccount(userId) {
+  if (!usesTestMoney()) return null;
+  return (await payments().createConnectedAccount({ userId })).accountId;
+}
+
+async function addAccounts(rows) {
+  if (rows.length === 0) return;
+  const earners = await pMap(rows, async ({ fields }) => {
+    const _id = newId();
+    return { ...fields, _id, payoutAccountId: await testPayoutAccount(_id) };
+  });
+  const digests = rows.map(({ digest }, at) => ({ _id: earners[at]._id, digest }));
+  await inTransaction(async () => {
+    await insertEarners(earners);
+    await RosterLine.insertMany(digests, { lean: true });
+  });
+}
+
+async function updateAccount({ userId, fields, digest }) {
+  const { email: _email, displayName, country, timezone, ...profile } = fields;
+  const payoutAccountId = await testPayoutAccount(userId);
+  await inTransaction(async () => {
+    await ExpertProfile.updateOne(
+      { _id: userId },
+      { ...profile, verified: true },
+      { upsert: true },
+    );
+    await ExpertProfile.updateOne({ _id: userId, payoutAccountId: null }, { payoutAccountId });
+    await changeAccount(userId, { displayName, country, ...(timezone && { timezone }) });
+    await RosterLine.updateOne({ _id: userId }, { digest }, { upsert: true });
+  });
+}
+
+/** Saves good lines, and returns each as `{ line, outcome }` or `{ line, problem }`. */
+async function saveBatch(batch) {
+  const emails = batch.map(({ entry }) => entry.email);
+  const users = await User.find({ email: { $in: emails } }, 'email state').lean();
+  const earlier = await RosterLine.find({ _id: { $in: users.map(({ _id }) => _id) } }).lean();
+  const usersByEmail = new Map(users.map((user) => [user.email, user]));
+  const digests = new Map(earlier.map(({ _id, digest }) => [_id, digest]));
+
+  const rows = batch.map(({ line, entry }) => {
+    const user = usersByEmail.get(entry.email);
+    // The round trip drops fields that the line left out, so that they keep their stored values.
+    const json = JSON.stringify(entry);
+    const row = { line, userId: user?._id, fields: JSON.parse(json), digest: hash('sha1', json) };
+    if (!user) return { ...row, outcome: 'added' };
+    if (user.state !== 'active') return { line, problem: 'email: That account is being deleted.' };
+    // An unchanged line leaves alone whatever the expert has edited since.
+    return { ...row, outcome: digests.get(user._id) === row.digest ? 'unchanged' : 'updated' };
+  });
+  const having = (outcome) => rows.filter((row) => row.outcome === outcome);
+  await addAccounts(having('added'));
+  await pMap(having('updated'), updateAccount, { concurrency: UPDATES_AT_ONCE });
+  return rows;
+}
+
+/**
+ * Brings in the lines of a roster as verified earners, and returns how many were `added`,
+ * `updated`, `unchanged` and `refused`. Stopping it loses nothing: run it again.
+ */
+export async function importRoster(lines, { onProblem, onProgress }) {
+  const counts = { added: 0, updated: 0, unchanged: 0, refused: 0 };
+  function note({ line, problem, outcome = 'refused' }) {
+    counts[outcome] += 1;
+    if (problem) onProblem({ line, problem });
+  }
+
+  async function* batches() {
+    let batch = [];
+    for await (const row of readRoster(lines)) {
+      if (row.problem) note(row);
+      else batch.push(row);
+      if (batch.length < BATCH_SIZE) continue;
+      yield batch;
+      batch = [];
+    }
+    yield batch;
+  }
+
+  for await (const rows of pMapIterable(batches(), saveBatch, { concurrency: BATCHES_AT_ONCE })) {
+    rows.forEach(note);
+    onProgress(counts);
+  }
+  return counts;
+}
