@@ -52,7 +52,7 @@ const searchQuery = z
       .optional(),
     sort: keyword(SORTS, `Choose from: ${SORTS.join(', ')}.`).default('recommended'),
     limit: pageLimit,
-    cursor: z.string('That cursor is not valid.').max(200, 'That cursor is not valid.').optional(),
+    cursor: z.string('That cursor is not valid.').max(2000, 'That cursor is not valid.').optional(),
   })
   .refine(({ minRateCents, maxRateCents }) => !(minRateCents > maxRateCents), {
     path: ['minRateCents'],
@@ -90,7 +90,9 @@ const dropFilter = z
     filter: z.enum(['q', 'industry', 'language', 'availableNow', 'bookable', 'rate', 'minRating']),
     total: count,
   })
-  .describe('When nothing matches: the one filter to drop, and how many experts that gives.');
+  .describe(
+    'When nothing matches: one filter to drop, if that helps, and how many experts it gives.',
+  );
 
 const expertProfile = expertCard.extend({
   rateCents: cents.nullable().describe('Null only on your own profile, before you set one.'),
@@ -117,6 +119,7 @@ export const expertsApi = {
     reply: pageOf(expertCard.extend({ match: match.nullable() })).extend({
       total: count,
       facets,
+      partialMatch: z.boolean().describe('True when nobody matches every word of the text.'),
       dropFilter: dropFilter.nullable(),
     }),
   },

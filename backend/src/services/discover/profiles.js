@@ -34,7 +34,11 @@ export async function readStatuses(profiles) {
   return new Map(
     profiles.map(({ _id, available }) => [
       _id,
-      statusOf({ available, connected: connectedIds.includes(_id), seated: seatedIds.includes(_id) }),
+      statusOf({
+        available,
+        connected: connectedIds.includes(_id),
+        seated: seatedIds.includes(_id),
+      }),
     ]),
   );
 }

@@ -16,7 +16,11 @@ async function readViewer(userId) {
     User.findById(userId, 'industries timezone').lean(),
     findBlockedIds(userId),
   ]);
-  return { interests: user.industries, timezone: user.timezone, hiddenIds: [userId, ...blockedIds] };
+  return {
+    interests: user.industries,
+    timezone: user.timezone,
+    hiddenIds: [userId, ...blockedIds],
+  };
 }
 
 /** What a search needs to know about who is asking: `{ interests, timezone, hiddenIds }`. */

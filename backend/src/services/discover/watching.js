@@ -24,5 +24,7 @@ export async function watchExperts({ userId, socket, ids }) {
     socket.join([...visible].map(channelOf));
     socket.data.watched = [...visible];
   }
-  return { experts: ids.map((id) => (visible.has(id) ? index.liveStateOf(id) : unlistedState(id))) };
+  return {
+    experts: ids.map((id) => (visible.has(id) ? index.liveStateOf(id) : unlistedState(id))),
+  };
 }

@@ -59,7 +59,9 @@ export async function startIndexFeed({ onStateChange }) {
   }
 
   const setProfile = (id, profile) =>
-    announcing(id, () => (profile?.listed ? index.put(profile, presence.of(id)) : index.remove(id)));
+    announcing(id, () =>
+      profile?.listed ? index.put(profile, presence.of(id)) : index.remove(id),
+    );
   const refreshPresence = (id) => announcing(id, () => index.setPresence(id, presence.of(id)));
 
   const followers = [

@@ -1,6 +1,7 @@
 import { RATE_BAR_STARTS } from '#common/discover.js';
 import { LANGUAGES } from '#common/languages.js';
 import { cardOf } from '../cardOf.js';
+import { statusOf } from '../statusOf.js';
 import { SkillSuggestions } from '../text/SkillSuggestions.js';
 import { Vocabulary } from '../text/Vocabulary.js';
 import { industrySetOf, setBit } from './bits.js';
@@ -11,6 +12,13 @@ import { TextStore } from './TextStore.js';
 import { Threshold } from './Threshold.js';
 
 const ORDERS = ['merit', 'recommended', 'price_asc', 'price_desc', 'rating', 'soonest'];
+
+export const unlistedState = (id) => ({
+  id,
+  status: 'offline',
+  rateCents: null,
+  nextBookableAt: null,
+});
 
 const wordingOf = ({ displayName, headline, skills, bio }) =>
   JSON.stringify([displayName, headline, skills, bio]);
@@ -30,6 +38,7 @@ export class ExpertIndex {
     this.vocabulary = new Vocabulary(space);
     this.suggestions = new SkillSuggestions();
     this.listed = space.bitset();
+    this.toggledOn = space.bitset();
     this.available = space.bitset();
     this.busy = space.bitset();
     this.newcomers = space.bitset();
@@ -67,8 +76,16 @@ export class ExpertIndex {
     return card;
   }
 
+  /** What a card on screen is kept up to date with. */
+  liveStateOf(id) {
+    const slot = this.#slots.get(id);
+    if (slot === undefined) return unlistedState(id);
+    const { status, rateCents, nextBookableAt } = this.cardAt(slot);
+    return { id, status, rateCents, nextBookableAt };
+  }
+
   /** Adds an ExpertProfile, or replaces the one with its id. */
-  put(profile, status) {
+  put(profile, presence) {
     const industrySet = industrySetOf(profile.industries);
     const bar = RATE_BAR_STARTS.findLastIndex((start) => start <= profile.rateCents);
     let slot = this.#slots.get(profile._id);
@@ -86,7 +103,7 @@ export class ExpertIndex {
       this.suggestions.count(profile.skills, 1);
     }
     this.#writeFigures(slot, profile);
-    this.setStatus(profile._id, status);
+    this.setPresence(profile._id, presence);
   }
 
   remove(id) {
@@ -102,9 +119,10 @@ export class ExpertIndex {
     this.space.release(slot);
   }
 
-  setStatus(id, status) {
+  setPresence(id, { connected, seated }) {
     const slot = this.#slots.get(id);
     if (slot === undefined) return;
+    const status = statusOf({ available: this.toggledOn.has(slot), connected, seated });
     setBit(this.available, slot, status === 'available');
     setBit(this.busy, slot, status === 'busy');
   }
@@ -126,6 +144,7 @@ export class ExpertIndex {
     this.fingerprints.values[slot] = fingerprintOf(profile._id);
     this.ratings.set(slot, shownRating(profile) ?? 0);
     this.soonness.set(slot, soonnessOf(profile.nextBookableAt));
+    setBit(this.toggledOn, slot, profile.available);
     setBit(this.newcomers, slot, profile.reviewCount === 0);
     this.speakers.forEach((speakers, language) => {
       setBit(speakers, slot, profile.languages.includes(language));

@@ -26,7 +26,8 @@ export class Threshold {
     if (!this.#slotsByLimit.has(limit)) {
       const slots = this.#spareBitset();
       const { values } = this.#column;
-      for (let slot = 0; slot < values.length; slot += 1) if (values[slot] >= limit) slots.add(slot);
+      for (let slot = 0; slot < values.length; slot += 1)
+        if (values[slot] >= limit) slots.add(slot);
       this.#slotsByLimit.set(limit, slots);
     }
     return this.#slotsByLimit.get(limit);

@@ -90,7 +90,11 @@ export function filterSlots(index, filters) {
   const facets = {
     industries: countsByIndustry(industrySets, countsBySet),
     availableNow,
-    rates: BARS.map(({ fromCents, toCents }, bar) => ({ fromCents, toCents, count: countsByBar[bar] })),
+    rates: BARS.map(({ fromCents, toCents }, bar) => ({
+      fromCents,
+      toCents,
+      count: countsByBar[bar],
+    })),
   };
   return { slots, total, facets };
 }

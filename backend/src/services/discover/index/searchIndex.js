@@ -44,7 +44,11 @@ function rankingOf(index, { sort, interests }, text, live) {
   const { orders, available, busy } = index;
   if (sort !== 'recommended') {
     const nowFirst = [{ slots: available, points: SOONEST_POINTS }];
-    return { order: orders[sort], boosts: live && sort === 'soonest' ? [nowFirst] : [], interests: 0 };
+    return {
+      order: orders[sort],
+      boosts: live && sort === 'soonest' ? [nowFirst] : [],
+      interests: 0,
+    };
   }
   const reachable = [
     { slots: available, points: AVAILABLE_POINTS },
@@ -101,8 +105,8 @@ export function searchIndex(index, request, { shown, after } = FIRST_PAGE) {
   };
 }
 
-/** Cards of the experts who share an industry with a card, those with its skills first. */
-export function findSimilar(index, { id, skills, headline, industries }, hiddenIds) {
+/** Cards of the experts who share an industry with a profile, those with its skills first. */
+export function findSimilar(index, { _id: id, skills, headline, industries }, hiddenIds) {
   index.space.returnAll();
   const text = matchText(index, [...skills, headline].join(' '), { anyWord: true });
   const { slots } = filterSlots(index, { industry: industries, hiddenIds: [id, ...hiddenIds] });

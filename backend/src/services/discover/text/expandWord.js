@@ -44,7 +44,9 @@ function asMistyped(vocabulary, { term, last }, typos, inUse) {
   const penalties = withTypos(PENALTIES.exact, typos);
   if (inUse) return [{ entries: near, penalties: withoutBio(penalties) }];
   const corrected = near.map((entry) => entry.term);
-  const unfinished = last ? corrected.filter(({ length }) => length >= Math.max(5, term.length)) : [];
+  const unfinished = last
+    ? corrected.filter(({ length }) => length >= Math.max(5, term.length))
+    : [];
   return [
     { entries: vocabulary.lookUp(new Set(corrected.flatMap(formsOf))), penalties },
     {

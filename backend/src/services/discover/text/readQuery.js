@@ -7,7 +7,8 @@ const MAX_WORDS = 8;
 /** Unspaced text is searched by overlapping pairs of characters, which needs no dictionary. */
 function typedWords(text) {
   const words = wordsOf(text.normalize('NFKC'));
-  const joined = (first, second) => first?.unspaced && second?.unspaced && first.end === second.start;
+  const joined = (first, second) =>
+    first?.unspaced && second?.unspaced && first.end === second.start;
   return words.flatMap((word, at) => {
     const [before, after] = [words[at - 1], words[at + 1]];
     if (joined(word, after)) return { term: pairOf(word, after), literal: true };
