@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { createHmac, randomUUID } from 'node:crypto';
 import { after, before, describe, test } from 'node:test';
+import { addMinutes } from 'date-fns';
 import { CALL_EVENTS, PEER_EVENTS } from '#common/events/calls.js';
 import { Block } from '../src/models/Block.js';
+import { Booking } from '../src/models/Booking.js';
 import { Call } from '../src/models/Call.js';
 import { ExpertProfile } from '../src/models/ExpertProfile.js';
 import { Seat } from '../src/models/Seat.js';
@@ -70,6 +72,24 @@ describe('ringing', () => {
     assert.deepEqual(refusalOf(await tryToRing(expert, expert)), [403, 'own_account']);
     await Block.create({ blockerId: expert.id, blockedId: caller.id });
     assert.deepEqual(refusalOf(await tryToRing(caller, expert)), [403, 'unreachable']);
+  });
+
+  test('a booked slot rings with the toggle off, at the lower of the two rates', async () => {
+    for (const [booked, charged] of [
+      [150, 150],
+      [300, 200],
+    ]) {
+      const { caller, expert } = await pair(PAYING, { available: false });
+      const startAt = server.clock.now();
+      await Booking.create({
+        ...{ memberId: caller.id, expertId: expert.id, partyIds: [caller.id, expert.id] },
+        ...{ startAt, endAt: addMinutes(startAt, 30), durationMin: 30, rateCents: booked },
+      });
+      assert.deepEqual((await tryToRing(caller, expert, 100)).body.error.quote, {
+        rateCents: charged,
+      });
+      assert.equal((await ringCall(caller, expert, { rateCents: 200 })).rateCents, charged);
+    }
   });
 
   test('it takes one free minute, or one minute’s rate', async () => {

@@ -10,6 +10,7 @@ import { requireListedEarner } from '../earners/listing.js';
 import { assertCanContact } from '../members/contact.js';
 import { assertCanAffordMinute, assertRateUnchanged } from '../metering/quotes.js';
 import { takeSeats } from '../metering/seats.js';
+import { findBookingInProgress } from '../scheduling/findBookingInProgress.js';
 import { storeAndAnnounce } from './callRecords.js';
 
 // Ringing is free and makes an expert Busy, so it is limited.
@@ -27,16 +28,19 @@ async function assertNotPestering(callerId, expertId) {
   if (waitMs > 0) throw tooManyRequests(waitMs);
 }
 
-async function agreeRate({ expertId, seenRateCents }) {
+/** A booking's slot rings with the toggle off, at the lower of the booked and the current rate. */
+async function agreeRate({ callerId, expertId, seenRateCents }) {
   const profile = await requireListedEarner(expertId);
-  if (!profile.available || !(await Connection.exists({ userId: expertId }))) {
+  const booking = await findBookingInProgress({ memberId: callerId, expertId });
+  if (!(profile.available || booking) || !(await Connection.exists({ userId: expertId }))) {
     throw conflict(
       'expert_offline',
       `${profile.displayName} is offline. Send a message or book a time.`,
     );
   }
-  assertRateUnchanged(seenRateCents, profile.rateCents);
-  return profile.rateCents;
+  const rateCents = Math.min(profile.rateCents, booking?.rateCents ?? Infinity);
+  if (seenRateCents !== profile.rateCents) assertRateUnchanged(seenRateCents, rateCents);
+  return rateCents;
 }
 
 /** Rings an expert. Both are seated from now on, and the rate is locked. */

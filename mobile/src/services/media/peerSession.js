@@ -12,7 +12,7 @@ const STATS_EVERY_MS = 150;
  * either side. `common/peerSignals.js` describes the protocol.
  *
  * `store` holds `status` (connecting, connected, reconnecting, or refused after a bad signature),
- * `flowing` (media bytes have arrived), the other side's `streams` by slot, and the `state` that it
+ * `signerKeyId`, `flowing` (media has arrived), the other side's `streams` by slot, and the `state` that it
  * shares: `{ muted, camera, screen }` plus whatever it passed to `share`. With `waits`, nothing is
  * sent before `start`.
  */
@@ -147,6 +147,7 @@ export function createPeerSession({
     const isCurrent = offers ? signal.round === round : signal.round >= round;
     if (signal.type !== (offers ? 'answer' : 'offer') || !isCurrent) return;
     if (await verify(fingerprintStatement(sessionId, signal), signal.signature)) {
+      store.setState({ signerKeyId: signal.signature.keyId });
       return handlers[signal.type](signal);
     }
     close();

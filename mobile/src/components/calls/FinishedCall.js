@@ -1,0 +1,69 @@
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+import { ReviewButton } from '@/components/reviews/ReviewButton';
+import { Avatar, Button, Card, DetailRow, ListRow, Notice, Screen, goBack } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import { sideOf } from '@/services/calls/sides';
+import { describeEnding, kindLabel } from '@/services/calls/wording';
+import { useCallStore } from '@/stores/call';
+import { useMe } from '@/stores/session';
+
+/** What follows End, and what the history opens: review, receipt, summary and transcript. */
+export function FinishedCall({ call }) {
+  const format = useFormat();
+  const side = sideOf(call, useMe());
+  const { partner, isCaller } = side;
+  const { label, notice } = describeEnding(call, side);
+  const justLeft = useCallStore((state) => state.finishedCallId === call.id);
+  // The review opens by itself once, and not on each later visit.
+  useEffect(() => () => useCallStore.setState({ finishedCallId: null }), []);
+
+  const topUp = isCaller &&
+    call.reason === 'out_of_funds' && { title: 'Top up', onPress: () => router.push('/wallet') };
+
+  return (
+    <Screen
+      title={call.receipt ? 'Call ended' : label}
+      footer={<Button title="Done" onPress={goBack} />}
+    >
+      {notice && (
+        <Notice
+          tone={call.state === 'ended' ? 'warning' : undefined}
+          message={notice}
+          action={topUp || undefined}
+        />
+      )}
+      <Card gap="none">
+        <ListRow
+          leading={<Avatar person={partner} />}
+          title={partner.displayName}
+          subtitle={`${kindLabel(call)} · ${format.when(call.rungAt)}`}
+          onPress={isCaller ? () => router.push(`/expert/${partner.id}`) : undefined}
+        />
+        <ListRow
+          icon="chatbubble-outline"
+          title="Chat and files"
+          onPress={() => router.push(`/chat/${partner.id}`)}
+        />
+      </Card>
+      {call.receipt && (
+        <>
+          <Card title="Receipt" role="region" aria-label="Receipt">
+            <DetailRow
+              strong
+              label={isCaller ? 'You paid' : 'You earned'}
+              value={format.money(call.receipt[isCaller ? 'chargeCents' : 'earningCents'])}
+            />
+          </Card>
+          {isCaller && (
+            <ReviewButton
+              sessionId={call.id}
+              expertName={partner.displayName}
+              startOpen={justLeft}
+            />
+          )}
+        </>
+      )}
+    </Screen>
+  );
+}

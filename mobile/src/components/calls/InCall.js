@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { useStore } from 'zustand';
+import { MediaProblemBanner } from '@/components/media/MediaProblemBanner';
+import { MeterReadout } from '@/components/meter/MeterReadout';
+import { Notice, Row, Screen, Stack } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import { makeStyles, radius, space, useIsDesktop } from '@/theme';
+import { CallControls } from './CallControls';
+import { CallerCard } from './CallerCard';
+import { CallStage } from './CallStage';
+
+export function InCall({ call, partner, session, endButton }) {
+  const styles = useStyles();
+  const format = useFormat();
+  const isDesktop = useIsDesktop();
+  const problem = useStore(session.localMedia, (state) => state.problem);
+  const status = useStore(session.peer.store, (state) => state.status);
+  const [chatOpen, setChatOpen] = useState(false);
+  const isActive = call.state === 'active';
+  // A phone has room for the picture or for the chat and its keyboard. The sound goes on.
+  const showsStage = isDesktop || !chatOpen;
+
+  const controls = (
+    <CallControls
+      {...{ call, session, endButton, chatOpen }}
+      onChat={() => setChatOpen(!chatOpen)}
+    />
+  );
+
+  return (
+    <Screen
+      wide
+      scroll={false}
+      title={partner.displayName}
+      subtitle="End-to-end encrypted"
+      footer={controls}
+    >
+      <Row grow gap="lg" align="stretch" style={styles.body}>
+        <Stack grow gap="sm">
+          {call.meter && <MeterReadout meter={call.meter} />}
+          <MediaProblemBanner problem={problem} />
+          {isActive && status !== 'connected' && (
+            <Notice
+              tone="warning"
+              message="Reconnecting… If this fails, you are not billed for the gap."
+            />
+          )}
+          {!isActive && (
+            <CallerCard
+              person={partner}
+              status={call.state === 'ringing' ? 'Ringing…' : 'Connecting…'}
+              detail={`${format.rate(call.rateCents)} once connected. The first minute is free.`}
+            />
+          )}
+          {isActive && showsStage && <CallStage partner={partner} session={session} />}
+        </Stack>
+      </Row>
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  body: { paddingHorizontal: space.lg, paddingBottom: space.md },
+  chat: { overflow: 'hidden', borderWidth: 1, borderRadius: radius.lg, borderColor: colors.border },
+  fill: { flex: 1 },
+  side: { width: 380 },
+}));

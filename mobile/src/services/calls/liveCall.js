@@ -1,0 +1,145 @@
+import { isLive } from '#common/calls.js';
+import { useCallStore, NO_CALL } from '@/stores/call';
+import { getMe } from '@/stores/session';
+import { ApiError, api } from '../api';
+import { openSystemCall } from '../media/systemCall';
+import { isOnline } from '../network';
+import { queryClient } from '../queryClient';
+import { sideOf } from './sides';
+
+const { getState, setState } = useCallStore;
+
+// WebRTC and encryption load with the first call, not with the app.
+const loadSession = () => import('./callSession');
+
+export const callKey = (id) => ['call', id];
+export const HISTORY_KEY = ['calls'];
+
+let ring = null;
+
+function stopRinging(reason) {
+  ring?.systemCall.close(reason);
+  ring = null;
+}
+
+function closeSession() {
+  const { session } = getState();
+  if (!session) return;
+  setState({ session: null, finishedCallId: session.callId });
+  session.close();
+}
+
+/** Takes a copy of a call from a reply or an event, and returns the latest copy known. */
+export function takeCall(call) {
+  const known = queryClient.getQueryData(callKey(call.id));
+  const { call: live, session } = getState();
+  const later = [known, live].find((copy) => copy?.id === call.id && copy.revision > call.revision);
+  if (later) return later;
+
+  if (isLive(call)) {
+    setState({ call });
+    if (session?.callId === call.id) session.follow(call);
+  } else {
+    if (session?.callId === call.id) closeSession();
+    if (live?.id === call.id) setState({ call: null });
+    if (!known || isLive(known)) queryClient.invalidateQueries({ queryKey: HISTORY_KEY });
+  }
+  queryClient.setQueryData(callKey(call.id), call);
+  if (ring?.callId === call.id && !ring.accepting && call.state !== 'ringing') {
+    stopRinging(call.state === 'missed' ? 'unanswered' : 'answeredElsewhere');
+  }
+  return call;
+}
+
+export const fetchCall = async (id) => takeCall(await api.get(`/calls/${id}`));
+
+const act = async (id, action, body) => takeCall(await api.post(`/calls/${id}/${action}`, body));
+
+/** Catches up after a start or a gap in the connection. */
+export async function reloadLiveCall() {
+  const held = getState().call;
+  if (held) await fetchCall(held.id);
+  const { call } = await api.get('/calls/current');
+  if (!call) return;
+  const { isIncoming, isOnThisDevice } = sideOf(takeCall(call), getMe());
+  const leftWhileOffline = call.id === getState().leftCallId && (isIncoming || isOnThisDevice);
+  if (leftWhileOffline) await hangUp(call);
+}
+
+function systemCallFor(call, options) {
+  return openSystemCall({
+    sessionId: call.id,
+    person: sideOf(call, getMe()).partner,
+    hasVideo: call.kind === 'video',
+    // The server ends the call by itself if this request is lost.
+    onEnd: () => hangUp(call).catch(() => {}),
+    onMute: (muted) => getState().session?.localMedia.getState().setMuted(muted),
+    ...options,
+  });
+}
+
+export function startRinging(call, { onAnswer }) {
+  if (ring?.callId === call.id || getState().call?.state !== 'ringing') return;
+  stopRinging('unanswered');
+  ring = { callId: call.id, systemCall: systemCallFor(call, { incoming: true, onAnswer }) };
+}
+
+/** Opens the microphone first, so that nobody is rung or answered by someone who cannot talk. */
+async function enterCall(kind, request) {
+  if (!isOnline()) throw ApiError.from(null);
+  const { openCallMedia, createCallSession } = await loadSession();
+  const localMedia = await openCallMedia(kind);
+  const call = await request().catch((error) => {
+    localMedia.getState().close();
+    throw error;
+  });
+  if (!isLive(call) || getState().session || getState().leftCallId === call.id) {
+    localMedia.getState().close();
+    return call;
+  }
+  const systemCall = ring?.systemCall ?? systemCallFor(call);
+  ring = null;
+  const session = createCallSession({
+    call,
+    localMedia,
+    systemCall,
+    onFlowing: () => act(call.id, 'media'),
+    onRefused: () => hangUp(call, { reason: 'unverified' }),
+    onOver: () => fetchCall(call.id),
+  });
+  setState({ session });
+  return call;
+}
+
+export const placeCall = (request) =>
+  enterCall(request.kind, async () => takeCall(await api.post('/calls', request)));
+
+export async function acceptCall(call) {
+  if (ring) ring.accepting = true;
+  try {
+    return await enterCall(call.kind, () => act(call.id, 'accept'));
+  } finally {
+    // Still set when this device did not get the call, which may have moved on meanwhile.
+    if (ring) ring.accepting = false;
+    if (getState().call?.state !== 'ringing') stopRinging('answeredElsewhere');
+  }
+}
+
+/** Takes this device's place in a call again, after a reload. */
+export const rejoinCall = (call) => enterCall(call.kind, () => fetchCall(call.id));
+
+/** Cancels, declines or ends. Sound, picture and heartbeats stop at once, even offline. */
+export function hangUp(call, body) {
+  const { isIncoming } = sideOf(call, getMe());
+  const declines = isIncoming && !getState().session;
+  setState({ leftCallId: call.id });
+  closeSession();
+  stopRinging('unanswered');
+  return act(call.id, declines ? 'decline' : 'end', body);
+}
+
+export function forgetCalls() {
+  closeSession();
+  stopRinging('failed');
+  setState(NO_CALL);
+}

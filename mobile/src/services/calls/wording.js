@@ -1,0 +1,39 @@
+export const kindLabel = (call) => (call.kind === 'video' ? 'Video call' : 'Call');
+
+const FOR_CALLER = {
+  declined: ['Declined', (name) => `${name} cannot talk right now. You were not charged.`],
+  unanswered: ['No answer', (name) => `${name} did not answer. You were not charged.`],
+  cancelled: ['Cancelled', () => 'You cancelled the call. You were not charged.'],
+  out_of_funds: [
+    'Ended',
+    () => 'The call ended because your balance ran out. Top up to call again.',
+  ],
+};
+
+const FOR_EXPERT = {
+  declined: ['Declined', (name) => `You declined a call from ${name}.`],
+  unanswered: ['Missed', (name) => `You missed a call from ${name}.`],
+  cancelled: ['Missed', (name) => `${name} hung up before you answered.`],
+  out_of_funds: ['Ended', (name) => `The call ended because ${name}’s balance ran out.`],
+};
+
+const FOR_BOTH = {
+  hung_up: ['Ended', () => null],
+  no_media: ['Not connected', () => 'The call could not connect, so nothing was charged.'],
+  connection_lost: ['Ended', () => 'The connection was lost. Billing stopped when it dropped.'],
+  unverified: [
+    'Stopped',
+    () =>
+      'The call was stopped because its encryption could not be verified. Compare safety numbers in your chat before you call again.',
+  ],
+};
+
+/** A finished call's short `label`, and the `notice` that says why it ended when that needs saying. */
+export function describeEnding(call, { isCaller, partner }) {
+  const [label, explain] = { ...FOR_BOTH, ...(isCaller ? FOR_CALLER : FOR_EXPERT) }[call.reason];
+  const neverConnected = call.state === 'ended' && !call.connectedAt;
+  if (neverConnected && call.reason !== 'unverified') {
+    return { label: FOR_BOTH.no_media[0], notice: FOR_BOTH.no_media[1]() };
+  }
+  return { label, notice: explain(partner.displayName) };
+}
