@@ -13,6 +13,7 @@ export const Transaction = defineModel(
     userId: String,
     counterpartId: String,
     type: oneOf(['topup', 'charge', 'earning', 'fee', 'payout', 'refund']),
+    note: { type: String, enum: ['automatic', 'returned'] },
     amountCents: required(Number),
     sessionId: String,
     receipt: Object,
@@ -21,5 +22,11 @@ export const Transaction = defineModel(
     availableAt: Date,
     createdAt,
   },
-  { indexes: [[{ key: 1, line: 1 }, { unique: true }], [{ userId: 1, _id: -1 }]] },
+  {
+    indexes: [
+      [{ key: 1, line: 1 }, { unique: true }],
+      [{ userId: 1, account: 1, _id: -1 }],
+      [{ availableAt: 1 }, { sparse: true }],
+    ],
+  },
 );

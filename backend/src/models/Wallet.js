@@ -7,4 +7,7 @@ export const Wallet = defineModel('Wallet', {
   reservedCents: counter,
   // By UTC month ("2027-01"), so the allowance resets on the 1st without anything having to run.
   freeMinutesUsed: { type: Map, of: Number, default: () => ({}) },
+  autoRecharge: { enabled: Boolean, thresholdCents: Number, amountCents: Number },
+  // Absent while a recharge may start.
+  rechargeState: { type: String, enum: ['running', 'failed'] },
 });

@@ -3,16 +3,33 @@ import { settings } from '../../config/settings.js';
 import { StartupError } from '../../platform/errors.js';
 import { testProvider } from './testProvider.js';
 
+// See docs/payment-provider.md. `verifyPlanPurchase` is optional: without it, plans are not sold.
+const REQUIRED_METHODS = [
+  'charge',
+  'refund',
+  'payout',
+  'findOutcome',
+  'createConnectedAccount',
+  'createPaymentMethodPage',
+];
+
 let provider;
 
 export const payments = () => provider;
 
 export const usesTestMoney = () => provider === testProvider;
 
+async function importProvider(file) {
+  const { default: loaded } = await import(pathToFileURL(file).href);
+  const missing = REQUIRED_METHODS.filter((name) => typeof loaded?.[name] !== 'function');
+  if (missing.length > 0) throw new Error(`its default export lacks ${missing.join(', ')}.`);
+  return loaded;
+}
+
 export async function loadPaymentProvider() {
   const file = settings.PAYMENT_PROVIDER;
   try {
-    provider = file ? (await import(pathToFileURL(file).href)).default : testProvider;
+    provider = file ? await importProvider(file) : testProvider;
   } catch (error) {
     throw new StartupError(`Cannot load PAYMENT_PROVIDER: ${error.message}`);
   }

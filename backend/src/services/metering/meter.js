@@ -5,6 +5,7 @@ import { clock, MINUTE } from '../../platform/clock.js';
 import { newId } from '../../platform/defineModel.js';
 import { inTransaction } from '../../platform/transaction.js';
 import { signal } from '../../realtime/events.js';
+import { rechargeIfLow } from '../wallet/autoRecharge.js';
 import { postEntry } from '../wallet/ledger.js';
 import { adjustWallet, findWallet, insufficientFunds } from '../wallet/wallets.js';
 import {
@@ -55,11 +56,13 @@ async function storeAndTell(meter) {
 /** Reserves what the meter needs to read `seconds`, and returns whether the funds reached. */
 async function reserveThrough(meter, seconds) {
   if (coveredSeconds(meter) >= seconds) return true;
-  const holds = extraHolds(meter, await findWallet(meter.payerId), seconds);
+  let wallet = await findWallet(meter.payerId);
+  const holds = extraHolds(meter, wallet, seconds);
   if (holds.length > 0) {
-    await adjustWallet(meter.payerId, walletChangeFor(holds, meter.rateCents, 1));
+    wallet = await adjustWallet(meter.payerId, walletChangeFor(holds, meter.rateCents, 1));
     meter.holds.push(...holds);
   }
+  await rechargeIfLow(wallet, meter);
   return coveredSeconds(meter) >= seconds;
 }
 

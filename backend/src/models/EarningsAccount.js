@@ -1,0 +1,22 @@
+import { counter, defineModel, required } from '../platform/defineModel.js';
+
+/** What the ledger alone does not say about an earner's money, under the account's id. */
+export const EarningsAccount = defineModel(
+  'EarningsAccount',
+  {
+    // Raised by whatever takes earnings out, so that two such transactions cannot both commit.
+    revision: counter,
+    // By UTC month: platform-funded earnings that are free of the cap, as released or already paid.
+    clearedCents: { type: Map, of: Number, default: () => ({}) },
+    // The next payout run looks at this earner even if no new earning has come off hold.
+    revisit: Boolean,
+  },
+  { indexes: [[{ revisit: 1 }]] },
+);
+
+/** One document: when the next payout run is due, and the Monday of the last finished one. */
+export const PayoutSchedule = defineModel(
+  'PayoutSchedule',
+  { dueAt: required(Date), coveredUntil: required(Date) },
+  { indexes: [[{ dueAt: 1 }]] },
+);

@@ -1,0 +1,14 @@
+import { createdAt, defineModel, required } from '../platform/defineModel.js';
+
+export const Report = defineModel(
+  'Report',
+  {
+    reporterId: required(String),
+    memberId: required(String),
+    reason: required(String),
+    details: String,
+    resolved: { type: Boolean, default: false },
+    createdAt,
+  },
+  { indexes: [[{ reporterId: 1, createdAt: 1 }], [{ memberId: 1 }], [{ resolved: 1, _id: -1 }]] },
+);

@@ -1,0 +1,16 @@
+import { defineModel, required } from '../platform/defineModel.js';
+
+/** The local payment provider's own books, under each request's idempotency key. */
+export const TestPayment = defineModel(
+  'TestPayment',
+  {
+    userId: required(String),
+    operation: required(String),
+    amountCents: required(Number),
+    status: required(String),
+  },
+  { indexes: [[{ userId: 1 }]] },
+);
+
+/** How the local payment provider answers a member, under the account's id. */
+export const TestCard = defineModel('TestCard', { behaviour: required(String) });

@@ -1,0 +1,33 @@
+import { Block } from '../../models/Block.js';
+import { User } from '../../models/User.js';
+import { forbidden, notFound } from '../../platform/errors.js';
+import { findPage } from '../../platform/paging.js';
+import { peopleById } from '../members/people.js';
+
+export async function assertOtherMember(userId, otherId) {
+  if (userId === otherId) throw forbidden('own_account', 'That is your own account.');
+  if (!(await User.exists({ _id: otherId, state: { $ne: 'anonymized' } }))) {
+    throw notFound('member');
+  }
+}
+
+export async function listBlockedPeople(blockerId, paging) {
+  const { items, nextCursor } = await findPage(Block, { blockerId }, paging);
+  const people = await peopleById(items.map(({ blockedId }) => blockedId));
+  return { items: items.map(({ blockedId }) => people.get(blockedId)), nextCursor };
+}
+
+export const describeBlock = async (blockerId, blockedId) => ({
+  blocked: Boolean(await Block.exists({ blockerId, blockedId })),
+});
+
+export async function addBlock(blockerId, blockedId) {
+  await assertOtherMember(blockerId, blockedId);
+  await Block.updateOne({ blockerId, blockedId }, { blockedId }, { upsert: true });
+  return { blocked: true };
+}
+
+export async function removeBlock(blockerId, blockedId) {
+  await Block.deleteOne({ blockerId, blockedId });
+  return { blocked: false };
+}

@@ -1,0 +1,40 @@
+import { useState } from 'react';
+import { Button, Screen, Section, SkeletonList } from '@/components/ui';
+import { BalanceCard } from '@/components/wallet/BalanceCard';
+import { PaymentOptions } from '@/components/wallet/PaymentOptions';
+import { TopUpSheet } from '@/components/wallet/TopUpSheet';
+import { TransactionList } from '@/components/wallet/TransactionList';
+import { useTransactions } from '@/hooks/useWalletData';
+import { useWallet } from '@/stores/wallet';
+
+const EMPTY = {
+  icon: 'receipt-outline',
+  title: 'No transactions yet',
+  message: 'Top-ups and charges appear here.',
+};
+
+export default function Wallet() {
+  const wallet = useWallet();
+  const transactions = useTransactions('wallet');
+  const [toppingUp, setToppingUp] = useState(false);
+  return (
+    <Screen
+      title="Wallet"
+      scroll={false}
+      footer={<Button icon="add" title="Top up" onPress={() => setToppingUp(true)} />}
+    >
+      <TransactionList
+        query={transactions}
+        empty={EMPTY}
+        header={
+          <>
+            {wallet ? <BalanceCard wallet={wallet} /> : <SkeletonList count={1} />}
+            <PaymentOptions />
+            <Section title="Transactions" />
+          </>
+        }
+      />
+      {toppingUp && <TopUpSheet onClose={() => setToppingUp(false)} />}
+    </Screen>
+  );
+}

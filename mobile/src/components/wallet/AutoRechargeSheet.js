@@ -1,0 +1,45 @@
+import { walletApi } from '#common/api/wallet.js';
+import { amountText, parseAmount } from '#common/money.js';
+import { Button, ErrorNotice, Sheet, SwitchRow, Text } from '@/components/ui';
+import { useForm } from '@/hooks/useForm';
+import { saveResource } from '@/hooks/useResource';
+import { AUTO_RECHARGE_PATH } from '@/hooks/useWalletData';
+import { AmountField } from './AmountField';
+
+export function AutoRechargeSheet({ rule, onClose }) {
+  const form = useForm({
+    schema: walletApi.setAutoRecharge.body,
+    initialValues: {
+      enabled: rule.enabled,
+      thresholdCents: amountText(rule.thresholdCents),
+      amountCents: amountText(rule.amountCents),
+    },
+    toBody: ({ enabled, thresholdCents, amountCents }) => ({
+      enabled,
+      thresholdCents: parseAmount(thresholdCents),
+      amountCents: parseAmount(amountCents),
+    }),
+    onSubmit: (body) => saveResource(AUTO_RECHARGE_PATH, body),
+    onSuccess: onClose,
+  });
+  return (
+    <Sheet
+      title="Auto-recharge"
+      onClose={onClose}
+      footer={<Button title="Save" busy={form.busy} onPress={form.submit} />}
+    >
+      <SwitchRow
+        label="Recharge automatically"
+        description="So that a session is not cut short."
+        {...form.choice('enabled')}
+      />
+      <AmountField label="When the balance is under" {...form.field('thresholdCents')} />
+      <AmountField label="Amount to add" {...form.field('amountCents')} />
+      <Text variant="small" tone="muted">
+        It also recharges when a session has two minutes left. If your amount is too small for two
+        more minutes, it adds as many times that amount as they need.
+      </Text>
+      <ErrorNotice error={form.error} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,42 @@
+import { EARNER_SHARE_PERCENT, METER_POLICIES } from '#common/price.js';
+import { DetailRow, Divider, Stack } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import { formatDuration, plural } from '@/services/format';
+
+/** The arithmetic of one settlement: what the payer was charged, or with `earner` what was earned. */
+export function ReceiptLines({ receipt, earner }) {
+  const { money } = useFormat();
+  const { kind, seconds, earlierSeconds, billableMinutes, freeMinutesUsed, grossCents } = receipt;
+  return (
+    <Stack gap="sm">
+      {kind !== 'chat' && <DetailRow label="Length" value={formatDuration(seconds)} />}
+      {earlierSeconds > 0 && (
+        <DetailRow label="Of that, billed earlier" value={formatDuration(earlierSeconds)} />
+      )}
+      {METER_POLICIES[kind].includedMinutes > 0 && <DetailRow label="First minute" value="Free" />}
+      <DetailRow
+        label={`${plural(billableMinutes, 'billed minute')} × ${money(receipt.rateCents)}`}
+        value={money(grossCents)}
+      />
+      {earner && (
+        <DetailRow
+          label={`Platform fee (${100 - EARNER_SHARE_PERCENT}%)`}
+          value={`−${money(receipt.feeCents)}`}
+        />
+      )}
+      {!earner && freeMinutesUsed > 0 && (
+        <DetailRow
+          label={`${plural(freeMinutesUsed, 'free minute')} used`}
+          value={`−${money(grossCents - receipt.chargeCents)}`}
+          tone="success"
+        />
+      )}
+      <Divider />
+      {earner ? (
+        <DetailRow strong label="You earned" value={money(receipt.earningCents)} tone="success" />
+      ) : (
+        <DetailRow strong label="You paid" value={money(receipt.chargeCents)} tone="accent" />
+      )}
+    </Stack>
+  );
+}

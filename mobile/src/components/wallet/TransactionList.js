@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card, DetailRow, ListRow, PagedList, Sheet, Text } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import { plural } from '@/services/format';
+import { space } from '@/theme';
+import { ReceiptLines } from './ReceiptLines';
+import { transactionWords } from './transactionWords';
+
+/** A PagedList of ledger rows, in which a charge or an earning opens its arithmetic. */
+export function TransactionList(props) {
+  const [opened, setOpened] = useState(null);
+  return (
+    <>
+      <PagedList
+        gap="sm"
+        renderItem={(row) => <TransactionRow row={row} onOpen={setOpened} />}
+        {...props}
+      />
+      {opened && <ReceiptSheet row={opened} onClose={() => setOpened(null)} />}
+    </>
+  );
+}
+
+function TransactionRow({ row, onOpen }) {
+  const format = useFormat();
+  const { amountCents, receipt } = row;
+  const sign = ['−', '', '+'][Math.sign(amountCents) + 1];
+  const freeMinutes = row.type === 'charge' && receipt.freeMinutesUsed;
+  const notes = [format.when(row.createdAt), freeMinutes && plural(freeMinutes, 'free minute')];
+  return (
+    <Card style={styles.row}>
+      <ListRow
+        {...transactionWords(row)}
+        subtitle={notes.filter(Boolean).join(' · ')}
+        trailing={
+          <Text variant="strong" tone={amountCents > 0 ? 'success' : 'plain'}>
+            {sign + format.money(Math.abs(amountCents))}
+          </Text>
+        }
+        onPress={receipt ? () => onOpen(row) : undefined}
+      />
+    </Card>
+  );
+}
+
+function ReceiptSheet({ row, onClose }) {
+  const format = useFormat();
+  return (
+    <Sheet title={transactionWords(row).title} onClose={onClose}>
+      <Text tone="secondary">
+        {format.date(row.createdAt)}, {format.time(row.createdAt)}
+      </Text>
+      <ReceiptLines receipt={row.receipt} earner={row.account === 'earnings'} />
+      {row.availableAt && <DetailRow label="Hold ends" value={format.date(row.availableAt)} />}
+      <Text selectable variant="caption" tone="muted">
+        Reference {row.id}
+      </Text>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: space.xs, paddingHorizontal: space.md },
+});

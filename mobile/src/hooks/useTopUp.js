@@ -1,0 +1,56 @@
+import { useMutation } from '@tanstack/react-query';
+import { openBrowserAsync } from 'expo-web-browser';
+import { useEffect } from 'react';
+import { walletApi } from '#common/api/wallet.js';
+import { amountText, parseAmount } from '#common/money.js';
+import { api } from '@/services/api';
+import { onSignOut } from '@/services/session';
+import { setWallet, useWalletStore } from '@/stores/wallet';
+import { useForm } from './useForm';
+
+// The top-up whose answer is unknown. It outlives the sheet, so that trying that amount again is
+// the same payment and not a second one.
+let unanswered = null;
+onSignOut(() => (unanswered = null));
+useWalletStore.subscribe(({ wallet }, before) => {
+  if (unanswered && wallet?.balanceCents > before.wallet?.balanceCents) unanswered.arrived = true;
+});
+
+// Someone who opens the form after the money has arrived wants more of it.
+function forgetArrived() {
+  if (unanswered?.arrived) unanswered = null;
+}
+
+// A key only has to differ from this account's other keys.
+const newKey = () => `${Date.now()}-${Math.random()}`;
+
+async function topUp({ amountCents }) {
+  if (unanswered?.amountCents !== amountCents) unanswered = { amountCents, key: newKey() };
+  try {
+    const headers = { 'Idempotency-Key': unanswered.key };
+    setWallet(await api.post('/wallet/topup', { amountCents }, { headers }));
+    unanswered = null;
+    return amountCents;
+  } catch (error) {
+    if (error.status === 402) unanswered = null;
+    throw error;
+  }
+}
+
+export function useTopUpForm({ initialCents, onSuccess }) {
+  useEffect(() => forgetArrived(), []);
+  return useForm({
+    schema: walletApi.topUp.body,
+    initialValues: { amountCents: amountText(initialCents) },
+    toBody: (values) => ({ amountCents: parseAmount(values.amountCents) }),
+    onSubmit: topUp,
+    onSuccess,
+  });
+}
+
+/** Opens the payment service's own page, so that card details never pass through the app. */
+export function usePaymentMethodPage() {
+  return useMutation({
+    mutationFn: async () => openBrowserAsync((await api.post('/wallet/payment-method')).url),
+  });
+}

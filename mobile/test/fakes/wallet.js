@@ -1,0 +1,48 @@
+import { newId } from '../support/newId';
+
+/** A ledger row as the server lists it. */
+export const ledgerRow = (fields) => ({
+  id: newId(),
+  account: 'wallet',
+  note: null,
+  counterpart: null,
+  sessionId: null,
+  receipt: null,
+  availableAt: null,
+  createdAt: new Date().toISOString(),
+  ...fields,
+});
+
+export default function walletFakes({ data }) {
+  data.transactions = [];
+  data.autoRecharge = { enabled: false, thresholdCents: 500, amountCents: 2500, state: 'ready' };
+  data.testCard = { behaviour: 'approves' };
+  data.blockedIds = new Set();
+
+  return {
+    topUp({ body: { amountCents } }) {
+      const { revision, balanceCents, spendableCents } = data.wallet;
+      data.transactions.unshift(ledgerRow({ type: 'topup', amountCents }));
+      return Object.assign(data.wallet, {
+        revision: revision + 1,
+        balanceCents: balanceCents + amountCents,
+        spendableCents: spendableCents + amountCents,
+      });
+    },
+    listTransactions: ({ query }) => ({
+      items: data.transactions.filter((row) => row.account === query.account),
+      nextCursor: null,
+    }),
+    getAutoRecharge: () => data.autoRecharge,
+    setAutoRecharge: ({ body }) => Object.assign(data.autoRecharge, body, { state: 'ready' }),
+    getTestCard: () => data.testCard,
+    setTestCard: ({ body }) => Object.assign(data.testCard, body),
+    getBlock: ({ params }) => ({ blocked: data.blockedIds.has(params.id) }),
+    blockMember: ({ params }) => ({ blocked: data.blockedIds.add(params.id).has(params.id) }),
+    unblockMember({ params }) {
+      data.blockedIds.delete(params.id);
+      return { blocked: false };
+    },
+    reportMember: () => ({ id: newId() }),
+  };
+}
