@@ -154,6 +154,7 @@ describe('ringing', () => {
     await expert.post(`/calls/${id}/accept`).expect(200);
     const { payload } = await tabletSocket.next(CALL_EVENTS.accepted);
     assert.equal(payload.expertDeviceId, expert.deviceId);
+    assert.deepEqual([payload.caller, payload.expert], [{ id: caller.id }, { id: expert.id }]);
     assert.deepEqual(refusalOf(await tablet.post(`/calls/${id}/accept`)), [
       409,
       'answered_elsewhere',

@@ -1,5 +1,5 @@
 export const CALL_EVENTS = {
-  /** Server to both people, stored. Each payload is the call as it then stood. */
+  /** Server to both people, stored. Each payload is the call, with only ids for its people. */
   ringing: 'call.ringing',
   accepted: 'call.accepted',
   connected: 'call.connected',

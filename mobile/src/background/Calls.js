@@ -11,7 +11,7 @@ import {
   forgetCalls,
   reloadLiveCall,
   startRinging,
-  takeCall,
+  takeCallEvent,
 } from '@/services/calls/liveCall';
 import { sideOf } from '@/services/calls/sides';
 import { describeEnding } from '@/services/calls/wording';
@@ -22,6 +22,7 @@ import { useMe } from '@/stores/session';
 
 // The next connection tries again.
 const catchUp = () => reloadLiveCall().catch(() => {});
+const follow = (call) => takeCallEvent(call).catch(() => null);
 
 /** Follows the account's live call on every screen: rings for it, and offers a way back to it. */
 export default function Calls() {
@@ -37,7 +38,7 @@ export default function Calls() {
 
   useEffect(() => {
     if (isConnected()) catchUp();
-    const stopListening = PushGateway.onIncomingCall(takeCall);
+    const stopListening = PushGateway.onIncomingCall(follow);
     return () => {
       stopListening();
       forgetCalls();
@@ -56,16 +57,16 @@ export default function Calls() {
   useSocketEvent(SOCKET_READY, catchUp);
   useSocketEvent(
     CALL_EVENTS.ringing,
-    ({ payload }) => payload.caller.id === me.id && takeCall(payload),
+    ({ payload }) => payload.caller.id === me.id && follow(payload),
   );
-  useSocketEvent(CALL_EVENTS.accepted, ({ payload }) => takeCall(payload));
-  useSocketEvent(CALL_EVENTS.connected, ({ payload }) => takeCall(payload));
-  useSocketEvent(CALL_EVENTS.ended, ({ payload }) => {
-    takeCall(payload);
-    const side = sideOf(payload, me);
-    if (side.isCaller || payload.state !== 'missed' || payload.reason === 'declined') return;
+  useSocketEvent(CALL_EVENTS.accepted, ({ payload }) => follow(payload));
+  useSocketEvent(CALL_EVENTS.connected, ({ payload }) => follow(payload));
+  useSocketEvent(CALL_EVENTS.ended, async ({ payload }) => {
+    const ended = await follow(payload);
+    const wasMissed = ended?.state === 'missed' && ended.reason !== 'declined';
+    if (!wasMissed || ended.expert.id !== me.id) return;
     const action = { title: 'View', onPress: () => router.push('/calls') };
-    toast(describeEnding(payload, side).notice, { action });
+    toast(describeEnding(ended, sideOf(ended, me)).notice, { action });
   });
 
   if (incoming) return <IncomingCall call={incoming} accept={accept} />;

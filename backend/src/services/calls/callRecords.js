@@ -42,7 +42,9 @@ export async function storeAndAnnounce(call, type, meter) {
   call.revision += 1;
   await Call.replaceOne({ _id: call._id }, call, { upsert: true });
   const view = await describeCall(call, meter);
-  await publish(sidesOf(call), { type, sessionId: call._id, payload: view });
+  // A stored event holds no names, which would outlive a deleted account.
+  const payload = { ...view, caller: { id: call.callerId }, expert: { id: call.expertId } };
+  await publish(sidesOf(call), { type, sessionId: call._id, payload });
   return view;
 }
 

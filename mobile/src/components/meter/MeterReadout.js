@@ -1,6 +1,7 @@
-import { router } from 'expo-router';
+import { useState } from 'react';
 import { METER_POLICIES } from '#common/price.js';
 import { Notice, Row, Stack, Text } from '@/components/ui';
+import { TopUpSheet } from '@/components/wallet/TopUpSheet';
 import { useFormat } from '@/hooks/useFormat';
 import { useLiveMeter } from '@/hooks/useLiveMeter';
 import { formatClock, plural } from '@/services/format';
@@ -20,6 +21,7 @@ function costNote({ meter, isPayer, price }) {
 export function MeterReadout({ meter }) {
   const format = useFormat();
   const live = useLiveMeter(meter);
+  const [toppingUp, setToppingUp] = useState(false);
   const { isPayer, price } = live;
 
   return (
@@ -53,9 +55,10 @@ export function MeterReadout({ meter }) {
           title="Low balance"
           // Whole minutes, so that a screen reader is not interrupted every second.
           message={`It covers less than ${plural(Math.max(1, Math.ceil(live.secondsLeft / 60)), 'more minute')}.`}
-          action={{ title: 'Top up', onPress: () => router.push('/wallet') }}
+          action={{ title: 'Top up', onPress: () => setToppingUp(true) }}
         />
       )}
+      {toppingUp && <TopUpSheet onClose={() => setToppingUp(false)} />}
     </Stack>
   );
 }

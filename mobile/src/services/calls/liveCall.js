@@ -30,7 +30,7 @@ function closeSession() {
 }
 
 /** Takes a copy of a call from a reply or an event, and returns the latest copy known. */
-export function takeCall(call) {
+function takeCall(call) {
   const known = queryClient.getQueryData(callKey(call.id));
   const { call: live, session } = getState();
   const later = [known, live].find((copy) => copy?.id === call.id && copy.revision > call.revision);
@@ -52,6 +52,16 @@ export function takeCall(call) {
 }
 
 export const fetchCall = async (id) => takeCall(await api.get(`/calls/${id}`));
+
+/** An event names nobody, so the first one of a call is followed by a request. */
+export async function takeCallEvent(call) {
+  const known = [getState().call, queryClient.getQueryData(callKey(call.id))].find(
+    (copy) => copy?.id === call.id,
+  );
+  return known
+    ? takeCall({ ...call, caller: known.caller, expert: known.expert })
+    : fetchCall(call.id);
+}
 
 const act = async (id, action, body) => takeCall(await api.post(`/calls/${id}/${action}`, body));
 
