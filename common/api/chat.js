@@ -1,8 +1,9 @@
 import { z } from 'zod';
-import { MAX_FILE_BYTES, MAX_MESSAGE_CHARACTERS } from '../chat.js';
+import { MAX_ENCRYPTED_FILE_BYTES, MAX_FILE_BYTES, MAX_MESSAGE_CHARACTERS } from '../chat.js';
 import {
   cents,
   id,
+  idParams,
   instant,
   line,
   nothing,
@@ -13,9 +14,9 @@ import {
   person,
   rateCents,
 } from './fields.js';
-import { envelope, fileKey, memberKey } from './keys.js';
+import { envelope, fileKey, MAX_ENVELOPE_BYTES, memberKey } from './keys.js';
 
-const partnerParams = z.object({ partnerId: id });
+const partnerParams = z.object({ partnerId: id.toLowerCase() });
 const SEQUENCE_MESSAGE = 'Use the sequence number of a message.';
 const sequence = z.int(SEQUENCE_MESSAGE).min(0, SEQUENCE_MESSAGE);
 
@@ -56,8 +57,7 @@ const terms = z.object({
 const thread = z.object({
   partner: person,
   partnerIsListed: z.boolean(),
-  canContact: z.boolean(),
-  lastSequence: z.int(),
+  closedBecause: z.string().nullable().describe('Why you cannot write, fit to show.'),
   unreadCount: z.int(),
   terms: terms.describe('For the messages that you send.'),
   waiver: z
@@ -112,7 +112,24 @@ export const chatApi = {
       fileId: id.optional(),
       acceptedRateCents: rateCents.optional().describe('The most that the sender agreed to pay.'),
     }),
+    maxBodyBytes: MAX_ENVELOPE_BYTES,
     reply: z.object({ message, terms }),
+  },
+  uploadFile: {
+    method: 'post',
+    path: '/chats/:partnerId/files',
+    summary: 'Store an encrypted file, for a message to carry',
+    params: partnerParams,
+    consumes: 'application/octet-stream',
+    maxBodyBytes: MAX_ENCRYPTED_FILE_BYTES,
+    reply: z.object({ id }),
+  },
+  downloadFile: {
+    method: 'get',
+    path: '/chat-files/:id',
+    summary: 'An encrypted file that you sent or were sent',
+    params: idParams,
+    produces: 'application/octet-stream',
   },
   markRead: {
     method: 'put',
@@ -143,6 +160,7 @@ export const chatApi = {
     summary: 'Store your sealed summary of a thread',
     params: partnerParams,
     body: z.object({ summary: envelope }),
+    maxBodyBytes: MAX_ENVELOPE_BYTES,
     reply: nothing,
   },
 };

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { idParams, instant } from './fields.js';
 
 const MAX_RECIPIENTS = 64;
-const MAX_BACKUP_BYTES = 48 * 1024;
+const MAX_BACKUP_BYTES = 40 * 1024;
 
 const encodedLength = (bytes) => Math.ceil((bytes * 4) / 3);
 const base64url = z.string().regex(/^[\w-]+$/, 'Use base64url without padding.');
@@ -29,6 +29,8 @@ export const envelopeOf = (maxBytes) =>
   });
 
 export const envelope = envelopeOf(48 * 1024);
+/** That envelope as JSON, with the most recipients. */
+export const MAX_ENVELOPE_BYTES = 80 * 1024;
 
 export const memberKey = publicKeys.extend({ kind: z.enum(['device', 'recovery']) });
 

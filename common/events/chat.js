@@ -3,6 +3,4 @@ export const CHAT_EVENTS = {
   message: 'chat.message',
   /** To those it concerns, when a thread was read or a rate waived: `{ partnerId }`. */
   threadChanged: 'chat.threadChanged',
-  /** To the member's own devices, not stored, when the account gains a key. */
-  keysChanged: 'keys.changed',
 };

@@ -1,0 +1,28 @@
+import { pipeline } from 'node:stream/promises';
+import * as files from '../services/chat/files.js';
+import * as messages from '../services/chat/messages.js';
+import * as sending from '../services/chat/sending.js';
+import * as threads from '../services/chat/threads.js';
+
+const sideOf = ({ userId, params }) => ({ userId, partnerId: params.partnerId });
+
+export const listThreads = ({ userId, query }) => threads.listThreads(userId, query);
+export const countUnread = ({ userId }) => threads.countUnread(userId);
+export const getThread = (input) => threads.describeThread(sideOf(input));
+export const setWaiver = (input) => threads.setWaiver(sideOf(input), input.body.isOn);
+export const getSummary = (input) => threads.findSummary(sideOf(input));
+export const saveSummary = (input) => threads.saveSummary(sideOf(input), input.body.summary);
+
+export const listMessages = (input) => messages.listMessages(sideOf(input), input.query);
+export const markRead = (input) => messages.markRead(sideOf(input), input.body.sequence);
+
+export const sendMessage = ({ userId, deviceId, params, body }) =>
+  sending.sendMessage({ ...body, senderId: userId, recipientId: params.partnerId, deviceId });
+
+export const uploadFile = (input) => files.storeFile(sideOf(input), input.body);
+
+export async function downloadFile({ userId, params, response }) {
+  const { size, stream } = await files.openFile(userId, params.id);
+  response.attachment().type('application/octet-stream').set('Content-Length', size);
+  await pipeline(stream, response);
+}

@@ -1,0 +1,29 @@
+import { counter, defineModel, required } from '../platform/defineModel.js';
+
+/**
+ * One person's side of a thread, under `userId:partnerId`. A message writes both sides, so the
+ * sends of a thread take turns.
+ */
+export const ChatSide = defineModel(
+  'ChatSide',
+  {
+    userId: required(String),
+    partnerId: required(String),
+    lastSequence: counter,
+    lastMessageId: String,
+    // Rises with each message, and orders the list of threads.
+    activityId: String,
+    readSequence: counter,
+    unreadCount: counter,
+
+    // For the messages that this person sends.
+    freeUsed: counter,
+    windowEndsAt: Date,
+    lastPaidRateCents: Number,
+
+    openedThread: Boolean,
+    waivesOwnRate: Boolean,
+    summary: Object,
+  },
+  { indexes: [[{ userId: 1, activityId: -1 }], [{ userId: 1, unreadCount: 1 }]] },
+);

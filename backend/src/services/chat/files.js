@@ -1,0 +1,61 @@
+import { ChatFile } from '../../models/ChatFile.js';
+import { clock, DAY } from '../../platform/clock.js';
+import { conflict, invalid, notFound, Refusal } from '../../platform/errors.js';
+import { deleteFiles, findFile, readFile, saveFile } from '../../providers/files.js';
+import { assertCanContact } from '../members/contact.js';
+
+const DAILY_MEGABYTES = 500;
+const DAILY_FILES = 200;
+const UNSENT_LIFETIME_MS = 7 * DAY;
+
+async function assertWithinDailyLimit(senderId, size) {
+  const recent = await ChatFile.find({ senderId, createdAt: { $gt: clock.ago(DAY) } })
+    .select('size')
+    .lean();
+  const total = recent.reduce((sum, file) => sum + file.size, size);
+  if (recent.length < DAILY_FILES && total <= DAILY_MEGABYTES * 1024 * 1024) return;
+  const message = `You can send ${DAILY_FILES} files and ${DAILY_MEGABYTES} MB in 24 hours.`;
+  throw new Refusal(429, 'file_limit', message);
+}
+
+export async function storeFile({ userId, partnerId }, bytes) {
+  if (bytes.length === 0) throw invalid({ body: 'Send the encrypted file as the body.' });
+  await assertCanContact(userId, partnerId);
+  await assertWithinDailyLimit(userId, bytes.length);
+  const id = await saveFile(bytes, { ownerId: userId, purpose: 'chat' });
+  await ChatFile.create({
+    _id: id,
+    senderId: userId,
+    recipientId: partnerId,
+    size: bytes.length,
+    expiresAt: clock.after(UNSENT_LIFETIME_MS),
+  });
+  return { id };
+}
+
+/** Gives the file to the message that is being stored, in its transaction. */
+export async function attachFile({ userId, partnerId }, fileId) {
+  const { matchedCount } = await ChatFile.updateOne(
+    { _id: fileId, senderId: userId, recipientId: partnerId, expiresAt: { $gt: clock.now() } },
+    { $unset: { expiresAt: 1 } },
+  );
+  if (matchedCount === 0) throw conflict('file_gone', 'This file has expired. Attach it again.');
+}
+
+export async function openFile(userId, id) {
+  const file = await ChatFile.findById(id).lean();
+  const mayRead = file?.senderId === userId || (file?.recipientId === userId && !file.expiresAt);
+  if (!mayRead || !(await findFile(id))) throw notFound('file');
+  return { size: file.size, stream: readFile(id) };
+}
+
+export async function dropUnsentFile({ _id }) {
+  // Moving the date back shuts out a send that began just before the file expired.
+  const { matchedCount } = await ChatFile.updateOne(
+    { _id, expiresAt: { $lte: clock.now() } },
+    { expiresAt: new Date(0) },
+  );
+  if (matchedCount === 0) return;
+  await deleteFiles({ _id });
+  await ChatFile.deleteOne({ _id });
+}

@@ -1,0 +1,106 @@
+import { CHAT_EVENTS } from '#common/events/chat.js';
+import { ChatSide } from '../../models/ChatSide.js';
+import { Message } from '../../models/Message.js';
+import { forbidden, notFound, Refusal } from '../../platform/errors.js';
+import { inTransaction } from '../../platform/transaction.js';
+import { publish } from '../../realtime/events.js';
+import { findCurrentKeys, memberKeysOf } from '../keys/directory.js';
+import { assertCanContact } from '../members/contact.js';
+import { peopleById } from '../members/people.js';
+import { toMessageView } from './messages.js';
+import { findSides, findTerms, otherSide, sideIdOf, updateSide } from './sides.js';
+
+const COUNTED_THREADS = 100;
+
+export async function listThreads(userId, { cursor, limit }) {
+  const found = await ChatSide.find({ userId, activityId: cursor ? { $lt: cursor } : { $gt: '' } })
+    .sort({ activityId: -1 })
+    .limit(limit + 1)
+    .select('-summary')
+    .lean();
+  const sides = found.slice(0, limit);
+  const [people, messages] = await Promise.all([
+    peopleById(sides.map((side) => side.partnerId)),
+    Message.find({ _id: { $in: sides.map((side) => side.lastMessageId) } }).lean(),
+  ]);
+  return {
+    items: sides.map(({ partnerId, unreadCount, lastMessageId }) => ({
+      partner: people.get(partnerId),
+      unreadCount,
+      lastMessage: toMessageView(messages.find(({ _id }) => _id === lastMessageId)),
+    })),
+    nextCursor: found.length > limit ? sides.at(-1).activityId : null,
+  };
+}
+
+export async function countUnread(userId) {
+  const sides = await ChatSide.find({ userId, unreadCount: { $gt: 0 } })
+    .limit(COUNTED_THREADS)
+    .select('unreadCount')
+    .lean();
+  return { count: sides.reduce((sum, side) => sum + side.unreadCount, 0) };
+}
+
+async function findContactRefusal({ userId, partnerId }) {
+  try {
+    await assertCanContact(userId, partnerId);
+    return null;
+  } catch (error) {
+    if (error instanceof Refusal) return error;
+    throw error;
+  }
+}
+
+function waiverOf({ own, theirs }) {
+  const isOn = Boolean(own.waivesOwnRate);
+  // One that is on stays in reach after the partner has stopped earning.
+  if (!own.rateCents || !(theirs.rateCents || isOn)) return null;
+  const isSuggested = Boolean(own.openedThread) && own.waivesOwnRate === undefined;
+  return { isOn, isSuggested, ownRateCents: own.rateCents };
+}
+
+/** A thread that can no longer be written to can still be read. */
+export async function describeThread(side) {
+  const { userId, partnerId } = side;
+  const [refusal, sides, people, keys] = await Promise.all([
+    findContactRefusal(side),
+    findSides(side),
+    peopleById([partnerId]),
+    findCurrentKeys([userId, partnerId]),
+  ]);
+  if (refusal && sides.own.lastSequence === 0) throw refusal;
+  const closedBecause = refusal?.status === 404 ? 'This account was closed.' : refusal?.message;
+  return {
+    partner: people.get(partnerId),
+    partnerIsListed: sides.theirs.rateCents !== null,
+    closedBecause: closedBecause ?? null,
+    unreadCount: sides.own.unreadCount,
+    terms: await findTerms(sides),
+    waiver: waiverOf(sides),
+    keys: { own: memberKeysOf(keys, userId), partner: memberKeysOf(keys, partnerId) },
+  };
+}
+
+export async function setWaiver(side, isOn) {
+  await assertCanContact(side.userId, side.partnerId);
+  await inTransaction(async () => {
+    if (!waiverOf(await findSides(side))) {
+      throw forbidden('not_both_earners', 'A rate can be waived only when you both earn.');
+    }
+    await updateSide(side, { $set: { waivesOwnRate: isOn } });
+    for (const { userId, partnerId } of [side, otherSide(side)]) {
+      await publish(userId, { type: CHAT_EVENTS.threadChanged, payload: { partnerId } });
+    }
+  });
+  return describeThread(side);
+}
+
+export async function findSummary(side) {
+  const stored = await ChatSide.findById(sideIdOf(side)).select('summary').lean();
+  return { summary: stored?.summary ?? null };
+}
+
+export async function saveSummary(side, summary) {
+  const { matchedCount } = await ChatSide.updateOne({ _id: sideIdOf(side) }, { summary });
+  if (matchedCount === 0) throw notFound('chat');
+}
