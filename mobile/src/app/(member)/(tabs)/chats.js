@@ -1,0 +1,33 @@
+import { router } from 'expo-router';
+import { FREE_MESSAGES } from '#common/chat.js';
+import { ThreadRow } from '@/components/chat/ThreadRow';
+import { UnsentNotice } from '@/components/chat/UnsentNotice';
+import { PagedList, Screen } from '@/components/ui';
+import { useNow } from '@/hooks/useNow';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { THREAD_LIST_KEY } from '@/services/chat/threads';
+import { KEPT_ON_DEVICE } from '@/services/queryClient';
+
+const EMPTY = {
+  icon: 'chatbubbles-outline',
+  title: 'No chats yet',
+  message: `Your first ${FREE_MESSAGES} messages to each person are free.`,
+  action: { title: 'Find an expert', onPress: () => router.navigate('/') },
+};
+
+export default function Chats() {
+  const query = usePagedQuery({ path: '/chats', queryKey: THREAD_LIST_KEY, ...KEPT_ON_DEVICE });
+  const now = useNow(30_000);
+  return (
+    <Screen tab scroll={false} title="Chats">
+      <UnsentNotice />
+      <PagedList
+        query={query}
+        gap="sm"
+        empty={EMPTY}
+        keyExtractor={({ partner }) => partner.id}
+        renderItem={(thread) => <ThreadRow thread={thread} now={now} />}
+      />
+    </Screen>
+  );
+}

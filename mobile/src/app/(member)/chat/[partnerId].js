@@ -1,0 +1,20 @@
+import { useLocalSearchParams } from 'expo-router';
+import { ThreadActions } from '@/components/chat/ThreadActions';
+import { ThreadPanel } from '@/components/chat/ThreadPanel';
+import { Screen } from '@/components/ui';
+import { useThread } from '@/hooks/useThread';
+
+export default function Chat() {
+  const { partnerId } = useLocalSearchParams();
+  const { data: thread } = useThread(partnerId);
+  return (
+    <Screen
+      scroll={false}
+      title={thread?.partner.displayName ?? 'Chat'}
+      subtitle="End-to-end encrypted"
+    >
+      {thread && <ThreadActions thread={thread} />}
+      <ThreadPanel partnerId={partnerId} />
+    </Screen>
+  );
+}

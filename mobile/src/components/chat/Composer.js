@@ -1,0 +1,120 @@
+import { router } from 'expo-router';
+import { Platform } from 'react-native';
+import { freeCounterText, MAX_MESSAGE_CHARACTERS } from '#common/chat.js';
+import { Button, ErrorNotice, Field, IconButton, Notice, Row, Stack, Text } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import { pickFile } from '@/services/files';
+import { plural } from '@/services/format';
+import { makeStyles, space, useIsDesktop } from '@/theme';
+
+const MOST_ROWS = 5;
+const CHARACTERS_A_ROW = 28;
+
+export const TOP_UP = { title: 'Top up', onPress: () => router.push('/wallet') };
+
+// A browser's text area does not grow by itself.
+const rowsFor = (text) =>
+  Math.min(MOST_ROWS, Math.max(text.split('\n').length, Math.ceil(text.length / CHARACTERS_A_ROW)));
+
+export function Composer({ thread, composer }) {
+  const styles = useStyles();
+  const format = useFormat();
+  const isDesktop = useIsDesktop();
+  const { draft, excess, cover, terms, needsFunds } = composer;
+
+  if (thread.closedBecause) {
+    return <Notice message={thread.closedBecause} style={styles.closed} />;
+  }
+
+  function sendOnEnter(event) {
+    const { key, shiftKey, isComposing } = event.nativeEvent;
+    if (key !== 'Enter' || shiftKey || isComposing) return;
+    event.preventDefault();
+    composer.send({ byButton: false });
+  }
+
+  const sendProps = {
+    disabled: !composer.canSend,
+    onPress: () => composer.send({ byButton: true }),
+  };
+  const limit = MAX_MESSAGE_CHARACTERS.toLocaleString('en');
+  return (
+    <Stack gap="sm" style={styles.bar}>
+      <ErrorNotice error={composer.error} />
+      {needsFunds && (
+        <Notice
+          tone="warning"
+          message={`You need ${format.money(terms.rateCents)} in your wallet to send more. Your draft is kept.`}
+          action={TOP_UP}
+        />
+      )}
+      <PriceLine composer={composer} />
+      <Row align="end">
+        <IconButton
+          icon="attach"
+          label="Attach a file"
+          size={50}
+          busy={composer.isAttaching}
+          disabled={needsFunds}
+          onPress={async () => composer.attach(await pickFile())}
+        />
+        <Field
+          grow
+          hideLabel
+          multiline
+          label="Message"
+          placeholder="Message"
+          value={draft}
+          onChangeText={composer.setDraft}
+          error={excess > 0 && `Remove ${plural(excess, 'character')}. The limit is ${limit}.`}
+          style={styles.input}
+          {...(Platform.OS === 'web' && {
+            rows: rowsFor(draft),
+            onKeyPress: isDesktop ? sendOnEnter : undefined,
+          })}
+        />
+        {cover === 'new_window' ? (
+          <Button
+            title={`Send for ${format.money(terms.rateCents)}`}
+            small
+            {...sendProps}
+            style={styles.priced}
+          />
+        ) : (
+          <IconButton icon="arrow-up" label="Send" variant="primary" size={50} {...sendProps} />
+        )}
+      </Row>
+    </Stack>
+  );
+}
+
+function PriceLine({ composer: { cover, terms, windowSecondsLeft } }) {
+  const format = useFormat();
+  const rate = terms.rateCents && format.rate(terms.rateCents);
+  const price = {
+    session: 'Free during this session',
+    free_message: rate ? `Then ${rate}` : 'No charge after that either',
+    no_rate: 'No charge for more',
+    open_window: `Paid for ${windowSecondsLeft} s more`,
+    new_window: `${rate} covers 60 s of messages`,
+  }[cover];
+  return (
+    <Row justify="between" wrap>
+      {cover !== 'session' && (
+        <Text variant="label" tone="secondary">
+          {freeCounterText(terms.freeLeft)}
+        </Text>
+      )}
+      <Text variant="label" tone={rate && cover !== 'session' ? 'accent' : 'success'}>
+        {price}
+      </Text>
+    </Row>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  bar: { padding: space.md, borderTopWidth: 1, borderColor: colors.border },
+  closed: { margin: space.md },
+  input: { minHeight: 0, maxHeight: 132 },
+  priced: { minHeight: 50, maxWidth: 104 },
+}));

@@ -1,0 +1,123 @@
+import { useMutation } from '@tanstack/react-query';
+import { View } from 'react-native';
+import { Button, ErrorNotice, Icon, Row, Stack, Text, Touchable } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import { saveAttachment } from '@/services/chat/attachments';
+import { acceptRate, discard } from '@/services/chat/outbox';
+import { useIsOnline } from '@/services/network';
+import { useOutboxStore } from '@/stores/outbox';
+import { makeStyles, radius, space, TOUCH_TARGET } from '@/theme';
+import { TOP_UP } from './Composer';
+import { UNREADABLE_TEXT } from './unreadable';
+
+export function SentMessage({ message, thread }) {
+  const format = useFormat();
+  const { content, unreadable, signedBy, sentAt, chargeCents } = message;
+  const isOwn = message.senderId !== thread.partner.id;
+  // The safety number vouches only for keys that this device has seen listed.
+  const isUnvouched = signedBy && !thread.knownKeys[isOwn ? 'own' : 'partner'].includes(signedBy);
+  const notes = [
+    isOwn ? 'You' : thread.partner.displayName,
+    format.when(sentAt),
+    isOwn && chargeCents > 0 && `${format.money(chargeCents)} for one minute`,
+    isUnvouched && 'From an unverified device',
+  ];
+  return <Bubble {...{ isOwn, content, unreadable }} note={notes.filter(Boolean).join(' · ')} />;
+}
+
+export function QueuedMessage({ item }) {
+  const format = useFormat();
+  const isOnline = useIsOnline();
+  const hold = useOutboxStore((state) => state.holds[item.id]);
+  const isBehindAnother = useOutboxStore(({ queued, holds }) =>
+    queued.some((other) => other.recipientId === item.recipientId && holds[other.id]),
+  );
+  const accept = useMutation({ mutationFn: () => acceptRate(item.recipientId, hold.rateCents) });
+
+  const progress = isBehindAnother ? 'Waiting for the message before it' : 'Sending…';
+  const waiting = isOnline ? progress : 'Queued until you are online';
+  return (
+    <Bubble isOwn content={item.content} note={hold ? `Not sent yet. ${hold.message}` : waiting}>
+      {hold && (
+        <Row>
+          <Button small variant="plain" title="Delete" onPress={() => discard(item)} />
+          {hold.code === 'insufficient_funds' && <Button small variant="secondary" {...TOP_UP} />}
+          {hold.code === 'rate_changed' && (
+            <Button
+              small
+              title={`Accept ${format.rate(hold.rateCents)}`}
+              busy={accept.isPending}
+              onPress={accept.mutate}
+            />
+          )}
+        </Row>
+      )}
+    </Bubble>
+  );
+}
+
+function Bubble({ isOwn, content, unreadable, note, children }) {
+  const styles = useStyles();
+  return (
+    <Stack gap={2} align={isOwn ? 'end' : 'start'} style={styles.row}>
+      <View style={[styles.bubble, isOwn && styles.own]}>
+        {Boolean(content?.text) && <Text selectable>{content.text}</Text>}
+        {content?.file && <Attachment file={content.file} />}
+        {unreadable && (
+          <Text variant="small" tone={unreadable === 'tampered' ? 'danger' : 'secondary'}>
+            {UNREADABLE_TEXT[unreadable]}
+          </Text>
+        )}
+      </View>
+      <Text variant="caption" tone="muted" align={isOwn ? 'right' : undefined}>
+        {note}
+      </Text>
+      {children}
+    </Stack>
+  );
+}
+
+function sizeText(bytes) {
+  if (bytes < 1024) return `${bytes} B`;
+  return bytes < 2 ** 20 ? `${Math.round(bytes / 1024)} KB` : `${(bytes / 2 ** 20).toFixed(1)} MB`;
+}
+
+function Attachment({ file }) {
+  const styles = useStyles();
+  const save = useMutation({ mutationFn: () => saveAttachment(file) });
+  return (
+    <Stack gap="xs">
+      <Touchable
+        label={`Save ${file.name}, ${sizeText(file.size)}`}
+        disabled={save.isPending}
+        onPress={save.mutate}
+        style={styles.file}
+      >
+        <Icon name="download-outline" size={24} />
+        <Stack gap="none" style={styles.fileName}>
+          <Text variant="strong">{file.name}</Text>
+          <Text variant="caption" tone="secondary">
+            {save.isPending ? 'Downloading…' : sizeText(file.size)}
+          </Text>
+        </Stack>
+      </Touchable>
+      <ErrorNotice error={save.error} />
+    </Stack>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  row: { paddingVertical: space.xs },
+  bubble: {
+    maxWidth: '85%',
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.lg,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  own: { borderColor: colors.primaryTint, backgroundColor: colors.primaryTint },
+  file: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  fileName: { flexShrink: 1 },
+}));

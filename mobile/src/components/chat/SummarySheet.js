@@ -1,0 +1,25 @@
+import { useQuery } from '@tanstack/react-query';
+import { SummaryView } from '@/components/summary/SummaryView';
+import { QueryState, Sheet } from '@/components/ui';
+import { summaryOfThread } from '@/services/chat/summaries';
+
+const EMPTY = {
+  icon: 'sparkles-outline',
+  title: 'Nothing to summarize yet',
+  message: 'Come back after a few messages.',
+};
+
+export function SummarySheet({ partner, onClose }) {
+  const query = useQuery({
+    queryKey: ['chatSummary', partner.id],
+    queryFn: () => summaryOfThread(partner),
+    gcTime: 0,
+  });
+  return (
+    <Sheet title="Summary" onClose={onClose}>
+      <QueryState query={query} empty={EMPTY} isEmpty={(summary) => !summary}>
+        {(summary) => <SummaryView summary={summary} />}
+      </QueryState>
+    </Sheet>
+  );
+}

@@ -1,0 +1,32 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button, IconButton, Row } from '@/components/ui';
+import { space } from '@/theme';
+import { SummarySheet } from './SummarySheet';
+import { ThreadDetailsSheet } from './ThreadDetailsSheet';
+
+export function ThreadActions({ thread }) {
+  const [sheet, setSheet] = useState(null);
+  const close = () => setSheet(null);
+  return (
+    <Row wrap style={styles.row}>
+      <Button
+        small
+        variant="secondary"
+        icon="sparkles-outline"
+        title="Summary"
+        onPress={() => setSheet('summary')}
+      />
+      <IconButton
+        variant="secondary"
+        icon="shield-checkmark-outline"
+        label="Safety number"
+        onPress={() => setSheet('details')}
+      />
+      {sheet === 'summary' && <SummarySheet partner={thread.partner} onClose={close} />}
+      {sheet === 'details' && <ThreadDetailsSheet thread={thread} onClose={close} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingHorizontal: space.lg, paddingBottom: space.sm } });

@@ -1,0 +1,58 @@
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Notice, toast } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import { setWaiver } from '@/services/chat/threads';
+import { space } from '@/theme';
+import { ThreadDetailsSheet } from './ThreadDetailsSheet';
+
+/** The one thing that most needs saying about a thread, if any: more would crowd out the messages. */
+export function ThreadNotices({ thread, messages }) {
+  const format = useFormat();
+  const [showsDetails, setShowsDetails] = useState(false);
+  const { partner, waiver, keys } = thread;
+  const name = partner.displayName;
+  const waive = useMutation({
+    mutationFn: () => setWaiver(partner.id, true),
+    onError: (error) => toast(error.message),
+  });
+
+  const notice = [
+    thread.keysChanged && {
+      tone: 'warning',
+      icon: 'key',
+      message: `${name} has a new device or recovery key, so your safety number has changed.`,
+      action: { title: 'Review', onPress: () => setShowsDetails(true) },
+    },
+    !thread.closedBecause &&
+      !keys.partner.some(({ kind }) => kind === 'device') && {
+        icon: 'time',
+        message: `${name} is not signed in on any device. What you write waits here, at no charge, until they are.`,
+      },
+    waiver?.isSuggested && {
+      message: `After ten replies, ${name} would pay your ${format.rate(waiver.ownRateCents)} to answer you.`,
+      action: { title: 'Waive it', onPress: () => waive.mutate() },
+    },
+    messages.some(({ unreadable }) => unreadable === 'not_for_this_device') && {
+      icon: 'lock-closed',
+      message:
+        'Some messages were sent while this device was not signed in. Your recovery key opens them.',
+      action: { title: 'Enter key', onPress: () => router.push('/encryption') },
+    },
+  ].find(Boolean);
+
+  return (
+    <>
+      {notice && <Notice {...notice} style={styles.notice} />}
+      {showsDetails && (
+        <ThreadDetailsSheet thread={thread} onClose={() => setShowsDetails(false)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: space.lg, marginBottom: space.xs },
+});

@@ -1,0 +1,32 @@
+import { QueryState, Stack } from '@/components/ui';
+import { useComposer } from '@/hooks/useComposer';
+import { useMarkRead, useMessages, useThread } from '@/hooks/useThread';
+import { Composer } from './Composer';
+import { DropZone } from './DropZone';
+import { MessageList } from './MessageList';
+import { ThreadNotices } from './ThreadNotices';
+
+/** The whole thread with one member. It fills its parent, which needs a height. */
+export function ThreadPanel({ partnerId, style }) {
+  const query = useThread(partnerId);
+  const history = useMessages(partnerId);
+  useMarkRead(partnerId, history.messages[0]?.sequence, query.data?.unreadCount);
+  return (
+    <Stack grow gap="none" style={style}>
+      <QueryState query={query}>
+        {(thread) => <OpenThread key={partnerId} thread={thread} history={history} />}
+      </QueryState>
+    </Stack>
+  );
+}
+
+function OpenThread({ thread, history }) {
+  const composer = useComposer(thread, history.queued.length);
+  return (
+    <DropZone onDrop={composer.attach}>
+      <ThreadNotices thread={thread} messages={history.messages} />
+      <MessageList thread={thread} history={history} />
+      <Composer thread={thread} composer={composer} />
+    </DropZone>
+  );
+}

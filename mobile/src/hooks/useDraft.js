@@ -1,0 +1,24 @@
+import { useEffect, useState } from 'react';
+import { vaultOf } from '@/services/encryption/vault';
+import { useMe } from '@/stores/session';
+
+/** What is typed for a partner, kept encrypted on the device when it has room. */
+export function useDraft(partnerId) {
+  const { id } = useMe();
+  const name = `draft:${partnerId}`;
+  const [draft, setDraft] = useState(null);
+
+  useEffect(() => {
+    vaultOf(id)
+      .read(name)
+      .then((kept) => setDraft((typed) => typed ?? kept))
+      .catch(() => {});
+  }, [id, name]);
+
+  function change(text) {
+    setDraft(text);
+    const vault = vaultOf(id);
+    (text ? vault.write(name, text) : vault.removeAll(name)).catch(() => {});
+  }
+  return [draft ?? '', change];
+}

@@ -1,0 +1,52 @@
+import { chatSummaryAddress } from '#common/encryption/addresses.js';
+import { getMe } from '@/stores/session';
+import { api } from '../api';
+import { openSealed, sealFor } from '../encryption';
+import { queryClient } from '../queryClient';
+import { summarize } from '../summary';
+import { hasEarlier, historyKey, loadEarlier } from './history';
+
+const SUMMARIZED_MESSAGES = 200;
+
+async function storedSummary(partnerId, address) {
+  const { summary } = await api.get(`/chats/${partnerId}/summary`);
+  return summary && openSealed(summary, address);
+}
+
+/**
+ * The stored summary while it is current, else a new one made on the device and stored for the
+ * member's other devices. Null when there is no text. It also works offline, from what is here.
+ */
+export async function summaryOfThread(partner) {
+  const me = getMe();
+  const address = chatSummaryAddress(me.id, partner.id);
+  let history = queryClient.getQueryData(historyKey(partner.id)) ?? [];
+  const sequence = history[0]?.sequence;
+
+  const stored = await storedSummary(partner.id, address).catch(() => null);
+  if (stored && stored.sequence === sequence && !stored.summary.isPartial) return stored.summary;
+
+  while (hasEarlier(history) && history.length < SUMMARIZED_MESSAGES) {
+    const longer = await loadEarlier(partner.id).catch(() => []);
+    if (longer.length <= history.length) break;
+    history = longer;
+  }
+  const read = history.slice(0, SUMMARIZED_MESSAGES);
+  const lines = read
+    .filter(({ content }) => content?.text)
+    .reverse()
+    .map(({ senderId, content }) => ({
+      speaker: (senderId === me.id ? me : partner).displayName,
+      text: content.text,
+    }));
+  if (lines.length === 0) return null;
+
+  const made = await summarize(lines);
+  const missesSome = hasEarlier(read) || read.some(({ unreadable }) => unreadable);
+  const summary = { ...made, isPartial: made.isPartial || missesSome };
+  // One that could not be stored is made again next time.
+  await sealFor(me.id, { sequence, summary }, address)
+    .then((sealed) => api.put(`/chats/${partner.id}/summary`, { summary: sealed }))
+    .catch(() => {});
+  return summary;
+}

@@ -1,0 +1,52 @@
+import { getMe } from '@/stores/session';
+import { api } from '../api';
+import { publishDeviceKey } from '../encryption';
+import { acknowledgeKeys, noteKeys } from '../encryption/knownKeys';
+import { KEPT_ON_DEVICE, queryClient } from '../queryClient';
+
+export const THREAD_LIST_KEY = ['chats'];
+export const UNREAD_KEY = ['chatsUnread'];
+
+export async function fetchThread(partnerId) {
+  await publishDeviceKey();
+  const thread = await api.get(`/chats/${partnerId}`);
+  const own = await noteKeys(getMe().id, thread.keys.own);
+  const partner = await noteKeys(partnerId, thread.keys.partner);
+  return {
+    ...thread,
+    knownKeys: { own: own.known, partner: partner.known },
+    keysChanged: partner.changed,
+  };
+}
+
+export const threadQuery = (partnerId) => ({
+  queryKey: ['chatThread', partnerId],
+  queryFn: () => fetchThread(partnerId),
+  ...KEPT_ON_DEVICE,
+});
+
+export const updateThread = (partnerId, changes) =>
+  queryClient.setQueryData(
+    threadQuery(partnerId).queryKey,
+    (thread) => thread && { ...thread, ...changes },
+  );
+
+/** Loads again, even when a load is under way: that one may have read before the change. */
+export async function reload(queryKey) {
+  await queryClient.cancelQueries({ queryKey });
+  await queryClient.invalidateQueries({ queryKey });
+}
+
+export const reloadThread = (partnerId) => reload(threadQuery(partnerId).queryKey);
+
+export const markRead = (partnerId, sequence) => api.put(`/chats/${partnerId}/read`, { sequence });
+
+export async function setWaiver(partnerId, isOn) {
+  const { waiver } = await api.put(`/chats/${partnerId}/waiver`, { isOn });
+  updateThread(partnerId, { waiver });
+}
+
+export async function acknowledgeKeyChange(partnerId) {
+  await acknowledgeKeys(partnerId);
+  updateThread(partnerId, { keysChanged: false });
+}

@@ -1,0 +1,28 @@
+import { getMe } from '@/stores/session';
+import { vaultOf } from './vault';
+
+const MAX_KNOWN_KEYS = 200;
+
+export const fingerprintOf = ({ signingKey, encryptionKey }) => `${signingKey}.${encryptionKey}`;
+
+const updateRecord = (memberId, change) =>
+  vaultOf(getMe().id).update(`keys:${memberId}`, (record) =>
+    change(record ?? { known: [], changed: false }),
+  );
+
+/**
+ * Records the keys that the server lists for a member, and gives `{ known, changed }`. The first
+ * list is trusted. A later key sets `changed` until it is acknowledged, even if it goes away again.
+ */
+export const noteKeys = (memberId, keys) =>
+  updateRecord(memberId, (record) => {
+    const added = keys.map(fingerprintOf).filter((key) => !record.known.includes(key));
+    if (added.length === 0) return record;
+    return {
+      known: [...record.known, ...added].slice(-MAX_KNOWN_KEYS),
+      changed: record.known.length > 0,
+    };
+  });
+
+export const acknowledgeKeys = (memberId) =>
+  updateRecord(memberId, (record) => ({ ...record, changed: false }));

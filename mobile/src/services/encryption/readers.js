@@ -1,0 +1,15 @@
+import uniqBy from 'lodash/uniqBy';
+import { identityOf } from './device';
+import { rememberedUntilSignOut } from './remembered';
+import { vaultOf } from './vault';
+
+/** All that this device can decrypt with: its own key, and those that recovery keys brought. */
+export const readersOf = rememberedUntilSignOut(async (userId) => [
+  (await identityOf(userId)).reader,
+  ...((await vaultOf(userId).read('readers')) ?? []),
+]);
+
+export async function addReaders(userId, readers) {
+  await vaultOf(userId).update('readers', (held) => uniqBy([...(held ?? []), ...readers], 'keyId'));
+  readersOf.forget(userId);
+}

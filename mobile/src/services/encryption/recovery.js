@@ -1,0 +1,21 @@
+import { claimKey } from '#common/encryption/identity.js';
+import { lockBackup, recoveryIdentity, unlockBackup } from '#common/encryption/recoveryKey.js';
+import { getMe } from '@/stores/session';
+import { api } from '../api';
+import { addReaders, readersOf } from './readers';
+
+/** From now on messages are also sealed for this key, and it unlocks what this device can read. */
+export async function adoptRecoveryKey(recoveryKey) {
+  const { id } = getMe();
+  const recovery = await recoveryIdentity(recoveryKey);
+  const backup = lockBackup(recovery, id, await readersOf(id));
+  await addReaders(id, [recovery.reader]);
+  await api.put('/keys/recovery', { ...claimKey(recovery, id), backup });
+}
+
+export async function recoverHistory(typedKey) {
+  const { id } = getMe();
+  const recovery = await recoveryIdentity(typedKey);
+  const { backup } = await api.get(`/keys/recovery/${recovery.keyId}`);
+  await addReaders(id, [recovery.reader, ...unlockBackup(recovery, id, backup)]);
+}
