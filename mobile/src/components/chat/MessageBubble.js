@@ -1,9 +1,10 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { View } from 'react-native';
 import { Button, ErrorNotice, Icon, Row, Stack, Text, Touchable } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { saveAttachment } from '@/services/chat/attachments';
 import { acceptRate, discard } from '@/services/chat/outbox';
+import { knownKeysQuery } from '@/services/encryption/knownKeys';
 import { useIsOnline } from '@/services/network';
 import { useOutboxStore } from '@/stores/outbox';
 import { makeStyles, radius, space, TOUCH_TARGET } from '@/theme';
@@ -15,7 +16,8 @@ export function SentMessage({ message, thread }) {
   const { content, unreadable, signedBy, sentAt, chargeCents } = message;
   const isOwn = message.senderId !== thread.partner.id;
   // The safety number vouches only for keys that this device has seen listed.
-  const isUnvouched = signedBy && !thread.knownKeys[isOwn ? 'own' : 'partner'].includes(signedBy);
+  const { data: keys } = useQuery(knownKeysQuery(message.senderId));
+  const isUnvouched = signedBy && keys && !keys.known.includes(signedBy);
   const notes = [
     isOwn ? 'You' : thread.partner.displayName,
     format.when(sentAt),

@@ -10,8 +10,9 @@ import {
   Text,
 } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
-import { acknowledgeKeyChange, setWaiver } from '@/services/chat/threads';
+import { setWaiver } from '@/services/chat/threads';
 import { safetyNumber } from '@/services/encryption';
+import { acknowledgeKeys } from '@/services/encryption/knownKeys';
 import { plural } from '@/services/format';
 import { useMe } from '@/stores/session';
 
@@ -24,7 +25,7 @@ const inRowsOfFour = (groups) =>
   [0, 4, 8].map((at) => groups.slice(at, at + 4).join(' ')).join('\n');
 
 /** The safety number and, between earners, the waiver. Closing it acknowledges a change of keys. */
-export function ThreadDetailsSheet({ thread: { partner, keys, waiver, keysChanged }, onClose }) {
+export function ThreadDetailsSheet({ thread: { partner, keys, waiver }, onClose }) {
   const me = useMe();
   const format = useFormat();
   const sides = [
@@ -38,7 +39,7 @@ export function ThreadDetailsSheet({ thread: { partner, keys, waiver, keysChange
   const waive = useMutation({ mutationFn: (isOn) => setWaiver(partner.id, isOn) });
 
   function close() {
-    if (keysChanged) acknowledgeKeyChange(partner.id);
+    acknowledgeKeys(partner.id);
     onClose();
   }
 

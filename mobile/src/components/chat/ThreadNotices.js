@@ -1,17 +1,15 @@
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { KeyChangeNotice } from '@/components/encryption/KeyChangeNotice';
 import { Notice, toast } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { setWaiver } from '@/services/chat/threads';
 import { space } from '@/theme';
-import { ThreadDetailsSheet } from './ThreadDetailsSheet';
 
-/** The one thing that most needs saying about a thread, if any: more would crowd out the messages. */
+/** A change of keys, and the one other thing that most needs saying: more would crowd the thread. */
 export function ThreadNotices({ thread, messages }) {
   const format = useFormat();
-  const [showsDetails, setShowsDetails] = useState(false);
   const { partner, waiver, keys } = thread;
   const name = partner.displayName;
   const waive = useMutation({
@@ -20,12 +18,6 @@ export function ThreadNotices({ thread, messages }) {
   });
 
   const notice = [
-    thread.keysChanged && {
-      tone: 'warning',
-      icon: 'key',
-      message: `${name} has a new device or recovery key, so your safety number has changed.`,
-      action: { title: 'Review', onPress: () => setShowsDetails(true) },
-    },
     !thread.closedBecause &&
       !keys.partner.some(({ kind }) => kind === 'device') && {
         icon: 'time',
@@ -45,10 +37,8 @@ export function ThreadNotices({ thread, messages }) {
 
   return (
     <>
+      <KeyChangeNotice partner={partner} style={styles.notice} />
       {notice && <Notice {...notice} style={styles.notice} />}
-      {showsDetails && (
-        <ThreadDetailsSheet thread={thread} onClose={() => setShowsDetails(false)} />
-      )}
     </>
   );
 }

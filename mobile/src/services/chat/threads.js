@@ -1,7 +1,7 @@
 import { getMe } from '@/stores/session';
 import { api } from '../api';
 import { publishDeviceKey } from '../encryption';
-import { acknowledgeKeys, noteKeys } from '../encryption/knownKeys';
+import { noteKeys } from '../encryption/knownKeys';
 import { KEPT_ON_DEVICE, queryClient } from '../queryClient';
 
 export const THREAD_LIST_KEY = ['chats'];
@@ -10,13 +10,9 @@ export const UNREAD_KEY = ['chatsUnread'];
 export async function fetchThread(partnerId) {
   await publishDeviceKey();
   const thread = await api.get(`/chats/${partnerId}`);
-  const own = await noteKeys(getMe().id, thread.keys.own);
-  const partner = await noteKeys(partnerId, thread.keys.partner);
-  return {
-    ...thread,
-    knownKeys: { own: own.known, partner: partner.known },
-    keysChanged: partner.changed,
-  };
+  await noteKeys(getMe().id, thread.keys.own);
+  await noteKeys(partnerId, thread.keys.partner);
+  return thread;
 }
 
 export const threadQuery = (partnerId) => ({
@@ -44,9 +40,4 @@ export const markRead = (partnerId, sequence) => api.put(`/chats/${partnerId}/re
 export async function setWaiver(partnerId, isOn) {
   const { waiver } = await api.put(`/chats/${partnerId}/waiver`, { isOn });
   updateThread(partnerId, { waiver });
-}
-
-export async function acknowledgeKeyChange(partnerId) {
-  await acknowledgeKeys(partnerId);
-  updateThread(partnerId, { keysChanged: false });
 }

@@ -1,14 +1,26 @@
 import { getMe } from '@/stores/session';
+import { queryClient } from '../queryClient';
 import { vaultOf } from './vault';
 
 const MAX_KNOWN_KEYS = 200;
 
 export const fingerprintOf = ({ signingKey, encryptionKey }) => `${signingKey}.${encryptionKey}`;
 
-const updateRecord = (memberId, change) =>
-  vaultOf(getMe().id).update(`keys:${memberId}`, (record) =>
-    change(record ?? { known: [], changed: false }),
+const recordKey = (memberId) => ['knownKeys', memberId];
+
+async function updateRecord(memberId, change) {
+  const record = await vaultOf(getMe().id).update(`keys:${memberId}`, (before) =>
+    change(before ?? { known: [], changed: false }),
   );
+  return queryClient.setQueryData(recordKey(memberId), record);
+}
+
+/** A member's `{ known, changed }`, for a screen to follow. */
+export const knownKeysQuery = (memberId) => ({
+  queryKey: recordKey(memberId),
+  queryFn: () => noteKeys(memberId, []),
+  staleTime: Infinity,
+});
 
 /**
  * Records the keys that the server lists for a member, and gives `{ known, changed }`. The first

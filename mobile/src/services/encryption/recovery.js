@@ -2,6 +2,7 @@ import { claimKey } from '#common/encryption/identity.js';
 import { lockBackup, recoveryIdentity, unlockBackup } from '#common/encryption/recoveryKey.js';
 import { getMe } from '@/stores/session';
 import { api } from '../api';
+import { queryClient } from '../queryClient';
 import { addReaders, readersOf } from './readers';
 
 /** From now on messages are also sealed for this key, and it unlocks what this device can read. */
@@ -11,6 +12,7 @@ export async function adoptRecoveryKey(recoveryKey) {
   const backup = lockBackup(recovery, id, await readersOf(id));
   await addReaders(id, [recovery.reader]);
   await api.put('/keys/recovery', { ...claimKey(recovery, id), backup });
+  await queryClient.invalidateQueries({ queryKey: ['memberKeys', id] });
 }
 
 export async function recoverHistory(typedKey) {

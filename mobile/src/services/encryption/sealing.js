@@ -4,15 +4,24 @@ import { openEnvelope, sealEnvelope, UnreadableError } from '#common/encryption/
 import { keyIdOf, signStatement, verifyStatement } from '#common/encryption/identity.js';
 import { getMe } from '@/stores/session';
 import { api } from '../api';
+import { queryClient } from '../queryClient';
 import { identityOf, publishDeviceKey } from './device';
 import { fingerprintOf, noteKeys } from './knownKeys';
 import { readersOf } from './readers';
 
-async function fetchKeys(memberId) {
-  const { items } = await api.get(`/members/${memberId}/keys`);
-  await noteKeys(memberId, items);
-  return items;
-}
+// Captions are sealed about twice a second.
+const KEYS_REUSED_MS = 30_000;
+
+const fetchKeys = (memberId, staleTime = 0) =>
+  queryClient.fetchQuery({
+    queryKey: ['memberKeys', memberId],
+    staleTime,
+    async queryFn() {
+      const { items } = await api.get(`/members/${memberId}/keys`);
+      await noteKeys(memberId, items);
+      return items;
+    },
+  });
 
 export async function signWithDeviceKey(text) {
   await publishDeviceKey();
@@ -29,7 +38,9 @@ export async function verifyDeviceSignature(memberId, text, signed) {
 export async function sealFor(memberId, content, { purpose, id }) {
   const senderId = getMe().id;
   await publishDeviceKey();
-  const keys = await Promise.all([...new Set([senderId, memberId])].map(fetchKeys));
+  const keys = await Promise.all(
+    [...new Set([senderId, memberId])].map((userId) => fetchKeys(userId, KEYS_REUSED_MS)),
+  );
   return sealEnvelope({
     identity: await identityOf(senderId),
     recipients: keys.flat(),
