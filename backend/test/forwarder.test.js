@@ -12,8 +12,8 @@ const up = new Set();
 const devices = [];
 const forwarder = createForwarder({
   network,
-  onLinkUp: (linkId) => up.add(linkId),
-  onLinkDown: (linkId) => up.delete(linkId),
+  onLinkUp: ({ linkId }) => up.add(linkId),
+  onLinkDown: ({ linkId }) => up.delete(linkId),
   logger: { warn() {}, error() {} },
 });
 

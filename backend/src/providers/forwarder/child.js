@@ -44,8 +44,14 @@ const commands = {
 let lastCommand = Promise.resolve();
 process.on('message', ({ type, requestId, ...details }) => {
   lastCommand = lastCommand.then(async () => {
-    const result = await commands[type](details);
-    if (requestId) tell({ type: 'reply', requestId, result });
+    try {
+      const result = await commands[type](details);
+      if (requestId) tell({ type: 'reply', requestId, result });
+    } catch (error) {
+      // A forwarder that cannot follow a route must not go on with the old one.
+      if (!requestId) process.exit(1);
+      tell({ type: 'failure', requestId, result: error.message });
+    }
   });
 });
 

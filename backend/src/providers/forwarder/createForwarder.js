@@ -11,9 +11,10 @@ const STOP_SIGNAL = 'SIGTERM';
  * - `connect({ roomId, linkId, offer })` resolves with the SDP answer, or with null for an offer
  *   that cannot be answered.
  * - `route(roomId, routes)` sets the whole room from `{ linkId, audioLane, videoLane }` entries. A
- *   null lane drops that media, and a link that is not listed is closed.
- * - `onLinkUp(linkId)`: the encrypted path works in both directions.
- * - `onLinkDown(linkId, silentMs)`: the link is closed, and last worked `silentMs` ago.
+ *   null lane drops that media, and a link that is not listed is closed. A new link carries
+ *   nothing until it has been routed.
+ * - `onLinkUp({ roomId, linkId })`: the encrypted path works in both directions.
+ * - `onLinkDown({ roomId, linkId, silentMs })`: it is closed, and last worked `silentMs` ago.
  *
  * This one runs werift in a child process, started by the first `connect` and again by the first
  * one after it dies, so that neither its load nor its crashes reach the API.
@@ -36,9 +37,11 @@ export function createForwarder({ network, onLinkUp, onLinkDown, logger }) {
     started.on('message', ({ type, requestId, result, linkId, silentMs }) => {
       heardAt = performance.now();
       watchdog.refresh();
+      const roomId = roomOfLink.get(linkId);
       if (type === 'reply') waiting.get(requestId).resolve(result);
-      if (type === 'up' && roomOfLink.has(linkId)) onLinkUp(linkId);
-      if (type === 'down' && roomOfLink.delete(linkId)) onLinkDown(linkId, silentMs);
+      if (type === 'failure') waiting.get(requestId).reject(new Error(result));
+      if (type === 'up' && roomId) onLinkUp({ roomId, linkId });
+      if (type === 'down' && roomOfLink.delete(linkId)) onLinkDown({ roomId, linkId, silentMs });
     });
     started.on('error', (error) => logger.warn({ err: error }, 'Cannot reach the forwarder'));
     started.on('close', (code, signal) => {
@@ -47,7 +50,7 @@ export function createForwarder({ network, onLinkUp, onLinkDown, logger }) {
       if (signal !== STOP_SIGNAL) logger.error({ code, signal }, 'The forwarder died');
       for (const { reject } of waiting.values()) reject(new Error('The forwarder has stopped.'));
       const silentMs = Math.round(performance.now() - heardAt);
-      for (const linkId of roomOfLink.keys()) onLinkDown(linkId, silentMs);
+      for (const [linkId, roomId] of roomOfLink) onLinkDown({ roomId, linkId, silentMs });
       roomOfLink.clear();
     });
     return started;
@@ -65,7 +68,10 @@ export function createForwarder({ network, onLinkUp, onLinkDown, logger }) {
   return {
     connect(link) {
       roomOfLink.set(link.linkId, link.roomId);
-      return request('connect', link);
+      return request('connect', link).catch((error) => {
+        logger.error({ err: error }, 'The forwarder did not answer an offer');
+        throw error;
+      });
     },
 
     route(roomId, routes) {

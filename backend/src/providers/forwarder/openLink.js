@@ -46,8 +46,6 @@ async function answerOffer(peer, offer) {
   }
   await peer.setLocalDescription(await peer.createAnswer());
   const { sdp } = peer.localDescription;
-  // There is no candidate when every port of the range is taken.
-  if (!sdp.includes('a=candidate:')) return null;
   // werift says that it is a lite agent in each section, and browsers look for it above them.
   return sdp.replaceAll('a=ice-lite\r\n', '').replace(/^m=/m, 'a=ice-lite\r\nm=');
 }
@@ -79,6 +77,11 @@ export async function openLink({ id, roomId, offer, network, onUp, onClosed, onP
   if (!answer || !microphone || !camera) {
     await peer.close();
     return null;
+  }
+
+  if (!answer.includes('a=candidate:')) {
+    await peer.close();
+    throw new Error('Every port in FORWARDER_PORTS is taken.');
   }
 
   const outletsFor = (kind) =>

@@ -39,12 +39,13 @@ export function createSwitchboard() {
 
     add(link) {
       if (!rooms.has(link.roomId)) rooms.set(link.roomId, new Map());
-      rooms.get(link.roomId).set(link, { audio: null, video: null });
+      rooms.get(link.roomId).set(link, { routed: false, audio: null, video: null });
     },
 
     route(roomId, routes) {
       for (const [link, feeds] of rooms.get(roomId) ?? []) {
         const route = routes.find(({ linkId }) => linkId === link.id);
+        feeds.routed = Boolean(route);
         if (!route) remove(link);
         for (const kind of KINDS) {
           const lane = route?.[`${kind}Lane`] ?? null;
@@ -58,8 +59,8 @@ export function createSwitchboard() {
       const feed = room?.get(source)?.[kind];
       if (!feed || !isWithinRate(feed, kind)) return;
       const canStartHere = kind === 'audio' || startsKeyFrame(packet);
-      for (const viewer of room.keys()) {
-        if (viewer === source || !viewer.isUp) continue;
+      for (const [viewer, { routed }] of room) {
+        if (viewer === source || !viewer.isUp || !routed) continue;
         viewer.outlets[kind][feed.lane]?.send(feed, packet, canStartHere);
       }
     },

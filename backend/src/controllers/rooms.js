@@ -1,0 +1,27 @@
+import { givePlaceUp, switchDevices, takePlace } from '../services/rooms/attending.js';
+import { finishRoom, goLive, scheduleRoom, setHostMute } from '../services/rooms/hosting.js';
+import { negotiateLink } from '../services/rooms/roomFeed.js';
+import { describeRoom, listOpenRooms, showRoom } from '../services/rooms/views.js';
+
+// Each of these services takes the room, the member and the request, and returns the stored room.
+const replyWithRoom =
+  (change) =>
+  async ({ userId, params: { id, ...params }, body }) =>
+    describeRoom(await change(id, userId, { ...params, ...body }), userId);
+
+export const listRooms = ({ userId, query }) => listOpenRooms(userId, query);
+
+export const createRoom = async ({ userId, body }) =>
+  describeRoom(await scheduleRoom(userId, body), userId);
+
+export const getRoom = ({ userId, params }) => showRoom(params.id, userId);
+
+export const connectRoomMedia = ({ userId, params, body }) =>
+  negotiateLink(params.id, userId, body.offer);
+
+export const startRoom = replyWithRoom(goLive);
+export const joinRoom = replyWithRoom(takePlace);
+export const setRoomDevices = replyWithRoom(switchDevices);
+export const muteAttendee = replyWithRoom(setHostMute);
+export const leaveRoom = replyWithRoom(givePlaceUp);
+export const endRoom = replyWithRoom(finishRoom);

@@ -1,0 +1,48 @@
+import { SILENCE_CUTOFF_MS } from '#common/liveSession.js';
+import { HOST_LANE } from '#common/roomLanes.js';
+import { clock } from '../../platform/clock.js';
+import { conflict } from '../../platform/errors.js';
+import { takeSeats } from '../metering/seats.js';
+import { peopleById } from '../members/people.js';
+
+export const findPlace = (room, userId) => room.places.find((place) => place.userId === userId);
+
+export const attendeesOf = (room) => room.places.slice(1);
+
+export const isConnected = (place) => !place.connectBy;
+
+export const connectionDeadline = () => clock.after(SILENCE_CUTOFF_MS);
+
+export function requirePlace(room, userId) {
+  const place = findPlace(room, userId);
+  if (!place) throw conflict('not_in_room', 'You are no longer in this room.');
+  return place;
+}
+
+/** The lowest `audioLane` or `videoLane` that nobody holds. The first is kept for the host. */
+export function freeLane(room, userId, kind) {
+  if (userId === room.hostId) return HOST_LANE;
+  const taken = new Set(room.places.map((place) => place[kind]));
+  let lane = HOST_LANE + 1;
+  while (taken.has(lane)) lane += 1;
+  return lane;
+}
+
+export async function addPlace(room, userId, { mutedByHost = false, bankedMs = 0 } = {}) {
+  await takeSeats([userId], { sessionId: room._id, kind: 'room', actorId: userId });
+  const { displayName, photoUrl } = (await peopleById([userId])).get(userId);
+  const place = {
+    ...{ userId, displayName, photoUrl, mutedByHost, bankedMs },
+    joinedAt: clock.now(),
+    audioLane: freeLane(room, userId, 'audioLane'),
+    connectBy: connectionDeadline(),
+  };
+  room.places.push(place);
+  return place;
+}
+
+/** A device that arrives, at first or after a reload, has its camera off. */
+export function resetDevices(place, { microphoneOn }) {
+  place.microphoneOn = microphoneOn && !place.mutedByHost;
+  place.videoLane = null;
+}

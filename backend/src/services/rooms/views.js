@@ -1,0 +1,115 @@
+import { Block } from '../../models/Block.js';
+import { Room, RoomAttendance } from '../../models/Room.js';
+import { notFound } from '../../platform/errors.js';
+import { peopleById } from '../members/people.js';
+import { findMeter, toMeterView } from '../metering/meter.js';
+import { attendeeLimitOf } from '../plans/plans.js';
+import { attendeesOf, findPlace, isConnected } from './places.js';
+
+function toParticipant(place) {
+  const {
+    userId: id,
+    displayName,
+    joinedAt,
+    audioLane,
+    microphoneOn,
+    mutedByHost,
+    bankedMs,
+  } = place;
+  const { photoUrl = null, videoLane = null, linkId = null, runningSince = null } = place;
+  return {
+    ...{ id, displayName, photoUrl, joinedAt, audioLane, videoLane, microphoneOn, mutedByHost },
+    ...{ linkId, connected: isConnected(place), bankedMs, runningSince },
+  };
+}
+
+function toStatus(room) {
+  const { _id: id, revision, state, endReason = null } = room;
+  return { id, revision, state, endReason, seatsUsed: attendeesOf(room).length };
+}
+
+/** What changes while a room is live, as those inside see it. */
+export const toInsideView = (room) => ({
+  ...toStatus(room),
+  people: room.places.map(toParticipant),
+});
+
+async function toListed(rooms) {
+  const hosts = await peopleById(rooms.map(({ hostId }) => hostId));
+  return Promise.all(
+    rooms.map(async (room) => ({
+      ...toStatus(room),
+      title: room.title,
+      host: hosts.get(room.hostId),
+      rateCents: room.rateCents,
+      maxAttendees: room.maxAttendees ?? (await attendeeLimitOf(room.hostId)),
+      startAt: room.startAt,
+    })),
+  );
+}
+
+export async function describeRoom(room, userId) {
+  const place = findPlace(room, userId);
+  const [[listed], meter, attendance] = await Promise.all([
+    toListed([room]),
+    place?.meterId && findMeter(place.meterId),
+    RoomAttendance.findOne({ userId, roomId: room._id })
+      .select('-_id seconds chargeCents leaveReason')
+      .lean(),
+  ]);
+  return {
+    ...listed,
+    people: place ? room.places.map(toParticipant) : [],
+    meter: meter ? toMeterView(meter) : null,
+    attendance,
+    earningCents: userId === room.hostId ? room.earningCents : null,
+  };
+}
+
+export async function showRoom(roomId, userId) {
+  const room = await Room.findById(roomId).lean();
+  if (!room) throw notFound('room');
+  return describeRoom(room, userId);
+}
+
+// "live" sorts before "scheduled", and "ended" before both, so one index gives the whole order.
+function after(cursor) {
+  if (!cursor) return { state: { $gt: 'ended' } };
+  const [state, time, _id] = cursor.split('_');
+  const startAt = new Date(Number(time));
+  return {
+    $or: [
+      { state: { $gt: state } },
+      { state, startAt: { $gt: startAt } },
+      { state, startAt, _id: { $gt: _id } },
+    ],
+  };
+}
+
+async function withoutBlockedHosts(rooms, userId) {
+  const hostIds = { $in: rooms.map(({ hostId }) => hostId) };
+  const blocks = await Block.find({
+    $or: [
+      { blockerId: userId, blockedId: hostIds },
+      { blockerId: hostIds, blockedId: userId },
+    ],
+  }).lean();
+  const hidden = blocks.map(({ blockerId, blockedId }) =>
+    blockerId === userId ? blockedId : blockerId,
+  );
+  return rooms.filter(({ hostId }) => !hidden.includes(hostId));
+}
+
+export async function listOpenRooms(userId, { cursor, limit }) {
+  const found = await Room.find(after(cursor))
+    .select('hostId title rateCents maxAttendees state startAt revision places.userId')
+    .sort({ state: 1, startAt: 1, _id: 1 })
+    .limit(limit + 1)
+    .lean();
+  const rooms = found.slice(0, limit);
+  const last = rooms.at(-1);
+  return {
+    items: await toListed(await withoutBlockedHosts(rooms, userId)),
+    nextCursor: found.length > limit ? [last.state, +last.startAt, last._id].join('_') : null,
+  };
+}

@@ -1,0 +1,1 @@
+export { startRoomFeed as start } from '../services/rooms/roomFeed.js';

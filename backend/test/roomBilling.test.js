@@ -1,0 +1,181 @@
+import assert from 'node:assert/strict';
+import { after, afterEach, before, test } from 'node:test';
+import { ROOM_EVENTS } from '#common/events/rooms.js';
+import { Room } from '../src/models/Room.js';
+import { RoomCarrier } from '../src/models/RoomCarrier.js';
+import { Seat } from '../src/models/Seat.js';
+import { Transaction } from '../src/models/Transaction.js';
+import { retireDeadCarriers } from '../src/services/rooms/carrierLease.js';
+import { forwarderUsage } from '../src/services/rooms/roomFeed.js';
+import { eventually } from './support/eventually.js';
+import { keepTrying } from './support/roomDevice.js';
+import { connectRoomMedia } from './support/rooms.js';
+import { createRoomScene } from './support/roomScene.js';
+import { startTestServer } from './support/testServer.js';
+
+let server;
+let scene;
+before(async () => {
+  server = await startTestServer();
+  scene = createRoomScene(server);
+});
+afterEach(() => scene.clear());
+after(() => server.stop());
+
+const advance = (seconds) => server.clock.advance(seconds);
+
+async function amounts({ account }, type) {
+  const rows = await Transaction.find({ userId: account.id, type }).sort({ _id: 1 }).lean();
+  return rows.map(({ amountCents }) => Math.abs(amountCents));
+}
+const charges = (member) => amounts(member, 'charge');
+const leaveReason = async ({ socket }) => (await socket.next(ROOM_EVENTS.left)).payload.reason;
+const untilMeterIs = (member, state) =>
+  eventually(async () => assert.equal((await member.view()).meter?.state, state));
+
+test('each attendee pays for their own started minutes, none free, and the host earns 80%', async () => {
+  const host = await scene.open();
+  const first = await scene.join(host);
+  await advance(60);
+  const second = await scene.join(host);
+  await advance(1);
+
+  const ended = await host.leave();
+  assert.deepEqual([await charges(first), await charges(second)], [[200], [100]]);
+  assert.equal(ended.earningCents, 240);
+  assert.deepEqual(await amounts(host, 'earning'), [160, 80]);
+  const { body: wallet } = await first.account.get('/wallet');
+  assert.deepEqual(
+    [wallet.balanceCents, wallet.spendableCents, wallet.freeMinutesLeft],
+    [800, 800, 300],
+  );
+  assert.equal(await leaveReason(second), 'host_ended');
+  assert.equal(await Seat.countDocuments({ sessionId: ended.id }), 0);
+});
+
+test('three visits of 20 s cost one minute', async () => {
+  const host = await scene.open();
+  const account = await server.member({ balanceCents: 200 });
+  let room;
+  for (let visits = 0; visits < 3; visits += 1) {
+    const guest = await scene.join(host, { account });
+    await advance(20);
+    room = await guest.leave();
+  }
+  assert.deepEqual(room.attendance, { seconds: 60, chargeCents: 100, leaveReason: 'left' });
+  await account.post(`/rooms/${room.id}/leave`).expect(200);
+  assert.deepEqual(await charges({ account }), [100, 0, 0]);
+});
+
+test("one attendee's lost heartbeat ends only that attendance, with one charge", async () => {
+  const host = await scene.open();
+  const [lost, other] = await Promise.all([scene.join(host), scene.join(host)]);
+  await advance(60);
+  lost.stopHeartbeats();
+  await advance(45);
+
+  assert.equal(await leaveReason(lost), 'connection_lost');
+  assert.equal((await lost.view()).attendance.seconds, 60);
+  assert.deepEqual(await charges(lost), [100]);
+  const { state, seatsUsed, meter } = await other.view();
+  assert.deepEqual([state, seatsUsed, meter.state], ['live', 1, 'running']);
+});
+
+test("the host's silence ends the room at the host's last heartbeat", async () => {
+  const host = await scene.open();
+  const guest = await scene.join(host);
+  await advance(45);
+  host.stopHeartbeats();
+  await advance(45);
+
+  const { endReason, attendance } = await guest.view();
+  assert.equal(endReason, 'host_lost');
+  assert.deepEqual(attendance, { seconds: 45, chargeCents: 100, leaveReason: 'host_lost' });
+});
+
+test('an attendee whose funds run out leaves with a notice, and the room goes on', async () => {
+  const host = await scene.open();
+  const guest = await scene.join(host, { account: await server.member({ balanceCents: 250 }) });
+  await advance(135);
+
+  assert.equal(await leaveReason(guest), 'out_of_funds');
+  const { state, attendance } = await guest.view();
+  assert.deepEqual([state, attendance.seconds, attendance.chargeCents], ['live', 120, 200]);
+  assert.equal((await guest.account.get('/wallet')).body.balanceCents, 50);
+});
+
+test('nobody is billed whose media never connected, or whose host’s never did', async () => {
+  const [host, absentHost] = await Promise.all([scene.open(), scene.open({ media: false })]);
+  const guests = await Promise.all([scene.join(host, { media: false }), scene.join(absentHost)]);
+  await advance(45);
+
+  assert.deepEqual(await Promise.all(guests.map(leaveReason)), ['connection_lost', 'host_lost']);
+  assert.deepEqual(await Promise.all(guests.map(charges)), [[], []]);
+});
+
+test("the forwarder's death stops billing, and a reconnection keeps the seat", async () => {
+  const host = await scene.open();
+  const [patient, gone] = await Promise.all([scene.join(host), scene.join(host)]);
+  await advance(45);
+  process.kill((await forwarderUsage()).pid, 'SIGKILL');
+  await untilMeterIs(patient, 'paused');
+  await advance(30);
+
+  await patient.reconnect();
+  assert.equal((await patient.view()).meter.state, 'paused', 'the host is not back yet');
+  await host.reconnect();
+  await untilMeterIs(patient, 'running');
+  await advance(15);
+
+  // 90 s have passed, and media flowed for at most 60 of them.
+  assert.equal((await patient.leave()).attendance.chargeCents, 100);
+  assert.equal(await leaveReason(gone), 'connection_lost');
+  assert.deepEqual(await charges(gone), [100]);
+});
+
+test("any process reaches a room's forwarder, and billing stops when the carrying one dies", async () => {
+  const peer = await server.spawnPeer();
+  const host = await scene.open({ media: false });
+  const path = `/rooms/${host.room.id}`;
+  // The first offer makes the other process the carrier. Everything else goes through this one.
+  host.device = await connectRoomMedia(await host.account.otherDevice(peer.url), host.room);
+  const guest = await scene.join(host);
+  const { heard } = host.device;
+  await keepTrying(() => heard[1].packets > 0, guest.device.speak);
+
+  await host.account.put(`${path}/attendees/${guest.account.id}/mute`, { muted: true }).expect(200);
+  await eventually(async () => {
+    const [fromGuest, fromHost] = [heard[1].packets, guest.device.heard[0].packets];
+    await keepTrying(
+      () => guest.device.heard[0].packets > fromHost + 5,
+      () => [guest, host].forEach(({ device }) => device.speak()),
+    );
+    assert.equal(heard[1].packets, fromGuest);
+  });
+
+  await peer.kill();
+  await advance(75);
+  // Leases go by real time, so the death is dated back by hand: 30 s ago, 45 s into the visit.
+  const { carrierId } = await Room.findById(host.room.id).lean();
+  await RoomCarrier.updateOne({ _id: carrierId }, { renewedAt: new Date(Date.now() - 30_000) });
+  await retireDeadCarriers();
+  await untilMeterIs(guest, 'paused');
+
+  await Promise.all([host.reconnect(), guest.reconnect()]);
+  await untilMeterIs(guest, 'running');
+  await keepTrying(() => guest.device.heard[0].packets > 0, host.device.speak);
+  assert.equal((await guest.leave()).attendance.chargeCents, 100);
+});
+
+test('the rest of a paid minute can be used with an empty wallet', async () => {
+  const host = await scene.open();
+  const account = await server.member({ balanceCents: 100 });
+  const first = await scene.join(host, { account });
+  await advance(30);
+  await first.leave();
+
+  const second = await scene.join(host, { account });
+  await advance(45);
+  const expected = { seconds: 60, chargeCents: 100, leaveReason: 'out_of_funds' };
+  assert.deepEqual((await second.view()).attendance, expected);
+});

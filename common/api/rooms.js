@@ -1,0 +1,146 @@
+import { z } from 'zod';
+import { LEAVE_REASONS, ROOM_END_REASONS } from '../rooms.js';
+import {
+  cents,
+  id,
+  idParams,
+  instant,
+  line,
+  pageLimit,
+  pageOf,
+  person,
+  rateCents,
+} from './fields.js';
+import { meter } from './meter.js';
+
+// A browser's offer for a room of 20 is about 45 KB.
+const MAX_OFFER_BYTES = 128 * 1024;
+
+const listedRoom = z.object({
+  id,
+  revision: z.int().describe('Rises with each change, so a late copy can be dropped.'),
+  title: z.string(),
+  host: person,
+  rateCents: cents,
+  maxAttendees: z.int(),
+  seatsUsed: z.int(),
+  state: z.enum(['scheduled', 'live', 'ended']),
+  startAt: instant,
+  endReason: z.enum(ROOM_END_REASONS).nullable(),
+});
+
+const participant = person.extend({
+  joinedAt: instant,
+  audioLane: z.int(),
+  videoLane: z.int().nullable().describe('Null while their camera is off.'),
+  microphoneOn: z.boolean(),
+  mutedByHost: z.boolean(),
+  linkId: id.nullable().describe('Their current media connection.'),
+  connected: z.boolean(),
+  bankedMs: z.int().describe('With `runningSince`, their billed time in this room.'),
+  runningSince: instant.nullable(),
+});
+
+const room = listedRoom.extend({
+  people: z.array(participant).describe('Host first. Empty for anyone who is not inside.'),
+  meter: meter.nullable().describe("The viewer's current visit, once its media has connected."),
+  attendance: z
+    .object({ seconds: z.int(), chargeCents: cents, leaveReason: z.enum(LEAVE_REASONS).nullable() })
+    .nullable()
+    .describe("The sum of the viewer's finished visits."),
+  earningCents: cents.nullable().describe('For the host: their share of the finished visits.'),
+});
+
+const microphoneOn = z.boolean().default(false);
+
+export const roomsApi = {
+  listRooms: {
+    method: 'get',
+    path: '/rooms',
+    summary: 'Live rooms, then upcoming ones, each by start time',
+    query: z.object({
+      limit: pageLimit,
+      cursor: z
+        .string()
+        .regex(/^(live|scheduled)_\d{1,15}_[\da-f-]{36}$/, 'That cursor is not valid.')
+        .optional(),
+    }),
+    reply: pageOf(listedRoom),
+  },
+  createRoom: {
+    method: 'post',
+    path: '/rooms',
+    summary: 'Schedule a room, as an earner',
+    body: z.object({
+      title: line({ min: 1, max: 80, label: 'a title' }),
+      rateCents,
+      startAt: z.iso
+        .datetime({ offset: true, local: true, error: 'Enter a time such as 14:30 or 2:30 pm.' })
+        .optional()
+        .describe("Without an offset it is in the host's time zone. Leave it out for now."),
+    }),
+    reply: room,
+  },
+  getRoom: {
+    method: 'get',
+    path: '/rooms/:id',
+    summary: 'One room',
+    params: idParams,
+    reply: room,
+  },
+  startRoom: {
+    method: 'post',
+    path: '/rooms/:id/start',
+    summary: 'Go live, or come back, as the host',
+    params: idParams,
+    body: z.object({ microphoneOn }),
+    reply: room,
+  },
+  joinRoom: {
+    method: 'post',
+    path: '/rooms/:id/join',
+    summary: 'Take a seat, or come back to it, at the rate that was shown',
+    params: idParams,
+    body: z.object({ rateCents, microphoneOn }),
+    reply: room,
+  },
+  connectRoomMedia: {
+    method: 'post',
+    path: '/rooms/:id/media',
+    summary: "Connect to the room's forwarder, in place of any earlier connection",
+    params: idParams,
+    body: z.object({ offer: z.string('Send the SDP offer as text.') }),
+    maxBodyBytes: MAX_OFFER_BYTES,
+    reply: z.object({ answer: z.string(), linkId: id, revision: z.int() }),
+  },
+  setRoomDevices: {
+    method: 'patch',
+    path: '/rooms/:id/me',
+    summary: "Switch one's own microphone or camera",
+    params: idParams,
+    body: z.object({ microphoneOn: z.boolean(), cameraOn: z.boolean() }).partial(),
+    reply: room,
+  },
+  muteAttendee: {
+    method: 'put',
+    path: '/rooms/:id/attendees/:attendeeId/mute',
+    summary: 'Mute or release an attendee, as the host',
+    params: idParams.extend({ attendeeId: id }),
+    body: z.object({ muted: z.boolean() }),
+    reply: room,
+  },
+  leaveRoom: {
+    method: 'post',
+    path: '/rooms/:id/leave',
+    summary: 'Leave, and pay for the visit',
+    params: idParams,
+    reply: room,
+  },
+  endRoom: {
+    method: 'post',
+    path: '/rooms/:id/end',
+    summary: 'End or cancel the room, as the host',
+    params: idParams,
+    reply: room,
+  },
+};
