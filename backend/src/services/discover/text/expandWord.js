@@ -16,10 +16,17 @@ const SHORTEST_PREFIX_IN_BIO = 3;
 const withoutBio = (penalties) => penalties.slice(0, 2);
 const withTypos = (penalties, typos) => penalties.map((penalty) => penalty + typos * TYPO_PENALTY);
 
-function matchCount(readings) {
+function matchAtLeast(readings, wanted) {
+  const counted = new Set();
   let count = 0;
-  for (const { entries } of readings) for (const { size } of entries) count += size;
-  return count;
+  for (const { entries } of readings) {
+    for (const entry of entries) {
+      if (!counted.has(entry)) count += entry.size;
+      if (count >= wanted) return true;
+      counted.add(entry);
+    }
+  }
+  return false;
 }
 
 function asTyped(vocabulary, { term, phrase }) {
@@ -75,14 +82,14 @@ export function expandWord(vocabulary, word, enough) {
   if (literal) return [{ entries: vocabulary.lookUp([term]), penalties: PENALTIES.exact }];
 
   const readings = asTyped(vocabulary, word);
-  if (last || matchCount(readings) === 0) readings.push(asPrefix(vocabulary, term));
+  if (last || !matchAtLeast(readings, 1)) readings.push(asPrefix(vocabulary, term));
 
   const allowed = typosAllowed(term);
-  const inUse = matchCount(readings) > 0;
-  for (let typos = 1; typos <= allowed && matchCount(readings) < enough; typos += 1) {
+  const inUse = matchAtLeast(readings, 1);
+  for (let typos = 1; typos <= allowed && !matchAtLeast(readings, enough); typos += 1) {
     readings.push(...asMistyped(vocabulary, word, typos, inUse));
   }
-  if (last && allowed > 0 && term.length > 4 && matchCount(readings) === 0) {
+  if (last && allowed > 0 && term.length > 4 && !matchAtLeast(readings, 1)) {
     readings.push(asMistypedPrefix(vocabulary, term));
   }
   return readings;

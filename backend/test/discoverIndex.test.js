@@ -1,0 +1,247 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { earnerFields } from '#common/api/earner.js';
+import { SORTS } from '#common/discover.js';
+import { readCursor, writeCursor } from '../src/services/discover/cursor.js';
+import { ExpertIndex } from '../src/services/discover/index/ExpertIndex.js';
+import { LIVE_DEPTH, searchIndex } from '../src/services/discover/index/searchIndex.js';
+import { generateExperts } from '../src/services/samples/generateExperts.js';
+import { profileWith } from './support/experts.js';
+
+const ONLINE = { connected: true, seated: false };
+const OFFLINE = { connected: false, seated: false };
+const PROVEN = { avgRating: 4.8, reviewCount: 40 };
+const SAMPLES = [...generateExperts({ count: 1000 })];
+
+// Ties and newcomers' turns go by id, so ids are fixed.
+const idOf = (number) => String((number + 1) * 2654435761).padStart(32, '0');
+
+function indexOf(list) {
+  const index = new ExpertIndex();
+  list.forEach(({ online, ...fields }, at) => {
+    index.put(
+      profileWith({ _id: idOf(at), available: true, ...fields }),
+      online ? ONLINE : OFFLINE,
+    );
+  });
+  return index;
+}
+
+const DEFAULTS = { sort: 'recommended', limit: 50, interests: [], hiddenIds: [] };
+const search = (index, request, position) =>
+  searchIndex(index, { ...DEFAULTS, ...request }, position);
+const headlinesFor = (index, q, more) =>
+  search(index, { q, ...more }).items.map(({ headline }) => headline);
+const withHeadlines = (headlines) =>
+  indexOf(headlines.map((headline) => ({ headline, ...PROVEN })));
+
+test('text is found however it is typed', () => {
+  const typedFor = {
+    'Patent attorney': [
+      'lawyer',
+      'LAWYERS',
+      'laywer',
+      'pat',
+      'patents',
+      'atorney patent',
+      'patnet',
+    ],
+    'Résumé writer': ['resume', 're\u0301sume\u0301', 'cv', 'CVs', 'curriculum vitae'],
+    'Cafe owner': ['café', 'ＣＡＦＥ'],
+    'Søren Großmann of Łódź': ['soren', 'grossmann', 'lodz'],
+    'IŞIK Danışmanlık': ['isik', 'ışık', 'danismanlik'],
+    'Tax returns': ['help with my taxes', 'I need someone to do my tax return!', 'taxation'],
+    'Therapies for children': ['therapy', 'kids', 'child'],
+    'Investment banker': ['investing', 'invesmtnet', 'invsetm'],
+    'Machine learning': ['ml', 'mach learn'],
+    'HR partner': ['human resources'],
+    'ASP.NET and Node.js': ['.net', 'dotnet', 'nodejs', 'node.js'],
+    'C# games': ['c#', 'csharp'],
+    'C++17 games': ['c++', 'cpp'],
+    'Net zero': ['net'],
+    'Юрист по налогам': ['юрист', 'НАЛОГ', 'юирст'],
+    'Σύμβουλος γάμου': ['συμβουλος', 'ΣΥΜΒΟΥΛΟΣ'],
+    'مُحَامِي عقارات': ['محامي'],
+    'आयकर सलाहकार': ['सलाह', 'आयकर'],
+    確定申告の相談: ['申告', '確定申告', '談', '確定申告について相談したい'],
+    '세무사 김민준입니다': ['민준', '세무사'],
+    ที่ปรึกษาภาษี: ['ภาษี'],
+  };
+  const index = withHeadlines(Object.keys(typedFor));
+  for (const [headline, queries] of Object.entries(typedFor)) {
+    for (const q of queries) assert.deepEqual(headlinesFor(index, q), [headline], q);
+  }
+  for (const q of ['tex', 'pxtxnt', 'ixvxstmxnt', 'patent zzzzqq', 'f#']) {
+    assert.deepEqual(headlinesFor(index, q), [], q);
+  }
+});
+
+test('one typo is forgiven from four letters and two from eight, a swap counting as one', () => {
+  const letter = fc.constantFrom(...'bcdfgklmnprt');
+  const typo = fc.tuple(fc.constantFrom('swap', 'drop', 'add', 'change'), fc.nat(), letter);
+  function mistype(part, [kind, seed, other]) {
+    const letters = [...part];
+    const at = seed % (part.length - 1);
+    if (kind === 'swap') letters.splice(at, 2, part[at + 1], part[at]);
+    else letters.splice(at, kind === 'add' ? 0 : 1, kind === 'drop' ? '' : other);
+    return letters.join('');
+  }
+  const part = fc.string({ unit: letter, minLength: 5, maxLength: 8 });
+  const property = fc.property(part, part, typo, typo, (start, end, first, second) => {
+    const index = withHeadlines([start, start + end]);
+    assert.ok(headlinesFor(index, mistype(start, first)).includes(start));
+    assert.ok(
+      headlinesFor(index, mistype(start, first) + mistype(end, second)).includes(start + end),
+    );
+  });
+  fc.assert(property, { seed: 1, numRuns: 150 });
+});
+
+test('exact matches rank first, whoever is available or better rated', () => {
+  const index = indexOf([
+    { headline: 'Lava tours', online: true, ...PROVEN },
+    { headline: 'JavaScript', online: true, ...PROVEN },
+    { headline: 'Backend', bio: 'Mostly Java.', avgRating: 2, reviewCount: 50 },
+    { headline: 'Java', avgRating: 2, reviewCount: 50 },
+  ]);
+  assert.deepEqual(headlinesFor(index, 'java'), ['Java', 'JavaScript', 'Backend', 'Lava tours']);
+});
+
+test('a card shows the matching words, with a snippet when they are in the bio or skills', () => {
+  const bio = `${'I listen first. '.repeat(9)}Expats owe taxes twice. ${'Then we plan. '.repeat(9)}`;
+  const skills = ['One', 'Two', 'Three', 'Résumé review'];
+  const index = indexOf([{ headline: 'Machine learning coach', skills, bio }]);
+  const cardFor = (q) => search(index, { q }).items[0];
+  assert.deepEqual(cardFor('ml coa').match, {
+    words: ['Machine learning', 'coach'],
+    snippet: null,
+  });
+  assert.deepEqual(cardFor('cv').match, { words: ['Résumé'], snippet: 'Résumé review' });
+  assert.deepEqual(cardFor('cv').skills, ['Résumé review', 'One', 'Two']);
+  assert.deepEqual(cardFor('finance').match, { words: ['Finance'], snippet: null });
+  assert.deepEqual(cardFor('tax').match.words, ['taxes']);
+  assert.match(cardFor('tax').match.snippet, /^….{10,40}Expats owe taxes twice.{10,90}…$/);
+});
+
+test('plain questions find the right sample experts', () => {
+  const index = indexOf(SAMPLES.slice(0, 200));
+  const expected = {
+    'help with my taxes': /tax/i,
+    "my landlord won't return my deposit": /tenant|property|real estate/i,
+    'someone to review my pitch deck': /founder|investor|fundraising|VC/,
+    'I got fired': /employment|labour|workplace/i,
+    'my back hurts': /physi/i,
+    'how do I lose weight': /nutrition|dietitian/i,
+  };
+  for (const [q, headline] of Object.entries(expected))
+    assert.match(headlinesFor(index, q)[0], headline);
+  assert.equal(search(index, { q: 'divorce sourdough' }).partialMatch, true);
+  assert.equal(search(index, { q: 'divorce lawyer' }).partialMatch, false);
+});
+
+test('Recommended weighs availability, rating by reviews, answer rate and interests', () => {
+  const winner = (better, worse, request) => {
+    const pair = [
+      { ...PROVEN, ...worse },
+      { ...PROVEN, ...better, headline: 'Better' },
+    ];
+    for (const list of [pair, pair.toReversed()]) {
+      assert.equal(headlinesFor(indexOf(list), undefined, request)[0], 'Better');
+    }
+  };
+  winner({ online: true, avgRating: 4.2 }, { avgRating: 5 });
+  winner({ avgRating: 4.8, reviewCount: 200 }, { avgRating: 5, reviewCount: 1 });
+  winner({ callsRung: 40, callsAnswered: 39 }, { callsRung: 40, callsAnswered: 20 });
+  winner({ industries: ['legal'], avgRating: 4.6 }, {}, { interests: ['legal', 'tech'] });
+});
+
+test('newcomers take turns on the first page without filling it', () => {
+  const index = indexOf(SAMPLES);
+  const featured = [];
+  for (let day = 1; day <= 30; day += 1) {
+    index.setDay(day);
+    const newcomers = search(index, { limit: 20 }).items.filter(({ reviewCount }) => !reviewCount);
+    assert.ok(newcomers.length <= 8);
+    featured.push(...newcomers.map(({ id }) => id));
+  }
+  assert.ok(new Set(featured).size >= 20);
+});
+
+test('an empty result names the one filter to drop', () => {
+  const index = indexOf([
+    { industries: ['legal'], rateCents: 900, online: true },
+    { industries: ['legal'], rateCents: 100 },
+    { industries: ['legal'], rateCents: 150 },
+  ]);
+  const dropFor = (request) => search(index, { industry: ['legal'], ...request }).dropFilter;
+  assert.deepEqual(dropFor({ availableNow: true, maxRateCents: 200 }), {
+    filter: 'availableNow',
+    total: 2,
+  });
+  assert.deepEqual(dropFor({ q: 'adviser', language: ['fr'] }), { filter: 'language', total: 3 });
+  assert.equal(dropFor({ minRating: 4, language: ['fr'] }), null);
+  assert.equal(dropFor({}), null);
+});
+
+test('deep paging has no repeats or gaps while availability changes, on two indexes', () => {
+  const indexes = [indexOf(SAMPLES), indexOf(SAMPLES)];
+  // The second has met the experts in another order, as another process would have.
+  for (let at = 999; at >= 0; at -= 1) indexes[1].remove(idOf(at));
+  for (let at = 0; at < 1000; at += 1) {
+    indexes[1].put(
+      profileWith({ _id: idOf(999 - at), available: true, ...SAMPLES[999 - at] }),
+      OFFLINE,
+    );
+  }
+  for (const query of [...SORTS.map((sort) => ({ sort })), { sort: 'recommended', q: 'years' }]) {
+    const ids = [];
+    let page;
+    for (let turn = 0; turn === 0 || page.next; turn += 1) {
+      const index = indexes[turn % 2];
+      index.setDay(turn);
+      SAMPLES.forEach((_, at) => index.setPresence(idOf(at), (at + turn) % 3 ? OFFLINE : ONLINE));
+      const cursor = page && writeCursor(page.next, query);
+      assert.ok(!cursor || cursor.length <= 2000);
+      page = search(index, { ...query, limit: 49 }, cursor && readCursor(cursor, query));
+      ids.push(...page.items.map(({ id }) => id));
+    }
+    assert.ok(page.total > LIVE_DEPTH * 3);
+    assert.deepEqual([ids.length, new Set(ids).size], [page.total, page.total]);
+  }
+});
+
+test('a short page is the start of the whole ranking, though blocks are skipped', () => {
+  const index = indexOf(SAMPLES.map((expert, at) => ({ ...expert, online: at % 7 === 0 })));
+  for (const q of [undefined, 'c', 'tax', 'coach', 'years bsed', 'fix my website design']) {
+    for (const sort of SORTS) {
+      const idsOf = (limit) =>
+        search(index, { q, sort, limit, interests: ['legal'] }).items.map(({ id }) => id);
+      assert.deepEqual(idsOf(7), idsOf(1000).slice(0, 7));
+    }
+  }
+});
+
+test('any text can be searched for, and stored', () => {
+  const property = fc.property(
+    fc.string({ unit: 'binary' }),
+    fc.string({ unit: 'grapheme' }),
+    (q, bio) => {
+      const index = indexOf([{ bio: `${bio} marker`, skills: [q] }]);
+      assert.ok(search(index, { q }).total <= 1);
+      assert.equal(search(index, { q: 'marker' }).total, 1);
+      index.remove(idOf(0));
+      assert.equal(search(index, { q: `${bio} marker` }).total, 0);
+    },
+  );
+  fc.assert(property, { seed: 2, numRuns: 100 });
+});
+
+test('sample experts repeat for a seed, and keep to the rules of a profile', () => {
+  assert.deepEqual([...generateExperts({ count: 50 })], SAMPLES.slice(0, 50));
+  for (const expert of SAMPLES) {
+    for (const [name, rule] of Object.entries(earnerFields)) {
+      assert.deepEqual(rule.parse(expert[name]), expert[name]);
+    }
+  }
+});
