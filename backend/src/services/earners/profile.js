@@ -2,9 +2,9 @@ import { ExpertProfile } from '../../models/ExpertProfile.js';
 import { User } from '../../models/User.js';
 import { forbidden } from '../../platform/errors.js';
 import { inTransaction } from '../../platform/transaction.js';
-import { payments } from '../../providers/payments/index.js';
 import { changeAccount } from '../members/accounts.js';
 import { assertAllowedWording, listBannedTerms } from '../members/wording.js';
+import { askProviderOrRefuse } from '../wallet/paymentMethods.js';
 import {
   describeCountries,
   findListingObstacle,
@@ -66,7 +66,7 @@ export async function setUpPayoutAccount(userId) {
   }
   const { email } = await User.findById(userId).lean();
   // The key is the same each time, so asking again reopens the one account.
-  const { accountId, onboardingUrl } = await payments().createConnectedAccount({
+  const { accountId, onboardingUrl } = await askProviderOrRefuse('createConnectedAccount', {
     idempotencyKey: `payout-account:${userId}`,
     userId,
     email,

@@ -1,0 +1,33 @@
+import { NotificationsBanner } from '@/components/calls/NotificationsBanner';
+import { Card, ErrorNotice, Notice, SwitchRow } from '@/components/ui';
+import { useEarnerChange } from '@/hooks/useEarner';
+import { api } from '@/services/api';
+
+export function AvailabilityCard({ earner }) {
+  const change = useEarnerChange((available) => api.put('/me/earner/availability', { available }));
+  // A refusal is shown for as long as its cause remains.
+  const isOutdated = change.error?.status === 403 && change.error.code !== earner.obstacle?.code;
+  return (
+    <Card>
+      <SwitchRow
+        label="Available for calls"
+        description="Keep the app open: calls ring only while it is connected."
+        value={earner.available}
+        disabled={change.isPending}
+        onChange={change.mutate}
+      />
+      <ErrorNotice error={isOutdated ? null : change.error} />
+      {earner.available && earner.obstacle && (
+        <Notice tone="warning" title="Not in Discover" message={earner.obstacle.message} />
+      )}
+      {!earner.obstacle && !earner.verified && (
+        <Notice
+          icon="hourglass"
+          title="Waiting for verification"
+          message="You will appear in Discover once your profile has been checked."
+        />
+      )}
+      {earner.available && <NotificationsBanner />}
+    </Card>
+  );
+}

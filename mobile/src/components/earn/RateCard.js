@@ -1,0 +1,46 @@
+import { INDUSTRY_LABELS } from '#common/industries.js';
+import { EARNER_SHARE_PERCENT, priceSession } from '#common/price.js';
+import { Card, Field, Notice } from '@/components/ui';
+import { useIndustryRates } from '@/hooks/useEarner';
+import { useFormat } from '@/hooks/useFormat';
+
+const EXAMPLE_SECONDS = 600;
+
+function positionOf(rateCents, { lowCents, highCents }) {
+  if (rateCents < lowCents) return 'below';
+  return rateCents > highCents ? 'above' : 'within';
+}
+
+function IndustryRange({ industry, rateCents }) {
+  const { money } = useFormat();
+  const { data: rates } = useIndustryRates(industry);
+  if (!rates?.count) return null;
+  const range = `${money(rates.lowCents)}–${money(rates.highCents)}`;
+  const yours = rateCents ? ` Your rate is ${positionOf(rateCents, rates)} that range.` : '';
+  return (
+    <Notice
+      icon="stats-chart"
+      message={`The middle half of ${INDUSTRY_LABELS[industry]} experts charge ${range} a minute.${yours}`}
+    />
+  );
+}
+
+export function RateCard({ form }) {
+  const format = useFormat();
+  const { rateCents, industries } = form.draft;
+  const { earningCents } = priceSession({ kind: 'call', rateCents, seconds: EXAMPLE_SECONDS });
+  const example = rateCents ? `: ${format.money(earningCents)} for a ten-minute call` : '';
+  return (
+    <Card title="Your rate">
+      <Field
+        label="Rate per minute"
+        prefix={format.currencySign}
+        suffix="/min"
+        inputMode="decimal"
+        hint={`You keep ${EARNER_SHARE_PERCENT}%${example}. A call's first minute is free.`}
+        {...form.field('rateCents')}
+      />
+      <IndustryRange industry={industries[0]} rateCents={rateCents} />
+    </Card>
+  );
+}

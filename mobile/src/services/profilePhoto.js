@@ -1,0 +1,22 @@
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import { api } from './api';
+
+const UPLOAD_TIMEOUT_MS = 120_000;
+
+/** Resolves with `{ photoUrl }`, or with null when nothing was picked. */
+export async function pickAndUploadPhoto() {
+  // Editing also turns an iPhone's HEIC into JPEG.
+  const { assets } = await launchImageLibraryAsync({
+    allowsEditing: true,
+    aspect: [1, 1],
+    quality: 0.9,
+  });
+  if (!assets) return null;
+  const [{ file, uri, mimeType }] = assets;
+  const form = new FormData();
+  form.append('photo', file ?? { uri, name: 'photo', type: mimeType ?? 'image/jpeg' });
+  return api.put('/me/photo', form, {
+    headers: { 'Content-Type': 'multipart/form-data' },
+    timeout: UPLOAD_TIMEOUT_MS,
+  });
+}

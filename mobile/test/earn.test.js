@@ -1,0 +1,49 @@
+import Earn from '@/app/(member)/earn';
+import { ReviewButton } from '@/components/reviews/ReviewButton';
+import { newId, press, renderScreen, screen, server, setOffline, type } from './support';
+
+const saveButton = () => screen.getByRole('button', { name: 'Save' });
+
+beforeEach(() => {
+  const rates = { count: 9, lowCents: 150, medianCents: 250, highCents: 400 };
+  server.on('getIndustryRates', () => rates);
+});
+
+test('a rate out of range blocks Save, and one with a decimal comma is saved', async () => {
+  await renderScreen(<Earn />);
+  await type('Rate per minute', '0.10');
+  await screen.findByText(/0\.25–100/);
+  expect(saveButton()).toBeDisabled();
+
+  await type('Rate per minute', '14,99');
+  await screen.findByText(/\$1\.50–\$4\.00 a minute\. Your rate is above that range/);
+  await type('Skills', 'VAT, , Payroll ');
+  await press('Save');
+  expect(server.data.earner).toMatchObject({ rateCents: 1499, skills: ['VAT', 'Payroll'] });
+});
+
+test('a banned term is highlighted while typing and blocks Save', async () => {
+  await renderScreen(<Earn />);
+  await type('Bio', 'Pay me on Cash App please');
+  expect(screen.getByTestId('banned-term')).toHaveTextContent('Cash App');
+  expect(saveButton()).toBeDisabled();
+});
+
+test('a failed save keeps what was typed', async () => {
+  await renderScreen(<Earn />);
+  await type('Rate per minute', '3');
+  await setOffline();
+  await press('Save');
+  expect(await screen.findAllByText(/You're offline/)).not.toHaveLength(0);
+  expect(screen.getByLabelText('Rate per minute')).toHaveDisplayValue('3');
+});
+
+test('a review needs stars, and is offered once', async () => {
+  await renderScreen(<ReviewButton sessionId={newId()} expertName="Elena" />);
+  await press('Leave a review');
+  await press('Send review');
+  await screen.findByText('Choose one to five stars.');
+  await press('4 stars', 'radio');
+  await press('Send review');
+  await screen.findByText('You gave 4 of 5 stars.');
+});

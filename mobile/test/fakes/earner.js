@@ -1,0 +1,52 @@
+import { refusal } from '../support/fakeServer';
+import { newId } from '../support/newId';
+
+const NOT_ALLOWED = { code: 'country_not_allowed', message: 'Earning is not available there yet.' };
+
+export default function earnerFakes({ data }) {
+  const countries = [
+    { code: 'AQ', name: 'Antarctica', allowed: false },
+    { code: 'US', name: 'United States', allowed: true },
+  ];
+  data.reviews = new Map();
+  data.earner = {
+    id: newId(),
+    displayName: 'Maya Lopez',
+    photoUrl: null,
+    rateCents: 200,
+    headline: 'Tax adviser',
+    bio: '',
+    industries: ['finance'],
+    skills: [],
+    languages: ['en'],
+    country: 'US',
+    available: false,
+    hasPayoutAccount: true,
+    verified: true,
+    listed: true,
+    avgRating: null,
+    reviewCount: 0,
+  };
+  const earner = (changes) => ({
+    ...Object.assign(data.earner, changes),
+    obstacle: data.earner.country === 'US' ? null : NOT_ALLOWED,
+  });
+
+  return {
+    getEarner: () => earner(),
+    updateEarner: ({ body }) => earner(body),
+    setAvailability({ body }) {
+      if (earner().obstacle) throw refusal(403, NOT_ALLOWED.code, NOT_ALLOWED.message);
+      return earner(body);
+    },
+    getEarnerRules: () => ({ countries, bannedTerms: ['cash app'] }),
+    getSessionReview({ params }) {
+      const stars = data.reviews.get(params.id) ?? null;
+      return { open: stars === null, stars };
+    },
+    createReview({ body }) {
+      data.reviews.set(body.sessionId, body.stars);
+      return { ...body, id: newId(), author: data.me, createdAt: new Date() };
+    },
+  };
+}
