@@ -1,11 +1,12 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
-import { toast } from '@/components/ui';
+import { useShallow } from 'zustand/react/shallow';
 import { api } from '@/services/api';
 import { KEPT_ON_DEVICE, queryClient } from '@/services/queryClient';
+import { toast } from '@/services/toast';
 import { noteAlert, useDiscoverStore } from '@/stores/discover';
-import { noteFetchedExperts, useLiveExperts, watchExpert } from '@/stores/liveExperts';
+import { noteFetchedExperts, useLiveStore, watchExperts } from '@/stores/liveExperts';
 
 const LISTS_OF_CARDS = ['discover', 'search', 'similar', 'shortlist'];
 
@@ -16,7 +17,7 @@ export async function fetchExperts(path, config) {
   return reply;
 }
 
-export const expertQuery = (id) => ({
+const expertQuery = (id) => ({
   ...KEPT_ON_DEVICE,
   queryKey: ['expert', id],
   async queryFn({ signal }) {
@@ -40,20 +41,22 @@ export function useExpert(id) {
   return { query, isGone, expert: isGone ? undefined : (query.data ?? cardFromLists(id)) };
 }
 
-/** The expert as they stand now. `status` is null when that is not known, as when offline. */
-export function useLiveExpert(expert) {
-  const { id } = expert;
+/** The experts as they stand now. A `status` is null when that is not known, as when offline. */
+export function useLiveExperts(experts) {
+  const ids = experts.map(({ id }) => id).join();
   const isFocused = useIsFocused();
-  const live = useLiveExperts((experts) => experts[id]);
-  useEffect(() => (isFocused ? watchExpert(id) : undefined), [id, isFocused]);
-  return {
+  const live = useLiveStore(useShallow((known) => experts.map(({ id }) => known[id])));
+  useEffect(() => (isFocused ? watchExperts(ids.split(',')) : undefined), [ids, isFocused]);
+  return experts.map((expert, index) => ({
     ...expert,
-    status: live?.status ?? null,
-    rateCents: live?.rateCents ?? expert.rateCents,
-    nextBookableAt: live?.nextBookableAt ?? null,
-    unlisted: live?.rateCents === null,
-  };
+    status: live[index]?.status ?? null,
+    rateCents: live[index]?.rateCents ?? expert.rateCents,
+    nextBookableAt: live[index]?.nextBookableAt ?? null,
+    unlisted: live[index]?.rateCents === null,
+  }));
 }
+
+export const useLiveExpert = (expert) => useLiveExperts([expert])[0];
 
 export const useSimilarExperts = (id) =>
   useQuery({

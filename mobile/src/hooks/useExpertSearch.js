@@ -11,6 +11,7 @@ import { isFromEarlierRun, KEPT_ON_DEVICE, queryClient } from '@/services/queryC
 import { fetchExperts } from './useExpert';
 import { usePagedQuery } from './usePagedQuery';
 
+const RETRIES_WHILE_STARTING = 5;
 const SUGGESTIONS_FRESH_MS = 5 * 60_000;
 
 /** Discover's filters and view, which live in the address. */
@@ -50,16 +51,13 @@ export function useExpertSearch(filters) {
     params,
     get: fetchExperts,
     staleTime,
+    retry: (failures, error) =>
+      error.code === 'search_starting' && failures < RETRIES_WHILE_STARTING,
     placeholderData: keepPreviousData,
     refetchOnWindowFocus: false,
   });
 
   useEffect(() => () => keepFirstPage(queryKey), [queryKey]);
-
-  const { error, refetch } = query;
-  useEffect(() => {
-    if (error?.code === 'cursor_expired') refetch();
-  }, [error, refetch]);
 
   return { query, searchKey, summary: query.data?.pages[0] };
 }

@@ -1,8 +1,10 @@
 import { MutationObserver, useQuery } from '@tanstack/react-query';
-import { toast } from '@/components/ui';
 import { api } from '@/services/api';
 import { KEPT_ON_DEVICE, queryClient } from '@/services/queryClient';
+import { toast } from '@/services/toast';
 import { fetchExperts } from './useExpert';
+
+export const MAX_COMPARED = 3;
 
 const queryKey = ['shortlist'];
 const FRESH_MS = 60_000;

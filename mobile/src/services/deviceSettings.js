@@ -1,5 +1,5 @@
 import { Linking, Platform } from 'react-native';
-import { toast } from '@/components/ui/Toast';
+import { toast } from './toast';
 
 /** Leads to where a permission can be granted. A page cannot open a browser's settings. */
 export function openDeviceSettings() {

@@ -71,3 +71,11 @@ export function formatSoon(instant, timeZone, now = Date.now()) {
   const isThisWeek = new Date(instant) - now < 6 * DAY_MS;
   return formatInstant(instant, isThisWeek ? 'weekdayTime' : 'day', timeZone);
 }
+
+/** A count for a small space: "940", "1.2k", "38k", "1.1M". It rounds down, so it never overstates. */
+export function formatCount(count) {
+  if (count < 1000) return String(count);
+  const [unit, suffix] = count < 1_000_000 ? [1000, 'k'] : [1_000_000, 'M'];
+  const tenths = Math.floor((count * 10) / unit);
+  return `${tenths < 100 ? tenths / 10 : Math.floor(tenths / 10)}${suffix}`;
+}

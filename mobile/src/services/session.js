@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
-import { useSessionStore } from '@/stores/session';
-import { clearWallet, useWalletStore } from '@/stores/wallet';
+import { create } from 'zustand';
 import { api } from './api';
 import { http } from './api/http';
 import { forgetTokens, saveTokens, whenSignInEnds } from './api/tokens';
@@ -12,7 +11,10 @@ import { openSocket } from './socket';
 const ME_KEY = 'me';
 const DEVICE_NAMES = { ios: 'iPhone', android: 'Android phone', web: 'Web browser' };
 
-const cleanUps = new Set([clearQueries, clearWallet]);
+/** `status` is starting, signedOut or signedIn. */
+export const useSessionStore = create(() => ({ status: 'starting', me: null }));
+
+const cleanUps = new Set([clearQueries]);
 let closeSocket = null;
 
 /** Runs `cleanUp(me)` when the member leaves this device, so that nothing of theirs stays on it. */
@@ -40,11 +42,7 @@ export const updateMe = async (changes) => setMe(await api.patch('/me', changes)
 
 /** Opens from the account kept on the device, so that the app starts offline, then checks it. */
 export async function startSession() {
-  const [kept] = await Promise.all([
-    AsyncStorage.getItem(ME_KEY),
-    restoreQueries(),
-    useWalletStore.persist.rehydrate(),
-  ]);
+  const [kept] = await Promise.all([AsyncStorage.getItem(ME_KEY), restoreQueries()]);
   if (kept) await setMe(JSON.parse(kept));
   await reloadMe().catch(() => {
     if (!kept) useSessionStore.setState({ status: 'signedOut' });

@@ -10,20 +10,20 @@ const WATCH_EVERY_MS = 150;
  * Status, rate and next bookable time by expert id. It is kept apart from the lists, so a change
  * redraws one card and reorders nothing, and it is never stored, so a saved list has no live dots.
  */
-export const useLiveExperts = create(() => ({}));
+export const useLiveStore = create(() => ({}));
 
 const viewsOnScreen = new Map();
 let followed = new Set();
 
 /** Takes what the server has just said about some experts. */
 export function updateExperts(experts) {
-  const known = useLiveExperts.getState();
+  const known = useLiveStore.getState();
   const changes = {};
   for (const { id, status, rateCents, nextBookableAt } of experts) {
     const fresh = { status, rateCents, nextBookableAt };
     if (Object.keys(fresh).some((key) => fresh[key] !== known[id]?.[key])) changes[id] = fresh;
   }
-  if (Object.keys(changes).length > 0) useLiveExperts.setState(changes);
+  if (Object.keys(changes).length > 0) useLiveStore.setState(changes);
 }
 
 /** Takes cards from a reply. An event may have overtaken it, so followed experts are left alone. */
@@ -32,7 +32,7 @@ export const noteFetchedExperts = (experts) =>
 
 export function forgetLiveExperts() {
   followed = new Set();
-  useLiveExperts.setState({}, true);
+  useLiveStore.setState({}, true);
 }
 
 async function sendWatchList() {
@@ -46,14 +46,17 @@ async function sendWatchList() {
 
 export const syncWatchList = throttle(sendWatchList, WATCH_EVERY_MS, { leading: false });
 
-/** Follows an expert until the returned function is called. */
-export function watchExpert(id) {
-  viewsOnScreen.set(id, (viewsOnScreen.get(id) ?? 0) + 1);
-  syncWatchList();
-  return () => {
-    const views = viewsOnScreen.get(id) - 1;
+function countViews(ids, change) {
+  for (const id of ids) {
+    const views = (viewsOnScreen.get(id) ?? 0) + change;
     if (views > 0) viewsOnScreen.set(id, views);
     else viewsOnScreen.delete(id);
-    syncWatchList();
-  };
+  }
+  syncWatchList();
+}
+
+/** Follows some experts until the returned function is called. */
+export function watchExperts(ids) {
+  countViews(ids, 1);
+  return () => countViews(ids, -1);
 }

@@ -1,10 +1,6 @@
-import { create } from 'zustand';
+import { useSessionStore } from '@/services/session';
 
-/** `status` is starting, signedOut or signedIn. `services/session.js` changes it. */
-export const useSessionStore = create(() => ({
-  status: 'starting',
-  me: null,
-}));
+export { useSessionStore };
 
 /** The signed-in account. It is never null under `app/(member)/`. */
 export const useMe = () => useSessionStore((state) => state.me);

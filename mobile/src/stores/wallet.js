@@ -2,12 +2,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { api } from '@/services/api';
+import { onSignOut } from '@/services/session';
 
 export const useWalletStore = create(
   persist(() => ({ wallet: null }), {
     name: 'wallet',
     storage: createJSONStorage(() => AsyncStorage),
-    skipHydration: true,
   }),
 );
 
@@ -21,4 +21,5 @@ export function setWallet(wallet) {
 }
 
 export const reloadWallet = async () => setWallet(await api.get('/wallet'));
-export const clearWallet = () => useWalletStore.setState({ wallet: null });
+
+onSignOut(() => useWalletStore.setState({ wallet: null }));

@@ -36,7 +36,7 @@ beforeEach(async () => {
 
 afterEach(async () => {
   cleanup();
-  require('@/components/ui/Toast').dismissToast();
+  require('@/services/toast').dismissToast();
   await act(() => require('@/services/session').endSession());
   require('@/services/queryClient').queryClient.clear();
   if (server.faults.length > 0) throw new Error(server.faults.join('\n'));

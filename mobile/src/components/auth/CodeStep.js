@@ -1,6 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { authApi } from '#common/api/auth.js';
 import { Button, Field, Notice, Row, Stack, toast } from '@/components/ui';
 import { useForm } from '@/hooks/useForm';
 import { http } from '@/services/api/http';
@@ -18,7 +17,6 @@ export function CodeStep({ email, onChangeEmail }) {
     onSuccess: () => toast('A new code is on its way.'),
   });
   const form = useForm({
-    schema: authApi.verifyCode.body,
     initialValues: { code: '', secondFactor: '' },
     toBody: ({ code, secondFactor }) => ({ email, code, secondFactor: secondFactor || undefined }),
     onSubmit: (body) =>

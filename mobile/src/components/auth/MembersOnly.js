@@ -1,8 +1,8 @@
 import { lazy, Suspense } from 'react';
 import { useSessionStore } from '@/stores/session';
+import { SignIn } from './SignIn';
 
-// These bring in the schema library, which a signed-in member's first page does without.
-const SignIn = lazy(() => import('./SignIn'));
+// It brings in the schema library and the time zones, which the first page does without.
 const Onboarding = lazy(() => import('./Onboarding'));
 
 /** Sign-in and onboarding stand in for the screen at its own address, so a link survives them. */
@@ -10,6 +10,12 @@ export function MembersOnly({ children }) {
   const status = useSessionStore((state) => state.status);
   const onboarded = useSessionStore((state) => state.me?.onboarded);
   if (status === 'starting') return null;
-  if (status === 'signedIn' && onboarded) return children;
-  return <Suspense>{status === 'signedIn' ? <Onboarding /> : <SignIn />}</Suspense>;
+  if (status === 'signedOut') return <SignIn />;
+  return onboarded ? (
+    children
+  ) : (
+    <Suspense>
+      <Onboarding />
+    </Suspense>
+  );
 }

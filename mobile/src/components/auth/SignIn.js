@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { authApi } from '#common/api/auth.js';
 import { MONTHLY_FREE_MINUTES } from '#common/price.js';
 import { Button, Card, Field, ListRow, Stack } from '@/components/ui';
 import { useForm } from '@/hooks/useForm';
@@ -14,10 +13,10 @@ const PROMISES = [
   { icon: 'gift-outline', title: `${MONTHLY_FREE_MINUTES} free call minutes a month` },
 ];
 
-export default function SignIn() {
+/** The server checks what is typed here, which keeps the schema library off the first page. */
+export function SignIn() {
   const [mailedTo, setMailedTo] = useState(null);
   const form = useForm({
-    schema: authApi.requestCode.body,
     initialValues: { email: '' },
     onSubmit: requestCode,
     onSuccess: (_, { email }) => setMailedTo(email),

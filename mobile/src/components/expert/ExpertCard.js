@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 import { Button, Card, Row, Stack, Text, Touchable } from '@/components/ui';
 import { useAvailabilityAlert, useLiveExpert } from '@/hooks/useExpert';
-import { useFormat } from '@/hooks/useFormat';
 import { openQuote } from '@/stores/discover';
 import { makeStyles, radius, space } from '@/theme';
 import {
   industriesOf,
   Portrait,
+  Price,
   Rating,
   ShortlistButton,
   Status,
@@ -84,10 +84,8 @@ function NotifyButton({ expert, ...props }) {
 
 function CardLayout({ expert, onOpen, children }) {
   const styles = useStyles();
-  const { money } = useFormat();
   const Body = onOpen ? Touchable : View;
   const words = expert.match?.words;
-  const hasRate = Boolean(expert.rateCents);
   return (
     <Card testID="expert-card" gap="none" style={styles.card}>
       <Body onPress={onOpen} style={styles.body}>
@@ -101,14 +99,7 @@ function CardLayout({ expert, onOpen, children }) {
               {industriesOf(expert)}
             </Rating>
           </Stack>
-          <Stack gap="none" align="end">
-            <Text variant="heading" tone="accent">
-              {hasRate ? money(expert.rateCents) : '–'}
-            </Text>
-            <Text variant="caption" tone="muted">
-              per min
-            </Text>
-          </Stack>
+          <Price rateCents={expert.rateCents} />
         </Row>
         {Boolean(expert.headline) && (
           <Marked words={words} numberOfLines={2}>
@@ -125,7 +116,7 @@ function CardLayout({ expert, onOpen, children }) {
       <Row gap="xs" style={styles.footer}>
         <Stack gap={1} grow>
           <Status expert={expert} />
-          {hasRate && <TenMinutePrice rateCents={expert.rateCents} />}
+          <TenMinutePrice rateCents={expert.rateCents} />
         </Stack>
         {children}
       </Row>

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { INDUSTRY_LABELS } from '#common/industries.js';
-import { Avatar, Icon, IconButton, Row, Text } from '@/components/ui';
+import { LANGUAGE_LABELS } from '#common/languages.js';
+import { Avatar, Icon, IconButton, Row, Stack, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { setShortlisted, useIsShortlisted } from '@/hooks/useShortlist';
 import { quoteCall, TYPICAL_MINUTES } from '@/services/discover/quote';
@@ -14,6 +15,9 @@ const STATUS_TONES = { available: 'success', busy: 'warning', offline: 'secondar
 
 export const industriesOf = (expert) =>
   expert.industries.map((industry) => INDUSTRY_LABELS[industry]).join(', ');
+
+export const languagesOf = ({ languages = [] }) =>
+  languages.map((language) => LANGUAGE_LABELS[language]).join(', ');
 
 export const answerRateOf = ({ answerRate }) =>
   typeof answerRate === 'number' ? `${Math.round(answerRate * 100)}%` : '–';
@@ -80,11 +84,28 @@ export function Rating({ expert: { avgRating, reviewCount }, words, children }) 
   );
 }
 
+/** The rate, large. It is a dash on an earner's own card until they set one. */
+export function Price({ rateCents, align = 'end' }) {
+  const { money } = useFormat();
+  return (
+    <Stack gap="none" align={align}>
+      <Text variant="heading" tone="accent">
+        {rateCents ? money(rateCents) : '–'}
+      </Text>
+      <Text variant="caption" tone="muted">
+        per min
+      </Text>
+    </Stack>
+  );
+}
+
 /** What ten minutes would cost this member, beside the full price when free minutes lower it. */
 export function TenMinutePrice({ rateCents }) {
   const styles = useStyles();
   const { money } = useFormat();
-  const { chargeCents, grossCents } = quoteCall({ rateCents, wallet: useWallet() });
+  const wallet = useWallet();
+  if (!rateCents) return null;
+  const { chargeCents, grossCents } = quoteCall({ rateCents, wallet });
   return (
     <Row gap={6} wrap style={styles.tight}>
       <Text variant="small" tone="secondary">

@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, Text, Touchable } from '@/components/ui';
 import { useTabBadges } from '@/stores/tabBadges';
 import { makeStyles, radius, space, useIsDesktop } from '@/theme';
+import { CountBubble } from './CountBubble';
 import { Logo } from './Logo';
 
 const TABS = [
@@ -44,11 +45,7 @@ export function TabBar({ state, navigation }) {
             >
               <View>
                 <Icon name={icons[+active]} size={24} color={active ? 'accent' : 'mutedText'} />
-                {badges[name] > 0 && (
-                  <Text variant="caption" align="center" style={styles.badge}>
-                    {Math.min(badges[name], 99)}
-                  </Text>
-                )}
+                <CountBubble count={badges[name]} style={styles.badge} />
               </View>
               <Text
                 variant={isDesktop ? 'strong' : 'caption'}
@@ -88,16 +85,5 @@ const useStyles = makeStyles((colors) => ({
   },
   railActive: { backgroundColor: colors.accentTint },
   title: { fontWeight: '600' },
-  badge: {
-    position: 'absolute',
-    top: -3,
-    left: 15,
-    minWidth: 18,
-    paddingHorizontal: space.xs,
-    overflow: 'hidden',
-    borderRadius: radius.sm,
-    fontWeight: '700',
-    color: colors.onDanger,
-    backgroundColor: colors.danger,
-  },
+  badge: { top: -4, right: -10 },
 }));

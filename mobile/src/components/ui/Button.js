@@ -28,7 +28,7 @@ function useVariant(variant, disabled) {
 
 /**
  * `variant`: primary, secondary, soft, selected, liked, quiet, plain, danger or success. `label` replaces
- * the title for screen readers. `grow` shares a Row's width.
+ * the title for screen readers. `grow` shares a Row's width; `stacked` puts the icon on top.
  */
 export function Button({
   title,
@@ -36,6 +36,7 @@ export function Button({
   icon,
   variant = 'primary',
   small,
+  stacked,
   grow,
   busy,
   disabled,
@@ -52,6 +53,7 @@ export function Button({
         styles.base,
         styles.button,
         small && styles.small,
+        stacked && styles.stacked,
         grow && styles.grow,
         surface,
         style,
@@ -60,7 +62,7 @@ export function Button({
     >
       {busy && <ActivityIndicator aria-hidden size="small" color={color} />}
       {!busy && icon && <Icon name={icon} size={18} color={color} />}
-      <Text variant="strong" align="center" style={[styles.title, { color }]}>
+      <Text variant={stacked ? 'label' : 'strong'} align="center" style={[styles.title, { color }]}>
         {title}
       </Text>
     </Touchable>
@@ -104,6 +106,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
   },
   small: { minHeight: TOUCH_TARGET, gap: 6, paddingHorizontal: space.md },
+  stacked: { flexDirection: 'column', gap: 0, paddingHorizontal: space.xs },
   grow: { flex: 1 },
   title: { flexShrink: 1 },
 });

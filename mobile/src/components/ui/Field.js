@@ -38,6 +38,7 @@ export function Field({
   hideLabel,
   hint,
   error,
+  invalid = Boolean(error),
   icon,
   prefix,
   suffix,
@@ -54,12 +55,12 @@ export function Field({
   const [focused, setFocused] = useState(false);
   return (
     <Labelled label={!hideLabel && label} hint={hint} error={error} noteId={noteId} grow={grow}>
-      <View style={[styles.box, focused && styles.focused, Boolean(error) && styles.invalid]}>
+      <View style={[styles.box, focused && styles.focused, invalid && styles.invalid]}>
         {icon && <Icon name={icon} color="mutedText" />}
         {prefix && <Text tone="secondary">{prefix}</Text>}
         <Input
           aria-label={label}
-          aria-invalid={Boolean(error)}
+          aria-invalid={invalid}
           aria-describedby={error || hint ? noteId : undefined}
           placeholderTextColor={colors.mutedText}
           onFocus={(event) => {

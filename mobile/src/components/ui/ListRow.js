@@ -58,7 +58,12 @@ export function DetailRow({ label, value, tone, strong }) {
       <Text grow variant={strong ? 'strong' : 'body'} tone={strong ? 'plain' : 'secondary'}>
         {label}
       </Text>
-      <Text variant={strong ? 'subheading' : 'strong'} tone={tone} align="right">
+      <Text
+        variant={strong ? 'subheading' : 'strong'}
+        tone={tone}
+        align="right"
+        style={useStyles().value}
+      >
         {value}
       </Text>
     </Row>
@@ -73,6 +78,7 @@ const useStyles = makeStyles((colors) => ({
     gap: space.md,
     paddingVertical: space.sm,
   },
+  value: { maxWidth: '65%' },
   icon: {
     width: 36,
     height: 36,

@@ -21,7 +21,15 @@ const plain = (text) =>
     .toLowerCase();
 
 /** A field that opens a searchable list of `[{ value, label }]`. With `multiple`, `value` is a list. */
-export function Picker({ label, placeholder = 'Choose', hint, error, disabled, ...choice }) {
+export function Picker({
+  label,
+  hideLabel,
+  placeholder = 'Choose',
+  hint,
+  error,
+  disabled,
+  ...choice
+}) {
   const styles = useFieldStyles();
   const [open, setOpen] = useState(false);
   const chosen = choice.multiple ? choice.value : [choice.value];
@@ -30,7 +38,7 @@ export function Picker({ label, placeholder = 'Choose', hint, error, disabled, .
     .map((option) => option.label)
     .join(', ');
   return (
-    <Labelled label={label} hint={hint} error={error}>
+    <Labelled label={!hideLabel && label} hint={hint} error={error}>
       <Touchable
         label={`${label}: ${summary || placeholder}`}
         disabled={disabled}

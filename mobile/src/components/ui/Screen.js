@@ -24,6 +24,7 @@ export const goBack = () => (router.canGoBack() ? router.back() : router.replace
  */
 export function Screen({
   title,
+  documentTitle = title,
   subtitle,
   tab,
   back = !tab,
@@ -39,7 +40,7 @@ export function Screen({
   const styles = useStyles();
   const isOnline = useIsOnline();
   const column = [styles.column, wide && styles.wide];
-  useDocumentTitle(title);
+  useDocumentTitle(documentTitle);
 
   return (
     <SafeAreaView role="main" edges={tab ? TAB_EDGES : undefined} style={styles.screen}>

@@ -1,22 +1,15 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { create } from 'zustand';
+import { dismissToast, useToast } from '@/services/toast';
 import { makeStyles, radius, shadow, space, TOUCH_TARGET } from '@/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+export { toast } from '@/services/toast';
+
 const SHOWN_MS = 4000;
 const SHOWN_WITH_ACTION_MS = 10_000;
-
-const useToast = create(() => ({ current: null }));
-export const dismissToast = () => useToast.setState({ current: null });
-
-/** A passing message. `action` is `{ title, onPress }`. */
-export function toast(message, { action } = {}) {
-  useToast.setState({ current: { message, action } });
-  AccessibilityInfo.announceForAccessibility(message);
-}
 
 export function ToastHost() {
   const styles = useStyles();

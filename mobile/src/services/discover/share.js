@@ -1,6 +1,6 @@
 import { Platform, Share } from 'react-native';
-import { toast } from '@/components/ui/Toast';
 import { serverUrl } from '../api';
+import { toast } from '../toast';
 
 /** Opens a phone's share sheet with the profile's link; a browser copies the link. */
 export async function shareProfile({ id, displayName }) {

@@ -1,4 +1,5 @@
 import { Tabs } from 'expo-router/js-tabs';
+import { guardScreen } from '@/components/shell/CrashScreen';
 import { TabBar } from '@/components/shell/TabBar';
 import { useIsDesktop } from '@/theme';
 
@@ -7,6 +8,7 @@ export default function TabsLayout() {
   return (
     <Tabs
       tabBar={(props) => <TabBar {...props} />}
+      screenLayout={guardScreen}
       screenOptions={{ headerShown: false, tabBarPosition }}
     />
   );

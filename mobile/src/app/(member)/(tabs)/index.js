@@ -1,5 +1,1 @@
-import { Screen } from '@/components/ui';
-
-export default function Discover() {
-  return <Screen tab title="Discover" />;
-}
+export { DiscoverScreen as default } from '@/components/discover/DiscoverScreen';

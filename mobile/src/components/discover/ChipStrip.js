@@ -1,0 +1,28 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { space, useIsDesktop } from '@/theme';
+
+/** A line of chips that scrolls under a finger. A mouse cannot swipe, so on a desktop it wraps. */
+export function ChipStrip({ label, style, children }) {
+  const isDesktop = useIsDesktop();
+  return (
+    <View role="group" aria-label={label} style={style}>
+      {isDesktop ? (
+        <View style={[styles.chips, styles.wrapping]}>{children}</View>
+      ) : (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.chips}
+        >
+          {children}
+        </ScrollView>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { columnGap: space.sm, paddingHorizontal: space.lg },
+  wrapping: { flexDirection: 'row', flexWrap: 'wrap' },
+});

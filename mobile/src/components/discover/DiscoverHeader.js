@@ -1,0 +1,77 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+import { Icon, IconButton, Row, Stack, Text, Touchable } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import { useShortlist } from '@/hooks/useShortlist';
+import { plural } from '@/services/format';
+import { useMe } from '@/stores/session';
+import { useWallet } from '@/stores/wallet';
+import { makeStyles, radius, space, TOUCH_TARGET } from '@/theme';
+import { CountBubble } from '../shell/CountBubble';
+
+/** A greeting, the member's funds, and the way to their shortlist. */
+export function DiscoverHeader() {
+  const styles = useStyles();
+  const [firstName] = useMe().displayName.split(' ');
+  const saved = useShortlist().data?.items.length ?? 0;
+  return (
+    <Row style={styles.header}>
+      <Stack gap="none" grow>
+        <Text variant="small" tone="muted" numberOfLines={1}>
+          Hello, {firstName}
+        </Text>
+        <Text variant="title" level={1} numberOfLines={1}>
+          Discover
+        </Text>
+      </Stack>
+      <Funds />
+      <View>
+        <IconButton
+          variant="secondary"
+          icon="heart-outline"
+          label={`Your shortlist, ${plural(saved, 'expert')}`}
+          onPress={() => router.push('/shortlist')}
+        />
+        <CountBubble count={saved} />
+      </View>
+    </Row>
+  );
+}
+
+function Funds() {
+  const styles = useStyles();
+  const wallet = useWallet();
+  const { money } = useFormat();
+  if (!wallet) return null;
+  return (
+    <Touchable
+      label={`Wallet: ${money(wallet.balanceCents)}, ${plural(wallet.freeMinutesLeft, 'free minute')}`}
+      onPress={() => router.push('/wallet')}
+      style={styles.funds}
+    >
+      <Icon name="wallet-outline" size={18} />
+      <View>
+        <Text variant="label">{money(wallet.balanceCents)}</Text>
+        <Text variant="caption" tone={wallet.freeMinutesLeft > 0 ? 'success' : 'muted'}>
+          {wallet.freeMinutesLeft} free min
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  header: { paddingHorizontal: space.lg, paddingTop: 10, paddingBottom: space.md },
+  funds: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingLeft: space.md,
+    paddingRight: space.lg,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+}));

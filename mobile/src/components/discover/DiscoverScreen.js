@@ -1,0 +1,113 @@
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { SavedCopy } from '@/components/expert/SavedCopy';
+import { Screen, SkeletonList, Stack } from '@/components/ui';
+import { useDiscoverParams, useExpertSearch } from '@/hooks/useExpertSearch';
+import { useFormat } from '@/hooks/useFormat';
+import { activeFilters } from '@/services/discover/filters';
+import { formatAgo } from '@/services/format';
+import { isFromEarlierRun } from '@/services/queryClient';
+import { rememberSearch } from '@/stores/discover';
+import { ActiveFilters } from './ActiveFilters';
+import { DiscoverHeader } from './DiscoverHeader';
+import { ExpertList } from './ExpertList';
+import { FilterSheet } from './FilterSheet';
+import { NoMatches } from './NoMatches';
+import { QuickFilters } from './QuickFilters';
+import { ResultsBar } from './ResultsBar';
+import { SearchBar } from './SearchBar';
+import { Suggestions } from './Suggestions';
+import { SwipeDeck } from './SwipeDeck';
+
+/** What to say under the count, in place of the line that explains the order. */
+function progressNote(query) {
+  if (query.isPlaceholderData) return 'Searching…';
+  if (query.data && query.isFetching && isFromEarlierRun(query)) {
+    return `Saved ${formatAgo(query.dataUpdatedAt)}. Updating…`;
+  }
+  return query.data?.pages[0].partialMatch ? 'Closest matches: nobody has every word' : undefined;
+}
+
+export function DiscoverScreen() {
+  const { money } = useFormat();
+  const { filters, change, view, setView } = useDiscoverParams();
+  const { query, searchKey, summary } = useExpertSearch(filters);
+  const [filtering, setFiltering] = useState(false);
+  // Suggestions outlast the field's focus: hiding them on blur would move a card from under a tap.
+  const [suggesting, setSuggesting] = useState(false);
+  const [timesFocused, setTimesFocused] = useState(0);
+  const active = activeFilters(filters, money).filter(({ group }) => group !== 'q');
+
+  function startSearch() {
+    setSuggesting(true);
+    setTimesFocused(timesFocused + 1);
+  }
+
+  function refine(changes) {
+    setSuggesting(false);
+    change(changes);
+  }
+
+  function pick(q) {
+    Keyboard.dismiss();
+    rememberSearch(q);
+    refine({ q });
+  }
+
+  const controls = (
+    <>
+      <DiscoverHeader />
+      <SearchBar
+        q={filters.q}
+        filterCount={active.length}
+        onSearch={(q) => change({ q })}
+        onFocus={startSearch}
+        onSubmit={() => setSuggesting(false)}
+        onOpenFilters={() => setFiltering(true)}
+      />
+      <QuickFilters filters={filters} facets={summary?.facets} onChange={refine} />
+    </>
+  );
+
+  const header = (
+    <Stack gap="xs">
+      {suggesting && <Suggestions q={filters.q} onPick={pick} />}
+      <SavedCopy query={query} />
+      <ResultsBar
+        total={summary?.total}
+        note={progressNote(query)}
+        sort={filters.sort}
+        onSort={(sort) => refine({ sort })}
+        view={view}
+        onView={setView}
+      />
+      <ActiveFilters active={active} onChange={refine} />
+    </Stack>
+  );
+
+  // The empty reply of the search before says nothing about the one that is loading.
+  const renderEmpty = () =>
+    query.isPlaceholderData ? (
+      <SkeletonList />
+    ) : (
+      <NoMatches filters={filters} drop={summary?.dropFilter} onChange={refine} />
+    );
+
+  return (
+    <Screen tab wide title="Discover" header={controls} scroll={false} offlineBanner={false}>
+      {view === 'deck' ? (
+        <SwipeDeck {...{ query, searchKey, header, renderEmpty }} />
+      ) : (
+        <ExpertList topKey={`${searchKey} ${timesFocused}`} {...{ query, header, renderEmpty }} />
+      )}
+      {filtering && (
+        <FilterSheet
+          filters={filters}
+          summary={summary}
+          onApply={refine}
+          onClose={() => setFiltering(false)}
+        />
+      )}
+    </Screen>
+  );
+}

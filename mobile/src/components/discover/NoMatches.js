@@ -1,0 +1,45 @@
+import { router } from 'expo-router';
+import { Button, EmptyState } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import { activeFilters, filterGroup, NO_FILTERS } from '@/services/discover/filters';
+import { plural } from '@/services/format';
+
+const TITLE = 'No experts match; clear filters';
+
+/** The empty state. `drop` is the server's advice: the one filter whose removal finds the most. */
+export function NoMatches({ filters, drop, onChange }) {
+  const { money } = useFormat();
+  if (activeFilters(filters, money).length === 0) {
+    return (
+      <EmptyState
+        icon="search-outline"
+        title={TITLE}
+        message="Nobody is listed here yet. You could be the first."
+        action={{
+          title: 'Start earning',
+          variant: 'secondary',
+          onPress: () => router.push('/earn'),
+        }}
+      />
+    );
+  }
+  const advice = drop && filterGroup(filters, drop.filter, money);
+  return (
+    <EmptyState
+      icon="search-outline"
+      title={TITLE}
+      message={
+        advice
+          ? `Drop ${advice.label} to see ${plural(drop.total, 'expert')}.`
+          : 'No single filter is the cause.'
+      }
+      action={advice && { title: `Drop ${advice.label}`, onPress: () => onChange(advice.without) }}
+    >
+      <Button
+        variant={advice ? 'quiet' : 'primary'}
+        title="Clear filters"
+        onPress={() => onChange(NO_FILTERS)}
+      />
+    </EmptyState>
+  );
+}

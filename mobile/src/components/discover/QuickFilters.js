@@ -1,0 +1,46 @@
+import { StyleSheet } from 'react-native';
+import { INDUSTRIES, INDUSTRY_LABELS } from '#common/industries.js';
+import { Chip, toggled } from '@/components/ui';
+import { AVAILABILITY_LABELS } from '@/services/discover/filters';
+import { formatCount } from '@/services/format';
+import { useMe } from '@/stores/session';
+import { space } from '@/theme';
+import { ChipStrip } from './ChipStrip';
+
+/** The industries as options with counts. The member's own come first, and the order never moves. */
+export function useIndustryOptions(facets) {
+  const { industries } = useMe();
+  return [...new Set([...industries, ...INDUSTRIES])].map((value) => ({
+    value,
+    label: INDUSTRY_LABELS[value],
+    count: facets && formatCount(facets.industries[value] ?? 0),
+  }));
+}
+
+export function QuickFilters({ filters, facets, onChange }) {
+  const options = useIndustryOptions(facets);
+  const isNow = filters.availability === 'now';
+  return (
+    <ChipStrip label="Quick filters" style={styles.strip}>
+      <Chip
+        role="switch"
+        icon={isNow ? 'flash' : 'flash-outline'}
+        title={AVAILABILITY_LABELS.now}
+        count={facets && formatCount(facets.availableNow)}
+        selected={isNow}
+        onPress={() => onChange({ availability: isNow ? null : 'now' })}
+      />
+      {options.map(({ value, label, count }) => (
+        <Chip
+          key={value}
+          title={label}
+          count={count}
+          selected={filters.industries.includes(value)}
+          onPress={() => onChange({ industries: toggled(filters.industries, value) })}
+        />
+      ))}
+    </ChipStrip>
+  );
+}
+
+const styles = StyleSheet.create({ strip: { paddingTop: space.sm, paddingBottom: space.xs } });

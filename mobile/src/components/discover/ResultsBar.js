@@ -1,0 +1,94 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { RECOMMENDED_EXPLANATION, SORTS } from '#common/discover.js';
+import {
+  Icon,
+  ListRow,
+  Row,
+  SegmentedControl,
+  Sheet,
+  Stack,
+  Text,
+  Touchable,
+} from '@/components/ui';
+import { plural } from '@/services/format';
+import { space, TOUCH_TARGET } from '@/theme';
+
+const SORT_WORDS = {
+  recommended: {
+    title: 'Recommended',
+    line: 'By match, availability, reviews and your fields',
+    detail: RECOMMENDED_EXPLANATION,
+  },
+  price_asc: { title: 'Lowest price', line: 'From the lowest rate a minute' },
+  price_desc: { title: 'Highest price', line: 'From the highest rate a minute' },
+  rating: { title: 'Top rated', line: 'From the best reviewed' },
+  soonest: { title: 'Soonest', line: 'Available now, then by next bookable time' },
+};
+
+const VIEWS = [
+  { value: 'list', label: 'List', icon: 'list' },
+  { value: 'deck', label: 'Swipe deck', icon: 'albums-outline' },
+];
+
+/** How many experts match and in what order, with the controls for order and view. */
+export function ResultsBar({ total, note, sort, onSort, view, onView }) {
+  const [choosing, setChoosing] = useState(false);
+  const { title, line } = SORT_WORDS[sort];
+
+  function choose(value) {
+    setChoosing(false);
+    onSort(value);
+  }
+
+  return (
+    <Row>
+      <Stack gap="none" grow>
+        <Row gap={6} wrap style={styles.line}>
+          <Text role="status" variant="strong">
+            {total === undefined ? 'Experts' : plural(total, 'expert')}
+          </Text>
+          <Touchable label={`Sort: ${title}`} onPress={() => setChoosing(true)} style={styles.sort}>
+            <Text variant="strong" tone="accent">
+              {title}
+            </Text>
+            <Icon name="chevron-down" size={14} color="accentText" />
+          </Touchable>
+        </Row>
+        <Text variant="caption" tone="muted" style={styles.note}>
+          {note ?? line}
+        </Text>
+      </Stack>
+      <SegmentedControl iconsOnly label="View" options={VIEWS} value={view} onChange={onView} />
+      <Sheet open={choosing} title="Sort by" onClose={() => setChoosing(false)}>
+        <Stack role="radiogroup" aria-label="Order" gap="xs">
+          {SORTS.map((value) => (
+            <ListRow
+              key={value}
+              role="radio"
+              title={SORT_WORDS[value].title}
+              subtitle={SORT_WORDS[value].detail ?? SORT_WORDS[value].line}
+              checked={value === sort}
+              onPress={() => choose(value)}
+            />
+          ))}
+        </Stack>
+      </Sheet>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { rowGap: 0 },
+  // The target reaches down over the note, which keeps the two lines close.
+  sort: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    marginBottom: -18,
+    paddingBottom: 18,
+    paddingHorizontal: space.xs,
+  },
+  note: { pointerEvents: 'none' },
+});

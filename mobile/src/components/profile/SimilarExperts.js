@@ -1,0 +1,41 @@
+import { openProfile } from '@/components/expert/ExpertCard';
+import { Portrait, Price, Rating, Status } from '@/components/expert/ExpertFacts';
+import { Card, Row, Stack, Text, Touchable } from '@/components/ui';
+import { useLiveExpert, useSimilarExperts } from '@/hooks/useExpert';
+
+/** An extra: it is left out while it loads, and if it fails. */
+export function SimilarExperts({ expertId }) {
+  const { data } = useSimilarExperts(expertId);
+  if (!data?.items.length) return null;
+  return (
+    <Card title="Similar experts" gap="lg">
+      {data.items.map((expert) => (
+        <SimilarExpert key={expert.id} expert={expert} />
+      ))}
+    </Card>
+  );
+}
+
+function SimilarExpert({ expert: listed }) {
+  const expert = useLiveExpert(listed);
+  return (
+    <Touchable onPress={() => openProfile(expert)}>
+      <Row gap="md">
+        <Portrait expert={expert} size={48} />
+        <Stack gap={1} grow>
+          <Text variant="strong" numberOfLines={1}>
+            {expert.displayName}
+          </Text>
+          <Text variant="small" tone="secondary" numberOfLines={1}>
+            {expert.headline}
+          </Text>
+          <Row gap="md">
+            <Rating expert={expert} />
+            <Status expert={{ status: expert.status }} />
+          </Row>
+        </Stack>
+        <Price rateCents={expert.rateCents} />
+      </Row>
+    </Touchable>
+  );
+}

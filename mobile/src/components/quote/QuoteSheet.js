@@ -1,0 +1,136 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { Portrait, Price, Status } from '@/components/expert/ExpertFacts';
+import {
+  Button,
+  ErrorNotice,
+  ErrorState,
+  Labelled,
+  Notice,
+  Row,
+  SegmentedControl,
+  Sheet,
+  SkeletonList,
+  Stack,
+  Text,
+} from '@/components/ui';
+import { useExpert, useLiveExpert } from '@/hooks/useExpert';
+import { useFormat } from '@/hooks/useFormat';
+import { useStartCall } from '@/hooks/useStartCall';
+import { quoteCall, TYPICAL_MINUTES } from '@/services/discover/quote';
+import { reloadWallet, useWallet } from '@/stores/wallet';
+import { QuoteBreakdown } from './QuoteBreakdown';
+import { useCallObstacle } from './useCallObstacle';
+
+const LENGTHS = [5, 10, 15, 30, 60].map((value) => ({ value, label: `${value} min` }));
+const KINDS = {
+  call: { sheet: 'Voice call', start: 'Start call', icon: 'call' },
+  video: { sheet: 'Video call', start: 'Start video call', icon: 'videocam' },
+};
+const KIND_OPTIONS = Object.entries(KINDS).map(([value, { sheet, icon }]) => ({
+  value,
+  icon,
+  label: sheet,
+}));
+
+/**
+ * Shows what a call would cost, then starts it at that rate. `bookedRateCents` is for a call in
+ * its booked slot, which costs the lower rate and may ring an expert who shows as offline.
+ */
+export function QuoteSheet({ expertId, kind = 'call', ...props }) {
+  const { expert, query } = useExpert(expertId);
+  if (expert) return <Quote listed={expert} firstKind={kind} {...props} />;
+  return (
+    <Sheet title={KINDS[kind].sheet} onClose={props.onClose}>
+      {query.error ? (
+        <ErrorState error={query.error} onRetry={query.refetch} />
+      ) : (
+        <SkeletonList count={2} />
+      )}
+    </Sheet>
+  );
+}
+
+function Quote({ listed, firstKind, bookedRateCents, onClose }) {
+  const format = useFormat();
+  const wallet = useWallet();
+  const expert = useLiveExpert(listed);
+  const startCall = useStartCall();
+  const [kind, setKind] = useState(firstKind);
+  const [minutes, setMinutes] = useState(TYPICAL_MINUTES);
+  // The quoted rate never moves under a finger: a change takes a refusal, a notice and a new tap.
+  const [{ rateCents, formerCents }, setRate] = useState({
+    rateCents: Math.min(expert.rateCents, bookedRateCents ?? Infinity),
+  });
+
+  const obstacle = useCallObstacle(
+    { ...expert, rateCents, status: bookedRateCents ? null : expert.status },
+    { beforeLeaving: onClose },
+  );
+
+  const call = useMutation({
+    mutationFn: () => startCall({ expertId: expert.id, kind, rateCents }),
+    onSuccess: () => onClose(),
+    async onError(error) {
+      if (error.code === 'rate_changed') {
+        setRate({ rateCents: error.quote.rateCents, formerCents: rateCents });
+      }
+      // The fresh wallet brings up the way to top up; without it the refusal itself shows.
+      if (error.code === 'insufficient_funds') await reloadWallet().catch(() => {});
+    },
+  });
+
+  const footer = (
+    <>
+      {formerCents && (
+        <Notice
+          tone="warning"
+          title="The rate has changed"
+          message={`It is now ${format.rate(rateCents)}, not ${format.rate(formerCents)}. No call was started.`}
+        />
+      )}
+      {obstacle && <Notice {...obstacle} />}
+      {!obstacle && call.error?.code !== 'rate_changed' && <ErrorNotice error={call.error} />}
+      <Button
+        icon={KINDS[kind].icon}
+        title={`${KINDS[kind].start} · ${format.rate(rateCents)}`}
+        disabled={Boolean(obstacle)}
+        busy={call.isPending}
+        onPress={call.mutate}
+      />
+    </>
+  );
+
+  return (
+    <Sheet
+      title={KINDS[kind].sheet}
+      onClose={onClose}
+      footer={footer}
+      action={
+        <SegmentedControl
+          iconsOnly
+          label="Kind of call"
+          options={KIND_OPTIONS}
+          value={kind}
+          onChange={setKind}
+        />
+      }
+    >
+      <Row gap="md">
+        <Portrait expert={expert} size={48} />
+        <Stack gap={2} grow>
+          <Text variant="subheading">{expert.displayName}</Text>
+          <Status expert={expert} />
+        </Stack>
+        <Price rateCents={rateCents} />
+      </Row>
+      <Labelled label="If you talk for">
+        <SegmentedControl label="Length" options={LENGTHS} value={minutes} onChange={setMinutes} />
+      </Labelled>
+      <QuoteBreakdown
+        quote={quoteCall({ kind, rateCents, minutes, wallet })}
+        {...{ minutes, rateCents, wallet }}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,1 @@
+// A phone's bundle holds every screen. See firstPage.web.js.
