@@ -45,7 +45,7 @@ export const peerSignal = z.discriminatedUnion('type', [
     type: z.enum(['offer', 'answer']),
     round,
     sdp: z.string().max(MAX_DESCRIPTION_CHARACTERS),
-    signature: z.object({ keyId: z.string().max(64), signature: z.string().max(128) }).partial(),
+    signature: z.object({ keyId: z.string().max(64), signature: z.string().max(128) }),
   }),
 ]);
 

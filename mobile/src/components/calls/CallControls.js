@@ -8,6 +8,7 @@ import { canSwitchCamera } from '@/services/media/webrtc';
 
 export function CallControls({ call, session, chatOpen, onChat, endButton }) {
   const media = useStore(session.localMedia);
+  const captionsOn = useStore(session.captions.store, (state) => state.wanted);
   const isSilent = media.muted || !media.microphone;
 
   function toggleMicrophone() {
@@ -41,6 +42,18 @@ export function CallControls({ call, session, chatOpen, onChat, endButton }) {
       {call.state === 'active' && (
         <>
           <ScreenShareButton localMedia={session.localMedia} />
+          <ControlButton
+            icon="chatbubble-outline"
+            label={chatOpen ? 'Hide chat' : 'Chat'}
+            active={chatOpen}
+            onPress={onChat}
+          />
+          <ControlButton
+            icon="text-outline"
+            label={captionsOn ? 'Stop captions' : 'Captions'}
+            active={captionsOn}
+            onPress={() => session.captions.setWanted(!captionsOn)}
+          />
         </>
       )}
       {endButton}

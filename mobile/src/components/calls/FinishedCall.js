@@ -1,12 +1,14 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { ReviewButton } from '@/components/reviews/ReviewButton';
-import { Avatar, Button, Card, DetailRow, ListRow, Notice, Screen, goBack } from '@/components/ui';
+import { Avatar, Button, Card, ListRow, Notice, Screen, goBack } from '@/components/ui';
+import { ReceiptLines } from '@/components/wallet/ReceiptLines';
 import { useFormat } from '@/hooks/useFormat';
 import { sideOf } from '@/services/calls/sides';
 import { describeEnding, kindLabel } from '@/services/calls/wording';
 import { useCallStore } from '@/stores/call';
 import { useMe } from '@/stores/session';
+import { CallNotes } from './CallNotes';
 
 /** What follows End, and what the history opens: review, receipt, summary and transcript. */
 export function FinishedCall({ call }) {
@@ -49,11 +51,7 @@ export function FinishedCall({ call }) {
       {call.receipt && (
         <>
           <Card title="Receipt" role="region" aria-label="Receipt">
-            <DetailRow
-              strong
-              label={isCaller ? 'You paid' : 'You earned'}
-              value={format.money(call.receipt[isCaller ? 'chargeCents' : 'earningCents'])}
-            />
+            <ReceiptLines receipt={call.receipt} earner={!isCaller} />
           </Card>
           {isCaller && (
             <ReviewButton
@@ -62,6 +60,7 @@ export function FinishedCall({ call }) {
               startOpen={justLeft}
             />
           )}
+          <CallNotes call={call} partner={partner} />
         </>
       )}
     </Screen>

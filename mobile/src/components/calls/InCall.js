@@ -1,5 +1,7 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
+import { ThreadPanel } from '@/components/chat/ThreadPanel';
+import { KeyChangeNotice } from '@/components/encryption/KeyChangeNotice';
 import { MediaProblemBanner } from '@/components/media/MediaProblemBanner';
 import { MeterReadout } from '@/components/meter/MeterReadout';
 import { Notice, Row, Screen, Stack } from '@/components/ui';
@@ -8,6 +10,7 @@ import { makeStyles, radius, space, useIsDesktop } from '@/theme';
 import { CallControls } from './CallControls';
 import { CallerCard } from './CallerCard';
 import { CallStage } from './CallStage';
+import { Captions } from './Captions';
 
 export function InCall({ call, partner, session, endButton }) {
   const styles = useStyles();
@@ -38,6 +41,7 @@ export function InCall({ call, partner, session, endButton }) {
       <Row grow gap="lg" align="stretch" style={styles.body}>
         <Stack grow gap="sm">
           {call.meter && <MeterReadout meter={call.meter} />}
+          {!chatOpen && <KeyChangeNotice partner={partner} />}
           <MediaProblemBanner problem={problem} />
           {isActive && status !== 'connected' && (
             <Notice
@@ -53,9 +57,20 @@ export function InCall({ call, partner, session, endButton }) {
             />
           )}
           {isActive && showsStage && <CallStage partner={partner} session={session} />}
+          {isActive && <Captions partner={partner} session={session} />}
+          {!showsStage && <Chat partner={partner} style={styles.fill} />}
         </Stack>
+        {isDesktop && chatOpen && <Chat partner={partner} style={styles.side} />}
       </Row>
     </Screen>
+  );
+}
+
+function Chat({ partner, style }) {
+  return (
+    <Stack role="region" aria-label="Call chat" style={[useStyles().chat, style]}>
+      <ThreadPanel partnerId={partner.id} />
+    </Stack>
   );
 }
 

@@ -4,6 +4,7 @@ import { joinPeer } from '../media/joinPeer';
 import { createLocalMedia } from '../media/localMedia';
 import { describeMediaProblem } from '../media/mediaProblem';
 import { keepAlive } from '../socket';
+import { createCaptions } from './captions';
 import { sideOf } from './sides';
 import { claimForThisTab } from './tabClaim';
 
@@ -34,6 +35,7 @@ export function createCallSession({ call, localMedia, systemCall, onFlowing, onR
     localMedia,
     waits: true,
   });
+  const captions = createCaptions({ call, partner, peer, localMedia });
   const releaseTab = claimForThisTab(call.id);
   // A lost reply is made up for by the next event or reconnection.
   const beat = () => keepAlive(call.id, () => onOver().catch(() => {}));
@@ -69,11 +71,12 @@ export function createCallSession({ call, localMedia, systemCall, onFlowing, onR
     closed = true;
     clearTimeout(reportTimer);
     [stopFollowingPeer, stopFollowingMedia, stopHeartbeats, releaseTab].forEach((stop) => stop());
+    captions.close();
     peer.close();
     localMedia.getState().close();
     systemCall.close();
   }
 
   follow(call);
-  return { callId: call.id, localMedia, peer, follow, close };
+  return { callId: call.id, localMedia, peer, captions, follow, close };
 }

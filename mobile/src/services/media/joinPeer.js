@@ -1,6 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { PEER_EVENTS } from '#common/events/calls.js';
 import { api } from '../api';
+import { signWithDeviceKey, verifyDeviceSignature } from '../encryption';
 import { SOCKET_READY, onSocketEvent, send } from '../socket';
 import { createPeerSession } from './peerSession';
 import { playAudio } from './webrtc';
@@ -28,9 +29,8 @@ export function joinPeer({ sessionId, partnerId, ...options }) {
     getIceConfiguration: () => api.get('/ice-servers'),
     // The peer session repeats a signal that did not get through.
     sendSignal: (payload) => send(PEER_EVENTS.signal, { sessionId, payload }).catch(() => {}),
-    // Descriptions go unsigned until devices have keys.
-    sign: () => ({}),
-    verify: () => true,
+    sign: signWithDeviceKey,
+    verify: (statement, signature) => verifyDeviceSignature(partnerId, statement, signature),
   });
 
   let stopAudio = null;

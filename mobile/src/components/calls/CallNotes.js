@@ -1,0 +1,65 @@
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { SummaryView } from '@/components/summary/SummaryView';
+import { Button, Card, QueryState, SkeletonList, Stack, Text } from '@/components/ui';
+import { finishNotes, notesKey } from '@/services/calls/notes';
+import { formatClock } from '@/services/format';
+
+const LINES_A_PAGE = 100;
+
+/** The summary and transcript, which only this member's devices can open. */
+export function CallNotes({ call, partner }) {
+  const query = useQuery({ queryKey: notesKey(call.id), queryFn: () => finishNotes(call) });
+  return (
+    <QueryState query={query} loading={<SkeletonList count={1} label="Preparing the summary" />}>
+      {({ summary, ...notes }) =>
+        notes.transcript.length === 0 ? (
+          <Card title="Summary and transcript">
+            <Text tone="secondary">
+              This call was not transcribed. Switch on captions during a call to get both.
+            </Text>
+          </Card>
+        ) : (
+          <>
+            <Card title="Summary" role="region" aria-label="Summary">
+              <SummaryView summary={summary} />
+            </Card>
+            <Transcript call={call} partner={partner} {...notes} />
+          </>
+        )
+      }
+    </QueryState>
+  );
+}
+
+function Transcript({ call, partner, transcript, isCut }) {
+  const [shown, setShown] = useState(LINES_A_PAGE);
+  const secondsIn = (at) => Math.max(0, Math.floor((at - new Date(call.connectedAt)) / 1000));
+  return (
+    <Card title="Transcript" role="region" aria-label="Transcript">
+      {transcript.slice(0, shown).map(({ at, speakerId, text, translation }) => (
+        <Stack key={`${at} ${speakerId}`} gap={2}>
+          <Text variant="label" tone="muted">
+            {speakerId === partner.id ? partner.displayName : 'You'} · {formatClock(secondsIn(at))}
+          </Text>
+          <Text selectable>{translation ?? text}</Text>
+          {Boolean(translation) && (
+            <Text selectable variant="small" tone="muted">
+              {text}
+            </Text>
+          )}
+        </Stack>
+      ))}
+      {shown < transcript.length && (
+        <Button
+          title="Show more"
+          variant="secondary"
+          onPress={() => setShown(shown + LINES_A_PAGE)}
+        />
+      )}
+      {isCut && (
+        <Text tone="muted">The call went on, but a transcript keeps only its first 480 KB.</Text>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,89 @@
+import { useMutation } from '@tanstack/react-query';
+import { useStore } from 'zustand';
+import { LANGUAGE_LABELS } from '#common/languages.js';
+import { Card, Notice, Picker, Row, Stack, Text, optionsFrom, toast } from '@/components/ui';
+import { updateMe } from '@/services/session';
+import { useMe } from '@/stores/session';
+
+const LANGUAGE_OPTIONS = optionsFrom(LANGUAGE_LABELS);
+
+function engineNote({ noEngine, spokenLanguage }, partnerState, partner) {
+  if (noEngine) {
+    return `This device has no on-device speech recognition for ${LANGUAGE_LABELS[spokenLanguage]}, so your words are not captioned.`;
+  }
+  return partnerState.noEngine
+    ? `${partner.displayName}’s device has no on-device speech recognition, so their words are not captioned.`
+    : null;
+}
+
+/** The notice that both people see while either has captions on, and the captions themselves. */
+export function Captions({ partner, session }) {
+  const { captionLanguage } = useMe();
+  const captions = useStore(session.captions.store);
+  const partnerState = useStore(session.peer.store, ({ state }) => state);
+  const chooseLanguage = useMutation({
+    mutationFn: (language) => updateMe({ captionLanguage: language }),
+    onError: (error) => toast(error.message),
+  });
+  if (!captions.wanted && !partnerState.wantsCaptions) return null;
+
+  return (
+    <>
+      <Notice
+        tone="accent"
+        icon="text"
+        title="This call is being transcribed"
+        message={engineNote(captions, partnerState, partner)}
+      />
+      {captions.wanted && (
+        <Card gap="xs" role="log" aria-label="Captions">
+          <PartnerLine line={captions.partnerLine} partner={partner} language={captionLanguage} />
+          {captions.ownLine && (
+            <Text variant="small" tone="muted" numberOfLines={1} ellipsizeMode="head">
+              You: {captions.ownLine.text}
+            </Text>
+          )}
+        </Card>
+      )}
+      <Row align="start">
+        <Stack grow>
+          <Picker
+            label="I speak"
+            options={LANGUAGE_OPTIONS}
+            value={captions.spokenLanguage}
+            onChange={session.captions.setSpokenLanguage}
+          />
+        </Stack>
+        {captions.wanted && (
+          <Stack grow>
+            <Picker
+              label="Captions in"
+              options={LANGUAGE_OPTIONS}
+              value={captionLanguage}
+              onChange={chooseLanguage.mutate}
+            />
+          </Stack>
+        )}
+      </Row>
+    </>
+  );
+}
+
+const SHOWN_CHARACTERS = 140;
+
+function PartnerLine({ line, partner, language }) {
+  if (!line) return <Text tone="muted">Captions appear when {partner.displayName} speaks.</Text>;
+  const text = line.translation ?? line.text;
+  return (
+    <>
+      <Text variant="strong">
+        {text.length > SHOWN_CHARACTERS ? `…${text.slice(-SHOWN_CHARACTERS)}` : text}
+      </Text>
+      {!line.translation && line.language !== language && (
+        <Text variant="caption" tone="muted">
+          Shown as spoken: this device cannot translate it into {LANGUAGE_LABELS[language]}.
+        </Text>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,94 @@
+import throttle from 'lodash/throttle';
+import uniqBy from 'lodash/uniqBy';
+import { MAX_NOTES_BYTES, notesAddress } from '#common/calls.js';
+import { getMe } from '@/stores/session';
+import { api } from '../api';
+import { openSealed, sealFor } from '../encryption';
+import { queryClient } from '../queryClient';
+import { summarize } from '../summary';
+import { sideOf } from './sides';
+
+const SAVE_EVERY_MS = 20_000;
+const ROOM_FOR_SUMMARY_BYTES = 32 * 1024;
+
+export const notesKey = (callId) => ['callNotes', callId];
+
+// Lines that the server does not have yet, by call. They stay until a save has gone through.
+const unsaved = new Map();
+
+async function storedNotes(callId) {
+  const { envelope } = await api.get(`/calls/${callId}/notes`);
+  const { id } = getMe();
+  if (!envelope) return { transcript: [] };
+  return openSealed(envelope, { ...notesAddress(callId), senderId: id, recipientId: id });
+}
+
+async function store(callId, notes) {
+  const envelope = await sealFor(getMe().id, notes, notesAddress(callId));
+  await api.put(`/calls/${callId}/notes`, { envelope });
+}
+
+/** Both lists as one transcript in spoken order, cut where the stored size ends. */
+export function mergeLines(stored, added) {
+  const lines = uniqBy([...stored, ...added], ({ at, speakerId }) => `${at} ${speakerId}`);
+  const encoder = new TextEncoder();
+  let room = MAX_NOTES_BYTES - ROOM_FOR_SUMMARY_BYTES;
+  const transcript = lines
+    .sort((a, b) => a.at - b.at)
+    .filter((line) => (room -= encoder.encode(JSON.stringify(line)).length + 1) >= 0);
+  return { transcript, isCut: transcript.length < lines.length };
+}
+
+async function save(callId, summarizeLines) {
+  const added = [...(unsaved.get(callId) ?? [])];
+  const stored = await storedNotes(callId);
+  const needsSummary = summarizeLines && stored.transcript.length > 0 && !stored.summary;
+  if (added.length === 0 && !needsSummary) return stored;
+  const { transcript, isCut } = mergeLines(stored.transcript, added);
+  const summary = await summarizeLines?.(transcript);
+  const notes = { transcript, isCut: isCut || stored.isCut, summary };
+  await store(callId, notes);
+  unsaved.get(callId)?.splice(0, added.length);
+  return notes;
+}
+
+// One save at a time, since each reads what the last one wrote.
+let lastSave = Promise.resolve();
+const saveInTurn = (...details) =>
+  (lastSave = lastSave.catch(() => {}).then(() => save(...details)));
+
+/** A finished call's `{ transcript, summary, isCut }`, first storing whatever is still missing. */
+export function finishNotes(call) {
+  const me = getMe();
+  const { partner } = sideOf(call, me);
+  const asSpoken = ({ speakerId, text, translation }) => ({
+    speaker: (speakerId === me.id ? me : partner).displayName,
+    text: translation ?? text,
+  });
+  return saveInTurn(call.id, (transcript) => summarize(transcript.map(asSpoken)));
+}
+
+/** Keeps a call's finished lines, and stores them as it goes so that a crash loses little. */
+export function createNoteTaker(call) {
+  // A failed save leaves the lines in `unsaved` for the next one.
+  const saveSoon = throttle(() => saveInTurn(call.id).catch(() => {}), SAVE_EVERY_MS);
+  let finished = false;
+
+  function finish() {
+    finished = true;
+    saveSoon.cancel();
+    if (!unsaved.has(call.id)) return;
+    const show = (notes) => queryClient.setQueryData(notesKey(call.id), notes);
+    finishNotes(call).then(show, () => {});
+  }
+
+  return {
+    add(line) {
+      if (!unsaved.has(call.id)) unsaved.set(call.id, []);
+      unsaved.get(call.id).push(line);
+      if (finished) finish();
+      else saveSoon();
+    },
+    finish,
+  };
+}

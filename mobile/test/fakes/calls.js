@@ -1,0 +1,54 @@
+import { refusal } from '../support/fakeServer';
+import { newId } from '../support/newId';
+
+/** A ringing call between `me` and Elena. The default is one that `me` has placed. */
+export function fakeCall(me, { incoming, ...fields } = {}) {
+  const self = { id: me.id, displayName: me.displayName, photoUrl: null };
+  const other = { id: newId(), displayName: 'Elena Expert', photoUrl: null };
+  return {
+    ...{ id: newId(), kind: 'call', state: 'ringing', reason: null, revision: 1, rateCents: 200 },
+    caller: incoming ? other : self,
+    expert: incoming ? self : other,
+    callerDeviceId: incoming ? newId() : me.deviceId,
+    expertDeviceId: null,
+    rungAt: new Date().toISOString(),
+    ...{ connectedAt: null, endedAt: null, meter: null, receipt: null },
+    ...fields,
+  };
+}
+
+export default function callFakes({ data }) {
+  data.calls = [];
+
+  function getCall({ params }) {
+    const call = data.calls.find(({ id }) => id === params.id);
+    if (!call) throw refusal(404, 'not_found', 'That call was not found.');
+    return call;
+  }
+
+  const step = (changesFor) => (request) => {
+    const call = getCall(request);
+    return Object.assign(call, changesFor(call), { revision: call.revision + 1 });
+  };
+
+  return {
+    getCall,
+    ring({ body: { kind, rateCents } }) {
+      data.calls.unshift(fakeCall(data.me, { kind, rateCents }));
+      return data.calls[0];
+    },
+    listCalls: () => ({ items: data.calls, nextCursor: null }),
+    getCurrentCall: () => ({
+      call: data.calls.find(({ state }) => !['ended', 'missed'].includes(state)) ?? null,
+    }),
+    acceptCall: step(() => ({ state: 'connecting', expertDeviceId: data.me.deviceId })),
+    declineCall: step(() => ({ state: 'missed', reason: 'declined' })),
+    endCall: step(({ state }) =>
+      state === 'ringing'
+        ? { state: 'missed', reason: 'cancelled' }
+        : { state: 'ended', reason: 'hung_up' },
+    ),
+    getCallNotes: () => ({ envelope: null }),
+    getIceServers: () => ({ iceServers: [], iceTransportPolicy: 'all' }),
+  };
+}
