@@ -1,5 +1,7 @@
 import { Device } from '../../models/Device.js';
 import { clock, DAY, SECOND } from '../../platform/clock.js';
+import { notFound } from '../../platform/errors.js';
+import { findPage } from '../../platform/paging.js';
 import { isSameSecret, keyedHash } from '../../platform/secrets.js';
 import { afterCommit } from '../../platform/transaction.js';
 import { disconnectDevice } from '../../realtime/events.js';
@@ -26,6 +28,26 @@ export async function signOutDevice(deviceId) {
   await Device.deleteOne({ _id: deviceId });
   afterCommit(() => forgetAccessTokens(deviceId));
   disconnectDevice(deviceId);
+}
+
+export async function signOutOwnDevice(userId, deviceId) {
+  if (!(await Device.exists({ _id: deviceId, userId }))) throw notFound('device');
+  await signOutDevice(deviceId);
+}
+
+export async function signOutEverywhere(userId) {
+  for (const deviceId of await Device.distinct('_id', { userId })) await signOutDevice(deviceId);
+}
+
+export async function listDevices(userId, paging) {
+  const { items, nextCursor } = await findPage(Device, { userId }, paging);
+  const toView = ({ _id: id, name, createdAt, refreshedAt }) => ({
+    id,
+    name,
+    createdAt,
+    lastActiveAt: refreshedAt,
+  });
+  return { items: items.map(toView), nextCursor };
 }
 
 /** Each refresh token works once. A spent one that comes back was copied, and signs the device out. */

@@ -52,7 +52,7 @@ export async function sendSignInCode(email) {
   });
 }
 
-/** Spends one of the five tries, and refuses unless the code is right. The code stays usable. */
+/** Refuses a wrong code, which spends one of the five tries. A right one stays usable. */
 export async function checkSignInCode(email, code) {
   // The try is counted before the comparison, so guesses sent at once get no extra ones.
   const stored = await SignInCode.findOneAndUpdate(
@@ -63,7 +63,14 @@ export async function checkSignInCode(email, code) {
   if (!stored) throw expired();
 
   const triesLeft = MAX_TRIES - stored.tries;
-  if (triesLeft >= 0 && isSameSecret(stored.codeHash, hashOf(email, code))) return;
+  if (triesLeft >= 0 && isSameSecret(stored.codeHash, hashOf(email, code))) {
+    // The right code may have to come again with a second factor, so it gets its try back.
+    await SignInCode.updateOne(
+      { _id: stored._id, codeHash: stored.codeHash },
+      { $inc: { tries: -1 } },
+    );
+    return;
+  }
   if (triesLeft <= 0) throw refused('too_many_tries', 'Too many wrong codes. Ask for a new one.');
   const left = triesLeft === 1 ? '1 try' : `${triesLeft} tries`;
   throw refused('wrong_code', `That code is not right. You have ${left} left.`);

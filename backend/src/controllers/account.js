@@ -1,0 +1,42 @@
+import { pipeline } from 'node:stream/promises';
+import { requestDeletion } from '../services/account/deletion.js';
+import { exportAsJson } from '../services/account/export.js';
+import { findLegalPage } from '../services/account/legalPages.js';
+import { listDevices, signOutOwnDevice } from '../services/auth/devices.js';
+import {
+  beginSetup,
+  confirmSetup,
+  describeTwoFactor,
+  renewRecoveryCodes,
+  switchOff,
+} from '../services/auth/twoFactor.js';
+
+export const getTwoFactor = ({ userId }) => describeTwoFactor(userId);
+
+export const startTwoFactor = ({ userId }) => beginSetup(userId);
+
+export const enableTwoFactor = ({ userId, body }) => confirmSetup(userId, body.secondFactor);
+
+export const disableTwoFactor = ({ userId, body }) => switchOff(userId, body.secondFactor);
+
+export const replaceRecoveryCodes = ({ userId, body }) =>
+  renewRecoveryCodes(userId, body.secondFactor);
+
+export const listSignedInDevices = ({ userId, query }) => listDevices(userId, query);
+
+export const signOutOtherDevice = ({ userId, params }) => signOutOwnDevice(userId, params.id);
+
+export async function exportMyData({ userId, response }) {
+  response.attachment('my-data.json');
+  await pipeline(exportAsJson(userId), response).catch((error) => {
+    if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
+  });
+}
+
+export const deleteMyAccount = ({ userId, body }) => requestDeletion(userId, body);
+
+export function getLegalPage({ params, response }) {
+  const { url, html } = findLegalPage(params.page);
+  if (url) response.redirect(url);
+  else response.type('html').send(html);
+}

@@ -1,0 +1,40 @@
+import { Closure, UsedAllowance } from '../models/Closure.js';
+import { EarningsAccount, PayoutSchedule } from '../models/EarningsAccount.js';
+import { OperatorAction } from '../models/OperatorAction.js';
+import { Payment } from '../models/Payment.js';
+import { Plan } from '../models/Plan.js';
+import { Report } from '../models/Report.js';
+import { SecondFactor } from '../models/SecondFactor.js';
+import { TestCard, TestPayment } from '../models/TestPayment.js';
+import { User } from '../models/User.js';
+
+const byId = (userId) => ({ _id: userId });
+const byUser = (userId) => ({ userId });
+
+// The reason for a report about someone else outlives its author; the author's words do not.
+async function eraseReports(written, userId) {
+  await Report.updateMany(written, { details: '' });
+  await Report.deleteMany({ memberId: userId });
+}
+
+export const impersonal = [PayoutSchedule, UsedAllowance];
+
+export default [
+  // Deletion's last step blanks the one and removes the other.
+  { model: User, owned: byId, erase: 'keep' },
+  { model: Closure, owned: byId, erase: 'keep' },
+
+  { model: EarningsAccount, owned: byId, erase: 'delete' },
+  {
+    model: OperatorAction,
+    owned: (memberId) => ({ memberId }),
+    hide: ['operator'],
+    erase: (owned) => OperatorAction.updateMany(owned, { $unset: { note: 1 } }),
+  },
+  { model: Payment, owned: byUser, erase: 'keep' },
+  { model: Plan, owned: byId, hide: ['receipt'], erase: 'delete' },
+  { model: Report, owned: (reporterId) => ({ reporterId }), erase: eraseReports },
+  { model: SecondFactor, owned: byId, hide: ['lockedSecret', 'recoveryHashes'], erase: 'delete' },
+  { model: TestCard, owned: byId, erase: 'delete' },
+  { model: TestPayment, owned: byUser, erase: 'keep' },
+];

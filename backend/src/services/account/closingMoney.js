@@ -1,0 +1,84 @@
+import { Meter } from '../../models/Meter.js';
+import { Payment } from '../../models/Payment.js';
+import { clock } from '../../platform/clock.js';
+import { newId } from '../../platform/defineModel.js';
+import { inTransaction } from '../../platform/transaction.js';
+import { findSeat } from '../metering/seats.js';
+import { earningsBalance, lockEarnings } from '../wallet/earnings.js';
+import { postEntry } from '../wallet/ledger.js';
+import { queueOutgoing } from '../wallet/payments.js';
+import { payEarner } from '../wallet/payouts.js';
+import { findWallet } from '../wallet/wallets.js';
+
+// A declined closing payout or refund is tried once a day.
+const todaysKey = () => `closing:${clock.now().toISOString().slice(0, 10)}`;
+
+/** Sends the balance back to the top-ups that it came from, newest first. */
+async function refundWallet(userId) {
+  let leftCents = (await findWallet(userId)).balanceCents;
+  const refunds = await Payment.find({ userId, kind: 'refund' }).lean();
+  if (refunds.some(({ requestKey }) => requestKey.startsWith(todaysKey()))) return;
+
+  const refundTo = async (destination, mostCents) => {
+    const amountCents = Math.min(leftCents, mostCents);
+    if (amountCents <= 0) return;
+    const requestKey = `${todaysKey()}:${destination}`;
+    await queueOutgoing({ userId, kind: 'refund', requestKey, amountCents, destination });
+    leftCents -= amountCents;
+  };
+  const refundedTo = (reference) =>
+    refunds
+      .filter(({ destination, state }) => destination === reference && state !== 'declined')
+      .reduce((sum, { amountCents }) => sum + amountCents, 0);
+
+  const topUps = Payment.find({ userId, kind: 'topup', state: 'succeeded' }).sort({ _id: -1 });
+  for await (const { reference, amountCents } of topUps.lean().cursor()) {
+    if (leftCents === 0) break;
+    await refundTo(reference, amountCents - refundedTo(reference));
+  }
+  // Only money that reached the ledger by some other way than a top-up can be left.
+  await refundTo(null, leftCents);
+}
+
+const isInSession = async (userId) =>
+  (await findSeat(userId)) ?? Meter.exists({ payerId: userId, state: { $ne: 'settled' } });
+
+const awaitsProvider = (userId) => Payment.exists({ userId, state: 'pending' });
+
+/**
+ * Takes a closing account's money as far as it can go now, inside a transaction. Returns what it
+ * still waits for (session, provider, hold, release, payout or refund), or null when none is left.
+ */
+export async function settleClosingMoney(userId) {
+  if (await isInSession(userId)) return 'session';
+  if (await awaitsProvider(userId)) return 'provider';
+  const { totalCents, pendingCents, heldCents } = await earningsBalance(userId);
+  if (pendingCents > heldCents) return 'hold';
+
+  if (totalCents > 0) {
+    await payEarner(userId, { requestKey: todaysKey(), asOf: clock.now(), leastCents: 1 });
+  }
+  const { balanceCents } = await findWallet(userId);
+  if (balanceCents > 0) await refundWallet(userId);
+
+  if (await awaitsProvider(userId)) return 'provider';
+  if (totalCents > heldCents) return 'payout';
+  if (heldCents > 0) return 'release';
+  return balanceCents > 0 ? 'refund' : null;
+}
+
+/** Moves what a closing account has left to the platform: it was paid by hand, or is forfeit. */
+export function writeOffBalances(userId) {
+  return inTransaction(async () => {
+    await lockEarnings(userId);
+    const walletCents = (await findWallet(userId)).balanceCents;
+    const earningsCents = (await earningsBalance(userId)).totalCents;
+    const rows = [
+      { account: 'wallet', userId, amountCents: -walletCents },
+      { account: 'earnings', userId, amountCents: -earningsCents },
+      { account: 'fees', amountCents: walletCents + earningsCents },
+    ].flatMap((row) => (row.amountCents ? { ...row, type: 'fee' } : []));
+    if (rows.length > 0) await postEntry({ key: `write-off:${newId()}`, rows });
+    return { walletCents, earningsCents };
+  });
+}

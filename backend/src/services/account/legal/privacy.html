@@ -1,0 +1,37 @@
+<!doctype html>
+<html lang="en">
+  <meta charset="utf-8" />
+  <meta name="viewport" content="width=device-width, initial-scale=1" />
+  <meta name="color-scheme" content="light dark" />
+  <title>Privacy notice · Pay Per Minute Expert</title>
+  <main style="max-width: 40rem; margin: auto; padding: 1rem; font: 1rem/1.5 system-ui">
+    <h1>Privacy notice</h1>
+    <p>
+      This describes what this service does with your data. Its operator has not published a notice
+      of its own.
+    </p>
+    <h2>What is stored</h2>
+    <p>
+      Your e-mail address, name, time zone and interests; your earner profile and photo; your
+      devices; your sessions, bookings, rooms, jobs, reviews and reports; calendar times that you
+      connect; and a record of money in and out.
+    </p>
+    <p>
+      Messages, shared files and calls between two people are end-to-end encrypted. The server knows
+      who talked, when and for how long, but not what was said. Group rooms pass through the server.
+      Card and bank details stay with the payment service.
+    </p>
+    <h2>Who sees it</h2>
+    <p>
+      Other members see your name, photo and what you publish, and never your address. The payment
+      service gets your address when you add a payment method or a payout account. There are no
+      adverts, analytics or trackers.
+    </p>
+    <h2>Your choices</h2>
+    <p>
+      In Settings you can download all your data, correct it, and delete your account. Deletion
+      removes your name, address and profile once your money has settled. Records of payments and
+      sessions stay, under a number that no longer names you.
+    </p>
+  </main>
+</html>

@@ -1,0 +1,78 @@
+import { randomBytes } from 'node:crypto';
+import { base32crockford } from '@scure/base';
+import { TOTP } from 'otpauth';
+import { labelled } from '#common/encryption/encoding.js';
+import { lockValue, unlockValue } from '#common/encryption/secretBox.js';
+import { SecondFactor } from '../../models/SecondFactor.js';
+import { clock, DAY, MINUTE } from '../../platform/clock.js';
+import { tooManyRequests } from '../../platform/errors.js';
+import { keyedHash, keyFor } from '../../platform/secrets.js';
+import { inTransaction } from '../../platform/transaction.js';
+
+const RECOVERY_CODES = 10;
+const FREE_FAILURES = 5;
+const FIRST_WAIT_MS = 5 * MINUTE;
+
+export const WRONG_FACTOR_MESSAGE = 'That two-factor code is not right, or was already used.';
+
+const secretKey = () => keyFor('two-factor secret').export();
+const boundTo = (userId) => labelled('two-factor', userId);
+
+export const lockSecret = (userId, secret) => lockValue(secretKey(), secret, boundTo(userId));
+
+// Recovery codes have no I, L or O, so those can only be a misread 1 or 0.
+const tidy = (typed) =>
+  typed
+    .normalize('NFKC')
+    .toUpperCase()
+    .replace(/[\s\p{Pd}]/gu, '')
+    .replace(/[IL]/g, '1')
+    .replace(/O/g, '0');
+
+const recoveryHash = (userId, code) => keyedHash('recovery code', `${userId} ${tidy(code)}`);
+
+/** Replaces the recovery codes, and returns them for the one time that they are shown. */
+export async function issueRecoveryCodes(userId) {
+  const recoveryCodes = Array.from({ length: RECOVERY_CODES }, () =>
+    base32crockford.encode(randomBytes(10)).match(/.{4}/g).join('-'),
+  );
+  const recoveryHashes = recoveryCodes.map((code) => recoveryHash(userId, code));
+  await SecondFactor.updateOne({ _id: userId }, { recoveryHashes });
+  return { recoveryCodes };
+}
+
+/** The change that uses `typed` up, or null when it is neither a fresh code nor a recovery code. */
+function spendingChange({ _id, lockedSecret, lastStep, recoveryHashes }, typed) {
+  const hash = recoveryHash(_id, typed);
+  if (recoveryHashes.includes(hash)) return { $pull: { recoveryHashes: hash } };
+
+  const token = tidy(typed);
+  if (!/^\d{6}$/.test(token)) return null;
+  const totp = new TOTP({ secret: unlockValue(secretKey(), lockedSecret, boundTo(_id)) });
+  const timestamp = +clock.now();
+  const drift = totp.validate({ token, timestamp, window: 1 });
+  const step = totp.counter({ timestamp }) + drift;
+  return drift !== null && step > lastStep ? { lastStep: step } : null;
+}
+
+function failureChange(failures) {
+  if (failures < FREE_FAILURES) return { failures };
+  const waitMs = Math.min(DAY, FIRST_WAIT_MS * 2 ** (failures - FREE_FAILURES));
+  return { failures, waitUntil: clock.after(waitMs) };
+}
+
+/**
+ * Uses up an authenticator or recovery code, and returns whether it was good. Call it outside any
+ * transaction that a wrong code would undo, or the failure is not counted.
+ */
+export function spendSecondFactor(userId, typed) {
+  return inTransaction(async () => {
+    const factor = await SecondFactor.findById(userId).lean();
+    if (!factor) return false;
+    if (factor.waitUntil > clock.now()) throw tooManyRequests(factor.waitUntil - clock.now());
+    const spent = spendingChange(factor, typed);
+    const change = spent ? { ...spent, failures: 0 } : failureChange(factor.failures + 1);
+    await SecondFactor.updateOne({ _id: userId }, change);
+    return Boolean(spent);
+  });
+}

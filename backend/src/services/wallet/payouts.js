@@ -1,0 +1,94 @@
+import pMap from 'p-map';
+import { MIN_PAYOUT_CENTS } from '#common/wallet.js';
+import { settings } from '../../config/settings.js';
+import { EarningsAccount, PayoutSchedule } from '../../models/EarningsAccount.js';
+import { ExpertProfile } from '../../models/ExpertProfile.js';
+import { Payment } from '../../models/Payment.js';
+import { Transaction } from '../../models/Transaction.js';
+import { clock } from '../../platform/clock.js';
+import { findPage } from '../../platform/paging.js';
+import { inTransaction } from '../../platform/transaction.js';
+import { clearFromCap, earningsBalance, flagForNextRun, lockEarnings } from './earnings.js';
+import { queueOutgoing } from './payments.js';
+import { mondayAfter, mondayOf } from './payoutWeeks.js';
+
+const EARNERS_AT_ONCE = 8;
+
+const findProfile = (userId) =>
+  ExpertProfile.findById(userId).select('payoutAccountId suspended').lean();
+
+function payoutObstacle(profile) {
+  if (profile?.suspended) return 'Payouts are paused while earning is suspended on this account.';
+  return profile?.payoutAccountId ? null : 'Set up your payout account in Earn to be paid.';
+}
+
+/** Pays what was available at `asOf`, if that is `leastCents` or more. Once for each `requestKey`. */
+export function payEarner(userId, { requestKey, asOf, leastCents }) {
+  return inTransaction(async () => {
+    await lockEarnings(userId);
+    const payout = { userId, kind: 'payout', requestKey };
+    if (await Payment.exists(payout)) return;
+
+    const { availableCents: amountCents, heldCents, months } = await earningsBalance(userId, asOf);
+    const profile = await findProfile(userId);
+    const obstacle = payoutObstacle(profile);
+    await flagForNextRun(userId, heldCents > 0 || Boolean(obstacle && amountCents > 0));
+    if (obstacle || amountCents < leastCents) return;
+    await clearFromCap(userId, months, 'payable');
+    await queueOutgoing({ ...payout, amountCents, destination: profile.payoutAccountId });
+  });
+}
+
+/** Whoever may have more available than at the last run: a hold has ended, or they were flagged. */
+const earnersToVisit = (after, until) =>
+  Transaction.aggregate([
+    { $match: { availableAt: { $gt: after, $lte: until } } },
+    { $project: { _id: '$userId' } },
+    {
+      $unionWith: {
+        coll: EarningsAccount.collection.name,
+        pipeline: [{ $match: { revisit: true } }],
+      },
+    },
+    { $group: { _id: '$_id' } },
+  ]).cursor();
+
+/** The run of the latest Monday, which also makes up for any that were missed. Safe to repeat. */
+export async function runPayouts({ _id, coveredUntil }) {
+  const monday = mondayOf(clock.now());
+  const run = { requestKey: monday.toISOString(), asOf: monday, leastCents: MIN_PAYOUT_CENTS };
+  await pMap(earnersToVisit(coveredUntil, monday), (earner) => payEarner(earner._id, run), {
+    concurrency: EARNERS_AT_ONCE,
+    stopOnError: false,
+  });
+  await PayoutSchedule.updateOne(
+    { _id },
+    { $max: { coveredUntil: monday, dueAt: mondayAfter(monday) } },
+  );
+}
+
+export async function describeEarnings(userId) {
+  const [{ availableCents, pendingCents, heldCents, totalCents }, profile] = await Promise.all([
+    earningsBalance(userId),
+    findProfile(userId),
+  ]);
+  return {
+    availableCents,
+    pendingCents,
+    heldCents,
+    platformFundedCapCents: settings.PLATFORM_FUNDED_CAP_CENTS,
+    nextPayoutAt: mondayAfter(clock.now()),
+    payoutObstacle: totalCents > 0 ? payoutObstacle(profile) : null,
+  };
+}
+
+export async function listPayoutHistory(userId, paging) {
+  const { items, nextCursor } = await findPage(Payment, { userId, kind: 'payout' }, paging);
+  const toView = ({ _id: id, amountCents, state, createdAt }) => ({
+    id,
+    amountCents,
+    state,
+    createdAt,
+  });
+  return { items: items.map(toView), nextCursor };
+}

@@ -1,0 +1,58 @@
+import { Meter } from '../../models/Meter.js';
+import { Transaction } from '../../models/Transaction.js';
+import { User } from '../../models/User.js';
+import { conflict, notFound } from '../../platform/errors.js';
+import { inTransaction } from '../../platform/transaction.js';
+import { walletChangeFor } from '../metering/meterMath.js';
+import { earningsBalance, lockEarnings } from './earnings.js';
+import { postEntry } from './ledger.js';
+
+const ENTRY_PREFIX = 'meter:';
+
+/** `id` is the reference on a receipt, or the id of a call or work session. */
+async function findSettlement(id) {
+  const key = (await Transaction.findById(id).lean())?.key ?? ENTRY_PREFIX + id;
+  const meter = await Meter.findById(key.slice(ENTRY_PREFIX.length)).lean();
+  if (!meter?.receipt) throw notFound('finished session');
+  return { meter, earning: await Transaction.findOne({ key, type: 'earning' }).lean() };
+}
+
+/** Takes back as much of an earning as has not been paid out, from the same hold and month. */
+async function takeBack({ userId, counterpartId, amountCents, platformFundedCents, availableAt }) {
+  await lockEarnings(userId);
+  const takenCents = Math.min(amountCents, (await earningsBalance(userId)).totalCents);
+  return {
+    account: 'earnings',
+    ...{ userId, counterpartId, availableAt },
+    amountCents: 0 - takenCents,
+    platformFundedCents: 0 - Math.min(platformFundedCents, takenCents),
+  };
+}
+
+/** Gives the payer back a session's charge and free minutes. The platform covers any shortfall. */
+export function refundSession(id) {
+  return inTransaction(async () => {
+    const { meter, earning } = await findSettlement(id);
+    const { payerId, payeeId, sessionId, holds, receipt } = meter;
+    const key = `session-refund:${meter._id}`;
+    if (!earning) throw conflict('nothing_to_refund', 'That session cost nothing.');
+    if (await Transaction.exists({ key })) {
+      throw conflict('already_refunded', 'That session has already been refunded.');
+    }
+    if (await User.exists({ _id: payerId, state: 'anonymized' })) {
+      throw conflict('account_deleted', "The payer's account has been deleted.");
+    }
+
+    const { grossCents, chargeCents, billableMinutes, freeMinutesUsed: freeMinutes } = receipt;
+    const taken = await takeBack(earning);
+    const rows = [
+      { account: 'wallet', userId: payerId, counterpartId: payeeId, amountCents: chargeCents },
+      { account: 'promotions', amountCents: grossCents - chargeCents },
+      { account: 'fees', amountCents: -grossCents - taken.amountCents },
+      taken,
+    ].map((row) => ({ ...row, type: 'refund' }));
+    const { freeMinutesUsed } = walletChangeFor(holds.slice(0, billableMinutes), 0, -1);
+    await postEntry({ key, sessionId, rows, release: { freeMinutesUsed } });
+    return { sessionId, payerId, chargeCents, freeMinutes, takenCents: 0 - taken.amountCents };
+  });
+}

@@ -1,0 +1,44 @@
+import { z } from 'zod';
+import { cents, id, instant, pageOf, pageQuery } from './fields.js';
+
+export const earningsApi = {
+  getEarnings: {
+    method: 'get',
+    path: '/earnings',
+    summary: 'Pending and available earnings, and the next payout run',
+    reply: z.object({
+      availableCents: cents,
+      pendingCents: cents,
+      heldCents: cents.describe('The part of pending that waits for the operator.'),
+      platformFundedCapCents: cents,
+      nextPayoutAt: instant,
+      payoutObstacle: z.string().nullable().describe('Why no payout can be made, if so.'),
+    }),
+  },
+  listPayouts: {
+    method: 'get',
+    path: '/earnings/payouts',
+    summary: 'Payout history, newest first',
+    query: pageQuery,
+    reply: pageOf(
+      z.object({
+        id,
+        amountCents: cents,
+        state: z.enum(['pending', 'succeeded', 'declined']),
+        createdAt: instant,
+      }),
+    ),
+  },
+  getInsights: {
+    method: 'get',
+    path: '/earnings/insights',
+    summary: 'Minutes a week, rating and acceptance rate',
+    reply: z.object({
+      weeks: z.array(z.object({ startAt: instant, minutes: z.int() })),
+      avgRating: z.number().nullable(),
+      reviewCount: z.int(),
+      callsRung: z.int(),
+      acceptanceRate: z.number().nullable().describe('Calls answered over calls rung, 0 to 1.'),
+    }),
+  },
+};
