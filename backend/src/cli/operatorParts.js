@@ -1,0 +1,31 @@
+import { Option } from 'commander';
+import { pageQuery } from '#common/api/fields.js';
+import { parseInput } from '../platform/parseInput.js';
+import { logged } from '../services/operator/actionLog.js';
+
+/** Adds a subcommand whose `change(...arguments)` is logged; `after` runs once it has committed. */
+export function addChange(group, usage, description, change, after) {
+  const command = group.command(usage).description(description);
+  command
+    .option('--note <text>', 'why, for the log')
+    .addOption(new Option('--operator <name>', 'who, for the log').env('OPERATOR'))
+    .action(async () => {
+      const entry = { command: `${group.name()} ${command.name()}`, ...command.opts() };
+      const result = await logged(entry, () => change(...command.processedArgs));
+      await after?.(...command.processedArgs);
+      console.log(result);
+    });
+}
+
+/** Adds a subcommand that prints a page of `load(paging, ...arguments)`, a line an item. */
+export function addListing(group, usage, description, load, toColumns) {
+  const command = group.command(usage).description(description);
+  return command.option('--cursor <id>', 'go on after an earlier page').action(async () => {
+    const options = command.opts();
+    const paging = parseInput(pageQuery, { limit: 50, cursor: options.cursor });
+    const { items, nextCursor } = await load(paging, ...command.processedArgs, options);
+    for (const item of items) console.log(toColumns(item).filter(Boolean).join('  '));
+    if (items.length === 0) console.log('None.');
+    if (nextCursor) console.log(`More: --cursor ${nextCursor}`);
+  });
+}

@@ -1,0 +1,55 @@
+import { Closure } from '../../models/Closure.js';
+import { ExpertProfile } from '../../models/ExpertProfile.js';
+import { User } from '../../models/User.js';
+import { conflict, notFound } from '../../platform/errors.js';
+import { findPage } from '../../platform/paging.js';
+import { removeSecondFactor } from '../auth/twoFactor.js';
+import { findListingObstacle, refreshListing } from '../earners/listing.js';
+import { earningsBalance } from '../wallet/earnings.js';
+import { describeWallet } from '../wallet/wallets.js';
+
+/** The account with this e-mail address or id. */
+export async function findMember(typed) {
+  const text = typed.trim().toLowerCase();
+  const user = await User.findOne(text.includes('@') ? { email: text } : { _id: text }).lean();
+  if (!user) throw notFound('member');
+  return user;
+}
+
+export async function describeMember(typed) {
+  const user = await findMember(typed);
+  const profile = await ExpertProfile.findById(user._id).lean();
+  const [wallet, earnings] = [await describeWallet(user._id), await earningsBalance(user._id)];
+  return { user, profile, wallet, earnings };
+}
+
+/** Sets `verified` or `suspended`, and says whether Discover now lists the earner. */
+export async function setStanding(typed, change) {
+  const { _id: memberId } = await findMember(typed);
+  const { matchedCount } = await ExpertProfile.updateOne({ _id: memberId }, change);
+  if (matchedCount === 0) throw conflict('not_an_earner', 'That member has no earner profile.');
+  await refreshListing(memberId);
+
+  const profile = await ExpertProfile.findById(memberId).lean();
+  const obstacle = profile.verified ? await findListingObstacle(profile) : { code: 'unverified' };
+  const result = profile.listed
+    ? 'Listed in Discover.'
+    : `Not listed in Discover: ${(obstacle?.code ?? 'account closing').replaceAll('_', ' ')}.`;
+  return { memberId, result };
+}
+
+export const listUnverified = (paging) =>
+  findPage(
+    ExpertProfile,
+    { listed: false, verified: false, suspended: false, payoutAccountId: { $ne: null } },
+    paging,
+  );
+
+export const listClosures = (paging) => findPage(Closure, {}, paging);
+
+export async function resetTwoFactor(typed) {
+  const { _id: memberId, twoFactor } = await findMember(typed);
+  if (!twoFactor) throw conflict('two_factor_off', 'Two-factor is already off.');
+  await removeSecondFactor(memberId);
+  return { memberId, result: 'Two-factor is off.' };
+}

@@ -1,0 +1,22 @@
+import { Report } from '../../models/Report.js';
+import { notFound } from '../../platform/errors.js';
+import { findPage } from '../../platform/paging.js';
+import { peopleById } from '../members/people.js';
+
+export async function listReports(resolved, paging) {
+  const { items, nextCursor } = await findPage(Report, { resolved }, paging);
+  const people = await peopleById(items.flatMap((each) => [each.reporterId, each.memberId]));
+  const withPeople = (report) => ({
+    ...report,
+    reporter: people.get(report.reporterId),
+    member: people.get(report.memberId),
+  });
+  return { items: items.map(withPeople), nextCursor };
+}
+
+// Logged under no member, since the log is part of a member's export.
+export async function resolveReport(_id) {
+  const { matchedCount } = await Report.updateOne({ _id, resolved: false }, { resolved: true });
+  if (matchedCount === 0) throw notFound('open report');
+  return { result: `Resolved report ${_id}.` };
+}
