@@ -14,6 +14,7 @@ export default [
     model: CalendarSource,
     field: 'refreshAt',
     everyMs: 30 * SECOND,
+    select: 'userId origin refreshAt',
     atOnce: 8,
     handle: refreshSource,
   },

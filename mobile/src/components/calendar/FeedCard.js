@@ -1,0 +1,51 @@
+import { setStringAsync } from 'expo-clipboard';
+import { Button, Card, ErrorNotice, Field, Text, toast } from '@/components/ui';
+import { useCalendarChange } from '@/hooks/useCalendar';
+import { api, API_URL } from '@/services/api';
+
+async function copy(link) {
+  toast((await setStringAsync(link)) ? 'Link copied.' : 'Select the link and copy it.');
+}
+
+export function FeedCard({ hasFeed }) {
+  const change = useCalendarChange((method) => api[method]('/calendar/feed'));
+  const link = change.data?.path && API_URL + change.data.path;
+  const actionProps = (method) => ({
+    variant: 'secondary',
+    busy: change.isPending && change.variables === method,
+    onPress: () => change.mutate(method),
+  });
+  return (
+    <Card title="Send out bookings">
+      <Text tone="secondary">
+        Each booking comes as an invitation by mail.{' '}
+        {hasFeed
+          ? 'Your private link is on: anyone who has it can see your bookings.'
+          : 'Your calendar can also subscribe to a private link.'}
+      </Text>
+      {link && (
+        <>
+          <Field
+            readOnly
+            selectTextOnFocus
+            label="Private link"
+            hint="Shown only now. Add it to your calendar as a subscription by URL."
+            value={link}
+          />
+          <Button
+            title="Copy link"
+            icon="copy-outline"
+            variant="secondary"
+            onPress={() => copy(link)}
+          />
+        </>
+      )}
+      <ErrorNotice error={change.error} />
+      {hasFeed ? (
+        <Button title="Revoke the link" {...actionProps('delete')} />
+      ) : (
+        <Button title="Make a private link" {...actionProps('post')} />
+      )}
+    </Card>
+  );
+}

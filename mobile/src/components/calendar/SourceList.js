@@ -1,0 +1,47 @@
+import { Card, ErrorNotice, IconButton, ListRow, Notice, Stack } from '@/components/ui';
+import { useCalendarChange } from '@/hooks/useCalendar';
+import { useNow } from '@/hooks/useNow';
+import { api } from '@/services/api';
+import { formatAgo } from '@/services/format';
+import { removeBookings } from '@/services/phoneCalendar';
+
+const KINDS = {
+  address: { icon: 'link-outline', verb: 'Refreshed' },
+  file: { icon: 'document-outline', verb: 'Uploaded' },
+  phone: { icon: 'phone-portrait-outline', verb: 'Read' },
+};
+
+async function disconnect({ id, thisDevice }) {
+  await api.delete(`/calendar/sources/${id}`);
+  if (thisDevice) await removeBookings();
+}
+
+export function SourceList({ sources }) {
+  const now = useNow(30_000);
+  const removal = useCalendarChange(disconnect);
+  return (
+    <Card title="Connected" gap="sm">
+      {sources.map((source) => (
+        <Stack key={source.id} gap="xs">
+          <ListRow
+            icon={KINDS[source.kind].icon}
+            title={source.label}
+            subtitle={`${KINDS[source.kind].verb} ${formatAgo(source.syncedAt, now)}`}
+            trailing={
+              <IconButton
+                icon="trash-outline"
+                label={`Disconnect ${source.label}`}
+                busy={removal.isPending && removal.variables === source}
+                onPress={() => removal.mutate(source)}
+              />
+            }
+          />
+          {source.problem && (
+            <Notice tone="warning" title="Using the last good copy" message={source.problem} />
+          )}
+        </Stack>
+      ))}
+      <ErrorNotice error={removal.error} />
+    </Card>
+  );
+}

@@ -1,0 +1,26 @@
+import { MAX_PHONE_BUSY_TIMES } from '#common/scheduling.js';
+import { api } from '../api';
+import { serverNow } from '../socket';
+import { readBusyTimes, writeBookings } from './phoneCalendar';
+
+export { askForAccess, hasAccess, hasPhoneCalendar, removeBookings } from './phoneCalendar';
+
+async function upcomingBookings(cursor) {
+  const { items, nextCursor } = await api.get('/bookings', { params: { limit: 50, cursor } });
+  return nextCursor ? [...items, ...(await upcomingBookings(nextCursor))] : items;
+}
+
+async function sync() {
+  const now = serverNow();
+  const items = (await readBusyTimes(now)).slice(0, MAX_PHONE_BUSY_TIMES);
+  await api.put('/calendar/phone', { items });
+  await writeBookings(await upcomingBookings(), now);
+}
+
+let latest = Promise.resolve();
+
+/** Sends the phone's busy times and writes the bookings. Two at once would write each twice. */
+export function syncPhoneCalendar() {
+  latest = latest.then(sync, sync);
+  return latest;
+}

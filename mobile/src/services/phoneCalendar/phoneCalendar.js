@@ -1,0 +1,96 @@
+import * as Calendar from 'expo-calendar/legacy';
+import { Platform } from 'react-native';
+import { BOOKING_HORIZON_DAYS } from '#common/scheduling.js';
+import { light } from '@/theme/colors';
+
+const OWN_TITLE = 'Pay Per Minute Expert';
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+// Android lists only the events that lie wholly inside a window, so ask for a wide one.
+const MARGIN_DAYS = 90;
+
+export const hasPhoneCalendar = true;
+
+export const askForAccess = async () => (await Calendar.requestCalendarPermissionsAsync()).granted;
+export const hasAccess = async () => (await Calendar.getCalendarPermissionsAsync()).granted;
+
+const listCalendars = () => Calendar.getCalendarsAsync(Calendar.EntityTypes.EVENT);
+const isOwn = ({ title }) => title === OWN_TITLE;
+
+async function eventsIn(calendarIds, now) {
+  if (calendarIds.length === 0) return [];
+  const from = new Date(now - MARGIN_DAYS * DAY_MS);
+  const to = new Date(now + (BOOKING_HORIZON_DAYS + MARGIN_DAYS) * DAY_MS);
+  return Calendar.getEventsAsync(calendarIds, from, to);
+}
+
+/** Android keeps an all-day event at midnight UTC, wherever the phone is. */
+function instantOf(text, allDay) {
+  const date = new Date(text);
+  if (!allDay || Platform.OS !== 'android') return date;
+  return new Date(date.getUTCFullYear(), date.getUTCMonth(), date.getUTCDate());
+}
+
+// iOS reports no availability for birthdays and subscribed holidays, which take no time.
+const blocksTime = ({ availability, status, allDay }) =>
+  availability !== Calendar.Availability.FREE &&
+  status !== Calendar.EventStatus.CANCELED &&
+  !(allDay && availability === Calendar.Availability.NOT_SUPPORTED);
+
+/** `{ startAt, endAt }` for what is still to come, soonest first. Nothing else leaves this module. */
+export async function readBusyTimes(now) {
+  const others = (await listCalendars()).filter((calendar) => !isOwn(calendar));
+  const events = await eventsIn(
+    others.map(({ id }) => id),
+    now,
+  );
+  return events
+    .filter(blocksTime)
+    .map(({ startDate, endDate, allDay }) => ({
+      startAt: instantOf(startDate, allDay),
+      endAt: instantOf(endDate, allDay),
+    }))
+    .filter(({ endAt }) => endAt > now)
+    .sort((a, b) => a.startAt - b.startAt);
+}
+
+async function createOwnCalendar() {
+  const placement =
+    Platform.OS === 'ios'
+      ? { sourceId: (await Calendar.getDefaultCalendarAsync()).source.id }
+      : { source: { name: OWN_TITLE, isLocalAccount: true }, ownerAccount: OWN_TITLE };
+  return Calendar.createCalendarAsync({
+    ...placement,
+    title: OWN_TITLE,
+    name: OWN_TITLE,
+    color: light.primary,
+    entityType: Calendar.EntityTypes.EVENT,
+    accessLevel: Calendar.CalendarAccessLevel.OWNER,
+    isVisible: true,
+    isSynced: true,
+  });
+}
+
+const keyOf = ({ title, startDate, endDate }) =>
+  `${new Date(startDate).getTime()} ${new Date(endDate).getTime()} ${title}`;
+
+/** Makes the future of the app's own calendar match `bookings`. Other calendars are never written. */
+export async function writeBookings(bookings, now) {
+  const calendarId = (await listCalendars()).find(isOwn)?.id ?? (await createOwnCalendar());
+  const missing = new Map();
+  for (const { partner, startAt, endAt } of bookings) {
+    const title = `Call with ${partner.displayName}`;
+    const event = { title, startDate: new Date(startAt), endDate: new Date(endAt) };
+    missing.set(keyOf(event), event);
+  }
+  for (const event of await eventsIn([calendarId], now)) {
+    const wanted = missing.delete(keyOf(event));
+    if (!wanted && new Date(event.endDate) > now) await Calendar.deleteEventAsync(event.id);
+  }
+  for (const event of missing.values()) await Calendar.createEventAsync(calendarId, event);
+}
+
+export async function removeBookings() {
+  const own = (await hasAccess()) && (await listCalendars()).find(isOwn);
+  if (own) await Calendar.deleteCalendarAsync(own.id);
+}

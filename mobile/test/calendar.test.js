@@ -1,0 +1,165 @@
+import * as PhoneCalendar from 'expo-calendar/legacy';
+import { Platform } from 'react-native';
+import Book from '@/app/(member)/book/[expertId]';
+import ConnectCalendar from '@/app/(member)/calendar/connect';
+import Hours from '@/app/(member)/calendar/hours';
+import Calendar from '@/app/(member)/calendar/index';
+import BookingReminders from '@/background/BookingReminders';
+import PhoneCalendarSync from '@/background/PhoneCalendarSync';
+import { QuoteSheet } from '@/components/quote/QuoteSheet';
+import { showNotification } from '@/services/push/notifications';
+import { fakeBooking } from './fakes/scheduling';
+import {
+  press,
+  renderScreen,
+  router,
+  screen,
+  server,
+  setOffline,
+  socket,
+  type,
+  waitFor,
+} from './support';
+
+jest.mock('@/services/push/notifications', () => ({ showNotification: jest.fn() }));
+jest.mock('@/components/quote/QuoteSheet', () => ({ QuoteSheet: jest.fn(() => null) }));
+
+// A stand-in for the phone's calendar store, from expo-calendar's types.
+jest.mock('expo-calendar/legacy', () => {
+  const phone = {};
+  const permission = async () => ({ granted: phone.granted });
+  const add = (list, item) => {
+    list.push({ ...item, id: `id${(phone.lastId += 1)}` });
+    return list.at(-1).id;
+  };
+  return {
+    phone,
+    EntityTypes: { EVENT: 'event' },
+    Availability: { FREE: 'free', NOT_SUPPORTED: 'notSupported' },
+    EventStatus: { CANCELED: 'canceled' },
+    CalendarAccessLevel: { OWNER: 'owner' },
+    requestCalendarPermissionsAsync: permission,
+    getCalendarPermissionsAsync: permission,
+    getCalendarsAsync: async () => phone.calendars,
+    getDefaultCalendarAsync: async () => ({ source: { id: 'icloud' } }),
+    createCalendarAsync: async (calendar) => add(phone.calendars, calendar),
+    deleteCalendarAsync: async () => {},
+    getEventsAsync: async (ids) => phone.events.filter((event) => ids.includes(event.calendarId)),
+    createEventAsync: async (calendarId, event) => add(phone.events, { ...event, calendarId }),
+    deleteEventAsync: async (id) =>
+      (phone.events = phone.events.filter((event) => event.id !== id)),
+  };
+});
+
+const { phone } = PhoneCalendar;
+const inMinutes = (minutes) => Date.now() + minutes * 60_000;
+const addBooking = (fields) =>
+  server.data.bookings.push(fakeBooking({ partner: server.data.offer.expert, ...fields }));
+
+beforeEach(() => {
+  Object.assign(phone, { granted: true, lastId: 0, calendars: [{ id: 'work' }], events: [] });
+});
+
+test('a slot shows in the member’s zone, and a changed rate is seen before it is booked', async () => {
+  const { me, offer } = server.data;
+  me.timezone = 'Asia/Tokyo';
+  offer.slots = ['2099-03-02T18:00:00.000Z'];
+  await renderScreen(<Book />, { params: { expertId: offer.expert.id } });
+  await screen.findByText(/costs at most \$58\.00/);
+  await press(/^3:00\sAM/, 'radio');
+
+  offer.rateCents = 300;
+  await press(/^Book Tue, Mar 3/);
+  await screen.findByText('The rate has changed.');
+  await screen.findByText('$3.00/min');
+  await press(/^Book Tue, Mar 3/);
+  await waitFor(() => expect(router.replace).toHaveBeenCalledWith('/calendar'));
+  expect(server.data.bookings).toMatchObject([{ startAt: offer.slots[0], rateCents: 300 }]);
+});
+
+test('only a member’s booking whose time has come can call, at the lower rate', async () => {
+  addBooking({ startAt: inMinutes(2), callRateCents: 150 });
+  addBooking({ startAt: inMinutes(2), role: 'expert' });
+  addBooking({ startAt: inMinutes(90) });
+  await renderScreen(<Calendar />);
+  await press('Call at $1.50/min');
+  expect(screen.getAllByRole('button', { name: /^Call at/ })).toHaveLength(1);
+  const expertId = server.data.offer.expert.id;
+  expect(QuoteSheet.mock.lastCall[0]).toMatchObject({ expertId, bookedRateCents: 200 });
+});
+
+test('a late cancellation warns first, and says so when offline', async () => {
+  addBooking({ startAt: inMinutes(30) });
+  await renderScreen(<Calendar />);
+  await press('Cancel booking with Ada Okafor');
+  await screen.findByText(/within an hour of the start is recorded/);
+  await setOffline();
+  await press('Cancel booking');
+  await waitFor(() => expect(screen.getAllByText("You're offline")).toHaveLength(2));
+  await setOffline(false);
+  await press('Cancel booking');
+  await screen.findByText('No bookings here');
+});
+
+test('hours are checked beside their day, and saved as typed times', async () => {
+  server.data.calendar.weeklyHours = { monday: [{ from: '09:00', to: '17:00' }] };
+  await renderScreen(<Hours />);
+  await type('Monday to', '5');
+  await press('Save hours');
+  await screen.findByText(/End after the start/);
+  await type('Monday to', '5.30 pm');
+  await press('Save hours');
+  await screen.findByText('Your hours are saved.');
+  expect(server.data.calendar.weeklyHours.monday).toEqual([{ from: '09:00', to: '17:30' }]);
+});
+
+test('a reminder shows on screen and as a notification', async () => {
+  await renderScreen(<BookingReminders />);
+  const payload = { bookingId: 'b', title: 'Reminder: call with Ada', body: 'Soon' };
+  await socket.emit('booking.reminder', { payload });
+  await screen.findByText('Reminder: call with Ada. Soon');
+  expect(showNotification).toHaveBeenCalledWith({ tag: 'b', title: payload.title, body: 'Soon' });
+});
+
+test('a linked phone sends only busy times, and its own calendar follows the bookings', async () => {
+  const at = (minutes) => new Date(Math.floor(inMinutes(minutes) / 1000) * 1000).toISOString();
+  const dentist = { calendarId: 'work', title: 'Dentist', startDate: at(60), endDate: at(120) };
+  const localDay = [5, 6].map((day) => new Date(2099, 0, day).toISOString());
+  const [startDate, endDate] =
+    Platform.OS === 'android' ? ['2099-01-05T00:00:00Z', '2099-01-06T00:00:00Z'] : localDay;
+  phone.events = [
+    dentist,
+    { ...dentist, availability: 'free' },
+    { ...dentist, status: 'canceled' },
+    { ...dentist, allDay: true, startDate, endDate },
+  ];
+  addBooking({ startAt: inMinutes(300) });
+  const written = () => phone.events.filter(({ title }) => title === 'Call with Ada Okafor');
+
+  await renderScreen(
+    <>
+      <ConnectCalendar />
+      <PhoneCalendarSync />
+    </>,
+  );
+  await press('Use this phone’s calendars');
+  await waitFor(() => expect(server.requestsTo('listBookings')).toHaveLength(2));
+  expect(written()).toHaveLength(1);
+  expect(server.requestsTo('savePhoneBusyTimes').at(-1).body.items).toEqual([
+    { startAt: dentist.startDate, endAt: dentist.endDate },
+    { startAt: localDay[0], endAt: localDay[1] },
+  ]);
+
+  server.data.bookings[0].state = 'cancelled';
+  await socket.emit('booking.changed');
+  await waitFor(() => expect(written()).toHaveLength(0));
+  expect(phone.events).toHaveLength(4);
+});
+
+test('refused calendar access leads to the settings and sends nothing', async () => {
+  phone.granted = false;
+  await renderScreen(<ConnectCalendar />);
+  await press('Use this phone’s calendars');
+  await screen.findByRole('button', { name: 'Open settings' });
+  expect(server.requestsTo('savePhoneBusyTimes')).toEqual([]);
+});
