@@ -1,0 +1,5 @@
+import { CreateRoomForm } from '@/components/rooms/CreateRoomForm';
+
+export default function CreateRoomScreen() {
+  return <CreateRoomForm />;
+}

@@ -1,0 +1,74 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { isFull, placeOf } from '#common/rooms.js';
+import { Button, Card, DetailRow, ErrorNotice, Notice, Text } from '@/components/ui';
+import { TopUpSheet } from '@/components/wallet/TopUpSheet';
+import { useFormat } from '@/hooks/useFormat';
+import { enterRoom, exitRoom } from '@/stores/room';
+import { useMe } from '@/stores/session';
+import { useWallet } from '@/stores/wallet';
+
+export function JoinTerms({ room }) {
+  const format = useFormat();
+  const wallet = useWallet();
+  return (
+    <Card title="Price">
+      <DetailRow label="Each started minute" value={format.money(room.rateCents)} tone="accent" />
+      {wallet && <DetailRow label="Your balance" value={format.money(wallet.spendableCents)} />}
+      <Text variant="small" tone="muted">
+        You pay only for your own time, while you and the host are both connected. Leave and come
+        back as you like: your visits are added up before rounding. Rooms have no free first minute,
+        and free monthly minutes do not apply.
+      </Text>
+    </Card>
+  );
+}
+
+export function JoinActions({ room }) {
+  const format = useFormat();
+  const hasSeat = Boolean(placeOf(room, useMe().id));
+  const [toppingUp, setToppingUp] = useState(false);
+  const join = useMutation({ mutationFn: () => enterRoom(room) });
+  const leave = useMutation({ mutationFn: () => exitRoom(room) });
+
+  if (room.state === 'scheduled') {
+    return (
+      <Notice icon="time-outline" message="You can join once the host has started the room." />
+    );
+  }
+  if (hasSeat) {
+    return (
+      <>
+        <ErrorNotice error={join.error ?? leave.error} />
+        <Button title="Rejoin on this device" busy={join.isPending} onPress={join.mutate} />
+        <Button title="Leave" variant="secondary" busy={leave.isPending} onPress={leave.mutate} />
+      </>
+    );
+  }
+
+  function topUp() {
+    join.reset();
+    setToppingUp(true);
+  }
+  const error =
+    join.error?.code === 'insufficient_funds'
+      ? { message: join.error.message, action: { title: 'Top up', onPress: topUp } }
+      : join.error;
+  return (
+    <>
+      {isFull(room) && !error && (
+        <Notice tone="warning" title="Room full" message="A seat opens when someone leaves." />
+      )}
+      <ErrorNotice error={error} />
+      <Button
+        title={`Join for ${format.rate(room.rateCents)}`}
+        busy={join.isPending}
+        onPress={join.mutate}
+      />
+      <Text variant="caption" tone="muted" align="center">
+        You join with your microphone on and your camera off.
+      </Text>
+      {toppingUp && <TopUpSheet onClose={() => setToppingUp(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import { Card, DetailRow, Notice, Screen } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import { formatDuration } from '@/services/format';
+import { ENCRYPTION_NOTE, ENDINGS, HOST_ENDINGS } from '@/services/rooms/wording';
+import { useMe } from '@/stores/session';
+import { HostActions, HostTerms } from './HostLobby';
+import { JoinActions, JoinTerms } from './JoinLobby';
+import { RoomSummary } from './RoomCard';
+
+/** A room from outside: its price before joining, and what it came to afterwards. */
+export function RoomLobby({ room }) {
+  const isHost = useMe().id === room.host.id;
+  const isOpen = room.state !== 'ended';
+  const [Terms, Actions] = isHost ? [HostTerms, HostActions] : [JoinTerms, JoinActions];
+  const reason = room.attendance?.leaveReason ?? room.endReason;
+
+  return (
+    <Screen title="Room" footer={isOpen && <Actions room={room} />}>
+      {reason && (
+        <Notice
+          tone={reason === 'out_of_funds' ? 'warning' : undefined}
+          message={(isHost ? HOST_ENDINGS : ENDINGS)[reason]}
+        />
+      )}
+      <Card>
+        <RoomSummary room={room} />
+      </Card>
+      <Outcome room={room} />
+      {isOpen && <Terms room={room} />}
+      {isOpen && <Notice icon="lock-closed-outline" message={ENCRYPTION_NOTE} />}
+    </Screen>
+  );
+}
+
+function Outcome({ room: { attendance, earningCents } }) {
+  const format = useFormat();
+  if (earningCents) {
+    return (
+      <Card title="Your earnings">
+        <DetailRow strong tone="success" label="Earned" value={format.money(earningCents)} />
+      </Card>
+    );
+  }
+  if (!attendance?.leaveReason) return null;
+  return (
+    <Card title="Your time in this room">
+      <DetailRow label="Time" value={formatDuration(attendance.seconds)} />
+      <DetailRow
+        strong
+        tone="accent"
+        label="Charged"
+        value={format.money(attendance.chargeCents)}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,31 @@
+import { useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { ROOM_LIST_KEY, fetchRoom, roomKey, useRoomStore } from '@/stores/room';
+import { usePagedQuery } from './usePagedQuery';
+
+// Only those inside a room get its events, so a screen that looks in from outside asks again.
+const LIST_REFRESH_MS = 10_000;
+const LOBBY_REFRESH_MS = 4000;
+
+export function useRoomList() {
+  const subscribed = useIsFocused();
+  return usePagedQuery({
+    path: '/rooms',
+    queryKey: ROOM_LIST_KEY,
+    subscribed,
+    refetchInterval: LIST_REFRESH_MS,
+  });
+}
+
+/** One room, and this device's `session` in it if it has one. */
+export function useRoom(id) {
+  const session = useRoomStore((state) => (state.session?.roomId === id ? state.session : null));
+  const isWaiting = useIsFocused() && !session;
+  const query = useQuery({
+    queryKey: roomKey(id),
+    queryFn: () => fetchRoom(id),
+    refetchInterval: ({ state }) =>
+      isWaiting && state.data && state.data.state !== 'ended' ? LOBBY_REFRESH_MS : false,
+  });
+  return { query, session };
+}

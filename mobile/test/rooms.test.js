@@ -1,0 +1,122 @@
+import { ROOM_EVENTS } from '#common/events/rooms.js';
+import RoomsScreen from '@/app/(member)/(tabs)/rooms';
+import RoomScreen from '@/app/(member)/room/[id]';
+import CreateRoomScreen from '@/app/(member)/room/new';
+import Rooms from '@/background/Rooms';
+import { startDays } from '@/services/rooms/startTime';
+import { devices } from './support/roomMedia';
+import {
+  newId,
+  press,
+  refusal,
+  renderScreen,
+  router,
+  screen,
+  server,
+  setOffline,
+  socket,
+  type,
+  waitFor,
+} from './support';
+
+jest.mock('@/services/media/webrtc', () => require('./support/roomMedia'));
+jest.mock('@/services/media/systemCall', () => require('./support/roomMedia'));
+jest.mock('@/components/media/StreamView', () => ({ StreamView: 'StreamView' }));
+
+beforeEach(() => devices.reset());
+
+function openRoomScreen() {
+  const screens = (
+    <>
+      <RoomScreen />
+      <Rooms />
+    </>
+  );
+  return renderScreen(screens, { params: { id: server.data.room.id } });
+}
+
+async function join() {
+  await openRoomScreen();
+  await press('Join for $1.50/min');
+  await screen.findByRole('button', { name: 'Leave' });
+}
+
+const changeMyPlace = (changes) =>
+  socket.emit(ROOM_EVENTS.changed, { payload: server.data.changeMyPlace(changes) });
+
+test('the list shows host, rate and seats', async () => {
+  await renderScreen(<RoomsScreen />);
+  for (const text of ['Hosted by Elena Expert', '$1.50/min', '0 of 2 seats used']) {
+    expect(await screen.findByText(text)).toBeTruthy();
+  }
+});
+
+test("a start time is typed freely, and days are counted in the member's zone", async () => {
+  const lateEvening = Date.parse('2027-01-31T23:30:00Z');
+  expect(startDays(lateEvening, 'Asia/Tokyo')[0]).toEqual({ value: '2027-02-01', label: 'Today' });
+  expect(startDays(lateEvening, 'America/Denver')[2]).toEqual({
+    value: '2027-02-02',
+    label: 'Tue, Feb 2',
+  });
+
+  await renderScreen(<CreateRoomScreen />);
+  await type('Title', 'Pitch practice');
+  await type('Rate', '1,50');
+  await press('Later', 'radio');
+  await type('Time', 'teatime');
+  await press('Create room');
+  expect(await screen.findByText(/Enter a time such as/)).toBeTruthy();
+
+  await type('Time', '4.30 PM');
+  await press('Create room');
+  await waitFor(() => expect(router.replace).toHaveBeenCalled());
+  expect(server.requestsTo('createRoom').map(({ body }) => body)).toEqual([
+    { title: 'Pitch practice', rateCents: 150, startAt: expect.stringMatching(/T16:30:00$/) },
+  ]);
+});
+
+test('a join that is refused, or offline, says why and lets go of the microphone', async () => {
+  server.on('joinRoom', () => {
+    throw refusal(409, 'room_full', 'Room full');
+  });
+  await openRoomScreen();
+  expect(await screen.findByText(/encrypted in transit/)).toBeTruthy();
+  await press('Join for $1.50/min');
+  expect(await screen.findByText('Room full')).toBeTruthy();
+  expect(devices.open).toEqual([]);
+
+  await setOffline();
+  await press('Join for $1.50/min');
+  await waitFor(() => expect(screen.getAllByText("You're offline")).toHaveLength(2));
+});
+
+test("the host's mute locks Unmute, and its release leaves the microphone off", async () => {
+  await join();
+  const [microphone] = devices.open;
+  await changeMyPlace({ mutedByHost: true, microphoneOn: false });
+  expect(await screen.findByRole('button', { name: 'Unmute' })).toBeDisabled();
+
+  await changeMyPlace({ mutedByHost: false });
+  expect(microphone.enabled).toBe(false);
+  await press('Unmute');
+  await waitFor(() => expect(microphone.enabled).toBe(true));
+});
+
+test('without permission a member still listens, and is led to the settings', async () => {
+  devices.denied = true;
+  await join();
+  expect(server.requestsTo('joinRoom')[0].body).toEqual({ rateCents: 150, microphoneOn: false });
+  expect(screen.getByText(/you can listen but not speak/)).toBeTruthy();
+
+  await press('Start video');
+  expect(await screen.findByText(/video is unavailable/)).toBeTruthy();
+  expect(screen.getByRole('button', { name: 'Open settings' })).toBeTruthy();
+});
+
+test('this device lets go when the account connects from another', async () => {
+  await join();
+  await waitFor(() => expect(server.requestsTo('connectRoomMedia')).toHaveLength(1));
+  await changeMyPlace({ linkId: newId() });
+  expect(await screen.findByRole('button', { name: 'Rejoin on this device' })).toBeTruthy();
+  expect(devices.open).toEqual([]);
+});
