@@ -221,6 +221,15 @@ describe('billing', () => {
     assert.deepEqual([reason, receipt.seconds, receipt.chargeCents], ['connection_lost', 120, 200]);
   });
 
+  test('a hang-up made offline bills to the last heartbeat, and not to when it arrives', async () => {
+    const { caller, expert } = await pair();
+    const { id } = await connectCall(caller, expert);
+    await server.clock.advance(115);
+    server.clock.jump(20);
+    const { body } = await caller.post(`/calls/${id}/end`, { reason: 'connection_lost' }).expect(200);
+    assert.deepEqual([body.receipt.seconds, body.receipt.chargeCents], [115, 200]);
+  });
+
   test('closing an account ends its call and settles it', async () => {
     const { caller, expert } = await pair();
     const { id } = await connectCall(caller, expert);

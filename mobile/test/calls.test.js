@@ -177,6 +177,7 @@ test('hanging up offline stops the media at once, and tells the server on reconn
   expect(call.state).toBe('active');
   await setOffline(false);
   await waitFor(() => expect(call.state).toBe('ended'));
+  expect(server.requestsTo('endCall')[0].body).toEqual({ reason: 'connection_lost' });
   expect(streams).toHaveLength(2);
 });
 

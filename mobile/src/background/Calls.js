@@ -17,7 +17,7 @@ import { sideOf } from '@/services/calls/sides';
 import { describeEnding } from '@/services/calls/wording';
 import { PushGateway } from '@/services/PushGateway';
 import { SOCKET_READY, isConnected } from '@/services/socket';
-import { useCallStore } from '@/stores/call';
+import { useCallStore } from '@/services/calls/callStore';
 import { useMe } from '@/stores/session';
 
 // The next connection tries again.

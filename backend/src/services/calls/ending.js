@@ -3,15 +3,15 @@ import { CALL_EVENTS } from '#common/events/calls.js';
 import { clock } from '../../platform/clock.js';
 import { inTransaction } from '../../platform/transaction.js';
 import { settleMeter } from '../metering/meter.js';
-import { billableUntil, releaseSeats } from '../metering/seats.js';
+import { billableUntil, findSeat, releaseSeats } from '../metering/seats.js';
 import { countRing } from './acceptanceRate.js';
 import { describeCall, findCall, requireOwnCall, storeAndAnnounce } from './callRecords.js';
 
 export const isOverdue = (call) => call.givesUpAt <= clock.now();
 
 /** Every call ends here, inside a transaction: settle if it connected, free both seats, tell both. */
-export async function finishCall(call, { reason, actorId }) {
-  if (call.state === 'active') call.receipt = (await settleMeter(call._id, { actorId })).receipt;
+export async function finishCall(call, { reason, ...ending }) {
+  if (call.state === 'active') call.receipt = (await settleMeter(call._id, ending)).receipt;
   if (['declined', 'unanswered'].includes(reason)) await countRing(call, { answered: false });
   await releaseSeats(call._id);
   const state = call.state === 'ringing' ? 'missed' : 'ended';
@@ -31,6 +31,8 @@ export function hangUp({ userId, id, reason }) {
     return finishCall(call, {
       reason: call.state === 'ringing' ? beforeAnswer : reason,
       actorId: userId,
+      // A hang-up made without a connection arrives late, and must not bill for the delay.
+      at: reason === 'connection_lost' ? (await findSeat(userId))?.lastHeartbeatAt : undefined,
     });
   });
 }

@@ -1,12 +1,12 @@
-import { useState } from 'react';
 import { useStore } from 'zustand';
 import { ControlButton } from '@/components/media/ControlButton';
 import { ScreenShareButton } from '@/components/media/ScreenShareButton';
 import { Row } from '@/components/ui';
+import { useThread } from '@/hooks/useThread';
 import { canChooseSpeaker, setSpeaker } from '@/services/media/systemCall';
 import { canSwitchCamera } from '@/services/media/webrtc';
 
-export function CallControls({ call, session, chatOpen, onChat, endButton }) {
+export function CallControls({ call, partner, session, chatOpen, onChat, endButton }) {
   const media = useStore(session.localMedia);
   const captionsOn = useStore(session.captions.store, (state) => state.wanted);
   const isSilent = media.muted || !media.microphone;
@@ -38,16 +38,11 @@ export function CallControls({ call, session, chatOpen, onChat, endButton }) {
           onPress={media.switchCamera}
         />
       )}
-      {canChooseSpeaker && <SpeakerButton startsOn={call.kind === 'video'} />}
+      {canChooseSpeaker && <SpeakerButton call={call} localMedia={session.localMedia} />}
       {call.state === 'active' && (
         <>
           <ScreenShareButton localMedia={session.localMedia} />
-          <ControlButton
-            icon="chatbubble-outline"
-            label={chatOpen ? 'Hide chat' : 'Chat'}
-            active={chatOpen}
-            onPress={onChat}
-          />
+          <ChatButton partnerId={partner.id} isOpen={chatOpen} onPress={onChat} />
           <ControlButton
             icon="text-outline"
             label={captionsOn ? 'Stop captions' : 'Captions'}
@@ -61,11 +56,25 @@ export function CallControls({ call, session, chatOpen, onChat, endButton }) {
   );
 }
 
-function SpeakerButton({ startsOn }) {
-  const [isOn, setIsOn] = useState(startsOn);
+function ChatButton({ partnerId, isOpen, onPress }) {
+  const unreadCount = useThread(partnerId).data?.unreadCount;
+  const closedLabel = unreadCount ? `Chat (${unreadCount})` : 'Chat';
+  return (
+    <ControlButton
+      icon={unreadCount ? 'chatbubble-ellipses' : 'chatbubble-outline'}
+      label={isOpen ? 'Hide chat' : closedLabel}
+      active={isOpen || unreadCount > 0}
+      onPress={onPress}
+    />
+  );
+}
+
+function SpeakerButton({ call, localMedia }) {
+  // The phone starts a video call on the speaker, and any other at the ear.
+  const isOn = useStore(localMedia, ({ speaker }) => speaker ?? call.kind === 'video');
   function toggle() {
     setSpeaker(!isOn);
-    setIsOn(!isOn);
+    localMedia.setState({ speaker: !isOn });
   }
   return (
     <ControlButton

@@ -6,7 +6,7 @@ import { ReceiptLines } from '@/components/wallet/ReceiptLines';
 import { useFormat } from '@/hooks/useFormat';
 import { sideOf } from '@/services/calls/sides';
 import { describeEnding, kindLabel } from '@/services/calls/wording';
-import { useCallStore } from '@/stores/call';
+import { useCallStore } from '@/services/calls/callStore';
 import { useMe } from '@/stores/session';
 import { CallNotes } from './CallNotes';
 

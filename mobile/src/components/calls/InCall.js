@@ -25,7 +25,7 @@ export function InCall({ call, partner, session, endButton }) {
 
   const controls = (
     <CallControls
-      {...{ call, session, endButton, chatOpen }}
+      {...{ call, partner, session, endButton, chatOpen }}
       onChat={() => setChatOpen(!chatOpen)}
     />
   );

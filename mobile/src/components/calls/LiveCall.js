@@ -5,7 +5,7 @@ import { useRejoin } from '@/hooks/useCall';
 import { hangUp } from '@/services/calls/liveCall';
 import { sideOf } from '@/services/calls/sides';
 import { kindLabel } from '@/services/calls/wording';
-import { useCallStore } from '@/stores/call';
+import { useCallStore } from '@/services/calls/callStore';
 import { useMe } from '@/stores/session';
 import { CallerCard } from './CallerCard';
 import { InCall } from './InCall';

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getMe } from '@/stores/session';
 import { ApiError } from '../api';
 import { joinPeer } from '../media/joinPeer';
@@ -9,16 +10,25 @@ import { sideOf } from './sides';
 import { claimForThisTab } from './tabClaim';
 
 const REPORT_AGAIN_MS = 1500;
+const SWITCHES_KEY = 'callSwitches';
+
+/** A reload must not switch on a microphone or camera that was off. */
+async function startingSwitches({ id, kind }) {
+  const kept = JSON.parse(await AsyncStorage.getItem(SWITCHES_KEY));
+  return id && kept?.id === id ? kept : { muted: false, camera: kind === 'video' };
+}
 
 /** A call needs the microphone. Without the camera, a video call goes on as sound. */
-export async function openCallMedia(kind) {
+export async function openCallMedia(call) {
+  const { muted, camera } = await startingSwitches(call);
   const localMedia = createLocalMedia();
-  const { setMicrophone, setCamera } = localMedia.getState();
+  const { setMicrophone, setCamera, setMuted } = localMedia.getState();
+  setMuted(muted);
   if (!(await setMicrophone(true))) {
     const problem = describeMediaProblem(localMedia.getState().problem);
     throw new ApiError({ code: 'media_blocked', ...problem });
   }
-  if (kind === 'video') await setCamera(true);
+  await setCamera(camera);
   return localMedia;
 }
 
@@ -57,8 +67,9 @@ export function createCallSession({ call, localMedia, systemCall, onFlowing, onR
     if (status === 'reconnecting') stopHeartbeats();
   });
 
-  const stopFollowingMedia = localMedia.subscribe(({ muted }, before) => {
+  const stopFollowingMedia = localMedia.subscribe(({ muted, camera }, before) => {
     if (muted !== before.muted) systemCall.setMuted(muted);
+    AsyncStorage.setItem(SWITCHES_KEY, JSON.stringify({ id: call.id, muted, camera: !!camera }));
   });
 
   function follow({ state }) {

@@ -1,10 +1,10 @@
 import { isLive } from '#common/calls.js';
-import { useCallStore, NO_CALL } from '@/stores/call';
 import { getMe } from '@/stores/session';
 import { ApiError, api } from '../api';
 import { openSystemCall } from '../media/systemCall';
 import { isOnline } from '../network';
 import { queryClient } from '../queryClient';
+import { NO_CALL, useCallStore } from './callStore';
 import { sideOf } from './sides';
 
 const { getState, setState } = useCallStore;
@@ -73,7 +73,7 @@ export async function reloadLiveCall() {
   if (!call) return;
   const { isIncoming, isOnThisDevice } = sideOf(takeCall(call), getMe());
   const leftWhileOffline = call.id === getState().leftCallId && (isIncoming || isOnThisDevice);
-  if (leftWhileOffline) await hangUp(call);
+  if (leftWhileOffline) await hangUp(call, 'connection_lost');
 }
 
 function systemCallFor(call, options) {
@@ -95,17 +95,18 @@ export function startRinging(call, { onAnswer }) {
 }
 
 /** Opens the microphone first, so that nobody is rung or answered by someone who cannot talk. */
-async function enterCall(kind, request) {
+async function enterCall({ kind, id }, request) {
   if (!isOnline()) throw ApiError.from(null);
   const { openCallMedia, createCallSession } = await loadSession();
-  const localMedia = await openCallMedia(kind);
+  const localMedia = await openCallMedia({ kind, id });
   const call = await request().catch((error) => {
     localMedia.getState().close();
     throw error;
   });
-  if (!isLive(call) || getState().session || getState().leftCallId === call.id) {
+  const leftMeanwhile = getState().leftCallId === call.id;
+  if (!isLive(call) || getState().session || leftMeanwhile) {
     localMedia.getState().close();
-    return call;
+    return leftMeanwhile ? hangUp(call) : call;
   }
   const systemCall = ring?.systemCall ?? systemCallFor(call);
   ring = null;
@@ -114,7 +115,7 @@ async function enterCall(kind, request) {
     localMedia,
     systemCall,
     onFlowing: () => act(call.id, 'media'),
-    onRefused: () => hangUp(call, { reason: 'unverified' }),
+    onRefused: () => hangUp(call, 'unverified'),
     onOver: () => fetchCall(call.id),
   });
   setState({ session });
@@ -122,12 +123,12 @@ async function enterCall(kind, request) {
 }
 
 export const placeCall = (request) =>
-  enterCall(request.kind, async () => takeCall(await api.post('/calls', request)));
+  enterCall(request, async () => takeCall(await api.post('/calls', request)));
 
 export async function acceptCall(call) {
   if (ring) ring.accepting = true;
   try {
-    return await enterCall(call.kind, () => act(call.id, 'accept'));
+    return await enterCall(call, () => act(call.id, 'accept'));
   } finally {
     // Still set when this device did not get the call, which may have moved on meanwhile.
     if (ring) ring.accepting = false;
@@ -136,16 +137,19 @@ export async function acceptCall(call) {
 }
 
 /** Takes this device's place in a call again, after a reload. */
-export const rejoinCall = (call) => enterCall(call.kind, () => fetchCall(call.id));
+export const rejoinCall = (call) => enterCall(call, () => fetchCall(call.id));
 
 /** Cancels, declines or ends. Sound, picture and heartbeats stop at once, even offline. */
-export function hangUp(call, body) {
+export function hangUp(call, reason) {
+  const { session } = getState();
+  // The server then bills only to this device's last heartbeat.
+  if (session?.peer.store.getState().status === 'reconnecting') reason ??= 'connection_lost';
   const { isIncoming } = sideOf(call, getMe());
-  const declines = isIncoming && !getState().session;
+  const declines = isIncoming && !session;
   setState({ leftCallId: call.id });
   closeSession();
   stopRinging('unanswered');
-  return act(call.id, declines ? 'decline' : 'end', body);
+  return act(call.id, declines ? 'decline' : 'end', { reason });
 }
 
 export function forgetCalls() {

@@ -1,0 +1,138 @@
+import { randomBytes } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import { Transaction } from '../backend/src/models/Transaction.js';
+import {
+  advanceCall,
+  button,
+  expectFrames,
+  expectMediaFlowing,
+  interceptSignals,
+  openBothSides,
+  readCall,
+  ring,
+  startCall,
+  statsOf,
+} from './support/calls.js';
+import { coturnPath, startCoturn } from './support/coturn.js';
+import { DESKTOP, expect, expectAccessible, test } from './support/index.js';
+
+test('a shared screen’s frames, a message and a file’s exact bytes arrive, for free', async ({
+  server,
+  openAs,
+}) => {
+  const wide = { viewport: DESKTOP };
+  const { maya, elena, caller, expert } = await startCall({ server, openAs }, { expert: wide });
+  await button(caller, 'Share screen').click();
+  await expectFrames(expert, 'Maya Member’s screen');
+  await button(caller, 'Stop sharing').click();
+  await expect(expert.getByLabel('Video of Maya Member’s screen')).toBeHidden();
+
+  await button(caller, 'Chat').click();
+  await caller.getByRole('textbox', { name: /^Message/ }).fill('The figures are attached.');
+  await button(caller, 'Send').click();
+  await button(expert, 'Chat (1)').click();
+  await expect(expert.getByText('The figures are attached.')).toBeVisible();
+
+  const buffer = randomBytes(300_000);
+  const chooser = caller.waitForEvent('filechooser');
+  await caller.getByRole('button', { name: /^Attach/ }).click();
+  await (
+    await chooser
+  ).setFiles({ name: 'figures.bin', mimeType: 'application/octet-stream', buffer });
+  const download = expert.waitForEvent('download');
+  await expert.getByRole('button', { name: /figures\.bin/ }).click();
+  expect((await readFile(await (await download).path())).equals(buffer)).toBe(true);
+  await expectAccessible(expert);
+  expect((await maya.get(`/chats/${elena.id}`).expect(200)).body.terms.freeLeft).toBe(10);
+});
+
+test('a swapped fingerprint is refused, and nothing is charged', async ({ server, openAs }) => {
+  const impostor = randomBytes(32).toString('hex').toUpperCase().match(/../g).join(':');
+  const beforeLoad = interceptSignals((signal, deliver) =>
+    deliver({ ...signal, sdp: signal.sdp?.replace(/(?<=a=fingerprint:sha-256 )\S+/g, impostor) }),
+  );
+  const { maya, caller, expert, pages } = await openBothSides(
+    { server, openAs },
+    { caller: { beforeLoad } },
+  );
+  await ring(caller);
+  await button(expert, 'Accept').click();
+  for (const page of pages) {
+    await expect(page.getByText('its encryption could not be verified')).toBeVisible();
+  }
+  expect(await caller.evaluate(() => window.peers.map((peer) => peer.remoteDescription))).toEqual([
+    null,
+  ]);
+  expect(await Transaction.exists({ userId: maya.id, type: 'charge' })).toBeNull();
+});
+
+test('a call outlasts unruly signals, a new network, a new token, other screens and reloads', async ({
+  server,
+  openAs,
+}) => {
+  // Drops the first signal, then delivers each pair in reverse and its first member twice.
+  function unruly() {
+    let count = 0;
+    return interceptSignals((signal, deliver) => {
+      count += 1;
+      if (count === 1) return;
+      if (count % 2) return deliver(signal);
+      for (const delay of [150, 600]) setTimeout(() => deliver(signal), delay);
+    });
+  }
+  const options = { caller: { beforeLoad: unruly() }, expert: { beforeLoad: unruly() } };
+  const { maya, caller, expert, pages, call } = await startCall({ server, openAs }, options);
+
+  const iceName = async () => (await statsOf(caller, 'transport'))[0].iceLocalUsernameFragment;
+  const firstIceName = await iceName();
+  await expert.evaluate(() => {
+    Object.defineProperty(navigator.connection, 'type', { value: 'cellular' });
+    navigator.connection.dispatchEvent(new Event('change'));
+  });
+  await expect.poll(iceName).not.toBe(firstIceName);
+  await expectMediaFlowing(pages);
+  expect(await caller.evaluate(() => window.peers.length)).toBe(1);
+
+  await advanceCall(server, call, 16 * 60);
+  await button(caller, 'Back').click();
+  await expectMediaFlowing(pages);
+  const refreshed = caller.waitForResponse(/auth\/refresh/);
+  await button(caller, 'Return to call with Elena Expert').click();
+  await refreshed;
+  await expect(caller.getByRole('timer')).toHaveText(/^16:/);
+
+  await button(caller, 'Mute').click();
+  for (const page of pages) {
+    await page.reload();
+    await expect(page.getByRole('timer')).toBeVisible();
+    await expectMediaFlowing([page]);
+    await expectMediaFlowing(pages);
+  }
+  await expect(button(caller, 'Unmute')).toBeVisible();
+  await expect(expert.getByText('Muted')).toBeVisible();
+  const secondTab = await caller.context().newPage();
+  await secondTab.goto(`/call/${call.id}`);
+  await expect(secondTab.getByText('This call is in another tab.')).toBeVisible();
+  expect((await readCall(maya, call)).state).toBe('active');
+});
+
+const behindTurn = test.extend({
+  serverOptions: async ({}, use) => {
+    const coturn = await startCoturn();
+    await use({ env: coturn.env });
+    await coturn.stop();
+  },
+});
+
+behindTurn.describe(() => {
+  behindTurn.skip(!coturnPath, 'coturn is not installed.');
+
+  behindTurn('a local coturn alone carries a call', async ({ server, openAs }) => {
+    const { pages } = await startCall({ server, openAs });
+    for (const page of pages) {
+      const candidates = await statsOf(page, 'local-candidate');
+      const throughTurn = candidates.map(({ relayProtocol }) => relayProtocol);
+      expect(new Set(throughTurn)).toEqual(new Set(['udp']));
+    }
+  });
+});
