@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
+import { Device } from '../src/models/Device.js';
 import { createApiClient } from './support/apiClient.js';
 import { eventually } from './support/eventually.js';
 import { startTestServer } from './support/testServer.js';
@@ -122,4 +123,12 @@ test('signing out ends the tokens and the socket of that device only', async () 
   await eventually(() => assert.equal(socket.connected, false));
   await assert.rejects(phone.connect(), /Sign in to continue/);
   await laptop.get('/me').expect(200);
+});
+
+test('devices unused for 90 days are signed out, however many fall due together', async () => {
+  const { id: userId } = await server.member();
+  const device = { userId, name: 'Old phone', refreshedAt: server.clock.now() };
+  await Device.insertMany(Array(350).fill(device));
+  await server.clock.advance(90 * 86_400);
+  assert.equal(await Device.countDocuments({ userId }), 0);
 });

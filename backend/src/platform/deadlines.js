@@ -7,6 +7,11 @@ import { repeat } from './repeat.js';
 const HANDLERS_AT_ONCE = 16;
 const lastRuns = new WeakMap();
 
+// A cursor breaks when it is asked for several documents at once. A generator queues the asking.
+async function* oneAtATime(cursor) {
+  yield* cursor;
+}
+
 /**
  * A deadline is `{ name, model, field, handle }`, and optionally `filter`, `select`, `afterMs`,
  * `everyMs` and `atOnce`. `handle(document)` is called while `field + afterMs` lies in the past, by any process
@@ -28,7 +33,7 @@ async function handleDue(deadline, signal) {
       log.error({ err: error }, `Deadline "${name}" failed`);
     }
   };
-  await pMap(due, handleOne, { concurrency: atOnce });
+  await pMap(oneAtATime(due), handleOne, { concurrency: atOnce });
 }
 
 // Runs of one deadline queue up in a process, so that a finished run means nothing is still due.
