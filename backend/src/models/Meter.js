@@ -13,8 +13,8 @@ export const Meter = defineModel(
     revision: counter,
     // Time that earlier visits to the same room have paid for.
     earlierSeconds: counter,
-    // The stretches that it ran. The last has no end while it runs.
-    spans: [{ _id: false, from: Date, to: Date }],
+    // The stretches that it ran, each `{ from, to }`. The last has no end while it runs.
+    spans: Object,
     // What pays for each reserved minute, in order: "wallet", or the month of a free minute.
     holds: [String],
     nextMinuteAt: Date,

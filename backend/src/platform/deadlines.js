@@ -3,9 +3,10 @@ import { clock, SECOND } from './clock.js';
 import { loadLists } from './loadFolder.js';
 import { log } from './log.js';
 import { repeat } from './repeat.js';
+import { createTurns } from './turns.js';
 
 const HANDLERS_AT_ONCE = 16;
-const lastRuns = new WeakMap();
+const inTurn = createTurns();
 
 // A cursor breaks when it is asked for several documents at once. A generator queues the asking.
 async function* oneAtATime(cursor) {
@@ -37,12 +38,7 @@ async function handleDue(deadline, signal) {
 }
 
 // Runs of one deadline queue up in a process, so that a finished run means nothing is still due.
-function runInTurn(deadline, signal) {
-  const next = () => handleDue(deadline, signal);
-  const run = (lastRuns.get(deadline) ?? Promise.resolve()).then(next, next);
-  lastRuns.set(deadline, run);
-  return run;
-}
+const runInTurn = (deadline, signal) => inTurn(deadline, () => handleDue(deadline, signal));
 
 export async function runDueDeadlines() {
   for (const deadline of await loadLists('deadlines')) await runInTurn(deadline);
