@@ -71,6 +71,7 @@ test('captions are translated live, then kept as an encrypted transcript and sum
     await expect(page.getByText('This call is being transcribed')).toBeVisible();
   await expect(expert.getByText('no on-device speech recognition for English')).toBeVisible();
   await expect(caller.getByText('Elena Expert’s device has no on-device speech')).toBeVisible();
+  await button(expert, 'Language').click();
   await choose(expert, 'I speak', 'Spanish');
   await say(expert, IN_SPANISH);
   await expect(captionsOf(caller)).toContainText(IN_ENGLISH);

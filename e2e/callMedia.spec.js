@@ -93,10 +93,10 @@ test('a call outlasts unruly signals, a new network, a new token, other screens 
   await expectMediaFlowing(pages);
   expect(await caller.evaluate(() => window.peers.length)).toBe(1);
 
+  const refreshed = caller.waitForResponse(/auth\/refresh/, { timeout: 0 });
   await advanceCall(server, call, 16 * 60);
   await button(caller, 'Back').click();
   await expectMediaFlowing(pages);
-  const refreshed = caller.waitForResponse(/auth\/refresh/);
   await button(caller, 'Return to call with Elena Expert').click();
   await refreshed;
   await expect(caller.getByRole('timer')).toHaveText(/^16:/);

@@ -106,6 +106,7 @@ test('a changed rate rings nobody; then calls are declined, missed and listed', 
     new Set(['tone', 'Maya Member: Incoming call']),
   );
   await expectAccessible(expert);
+  await expert.keyboard.press('Enter');
   await button(expert, 'Decline').click();
   await expect(
     caller.getByText('Elena Expert cannot talk right now. You were not charged.'),
@@ -154,6 +155,8 @@ test('a low balance warns at two minutes, can be topped up in the call, and ends
   await advanceCall(server, call, 61);
   await expect(caller.getByText('Low balance')).toBeVisible();
   await expect(expert.getByText('Low balance')).toBeHidden();
+  await button(caller, 'Chat').click();
+  await expect(caller.getByText('It covers less than 2 more minutes.')).toBeVisible();
 
   await button(caller, 'Top up').click();
   await caller.getByRole('dialog').getByLabel('Amount', { exact: true }).fill('4');

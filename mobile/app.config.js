@@ -66,8 +66,8 @@ module.exports = {
       { android: { minSdkVersion: 26 } },
     ],
     './plugins/withScreenCaptureService',
-    // Adds targets/screen-share, the iPhone's broadcast extension.
-    '@bacons/apple-targets',
+    // Adds targets/screen-share, the iPhone's broadcast extension, which needs a team to sign it.
+    ...(APPLE_TEAM_ID ? ['@bacons/apple-targets'] : []),
   ],
   experiments: { reactCompiler: true },
   // Phones need the server's address. The web build talks to the server that served it.

@@ -26,7 +26,16 @@ before(async () => {
   await promisify(execFile)(
     process.execPath,
     [path.join(expo, 'bin/cli'), 'prebuild', '--no-install', '--template', template],
-    { cwd: project, env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' } },
+    {
+      cwd: project,
+      env: {
+        ...process.env,
+        CI: '1',
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+        APPLE_TEAM_ID: 'ABCDE12345',
+      },
+    },
   );
 });
 

@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
+import { create } from 'zustand';
 import { CORE_EVENTS } from '#common/events/core.js';
 import {
   LOW_FUNDS_SECONDS,
@@ -6,29 +7,30 @@ import {
   meterSeconds,
   runningPrice,
 } from '#common/liveSession.js';
-import { keepAlive } from '@/services/socket';
+import { keepAlive, onSocketEvent } from '@/services/socket';
 import { useMe } from '@/stores/session';
 import { useWallet } from '@/stores/wallet';
 import { useNow } from './useNow';
-import { useSocketEvent } from './useSocketEvent';
 
 // Faster than the display changes, so that no second is shown twice or skipped.
 const TICK_MS = 250;
 
+const laterOf = (meter, other) =>
+  other?.id === meter.id && other.revision > meter.revision ? other : meter;
+
+// Each payer's latest meter, kept outside any screen: one drawn later must not go back to an old copy.
+const useHeardMeters = create(() => ({}));
+onSocketEvent(CORE_EVENTS.meterChanged, ({ payload }) =>
+  useHeardMeters.setState((heard) => ({ [payload.payerId]: laterOf(payload, heard[payload.payerId]) })),
+);
+
 /** A meter's timer and price as they run. `known` is the copy that a route or an event gave. */
 export function useLiveMeter(known) {
-  const [heard, setHeard] = useState(null);
+  const heard = useHeardMeters((meters) => meters[known.payerId]);
+  const meter = laterOf(known, heard);
   const isPayer = useMe().id === known.payerId;
   const ownWallet = useWallet();
   const now = useNow(TICK_MS);
-
-  const meter = heard?.id === known.id && heard.revision > known.revision ? heard : known;
-  useSocketEvent(CORE_EVENTS.meterChanged, ({ payload }) => {
-    if (payload.id !== known.id) return;
-    setHeard((held) =>
-      held?.id === payload.id && held.revision > payload.revision ? held : payload,
-    );
-  });
 
   const wallet = isPayer ? ownWallet : null;
   const secondsLeft =

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { VideoTile } from '@/components/media/VideoTile';
 import { space } from '@/theme';
+import { light } from '@/theme/colors';
 
 /** The partner, or their shared screen, with the other pictures small in a corner. */
 export function CallStage({ partner, session }) {
@@ -17,7 +18,7 @@ export function CallStage({ partner, session }) {
     : partnerTile;
 
   return (
-    <View style={styles.fill}>
+    <View style={styles.stage}>
       <VideoTile {...main} muted={state.muted} avatarSize={112} style={styles.fill} />
       <View style={styles.corner}>
         {state.screen && state.camera && <VideoTile {...partnerTile} onTop style={styles.small} />}
@@ -36,6 +37,7 @@ export function CallStage({ partner, session }) {
 }
 
 const styles = StyleSheet.create({
+  stage: { flex: 1, minHeight: 180 },
   fill: { flex: 1 },
   corner: {
     position: 'absolute',
@@ -44,5 +46,5 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: space.sm,
   },
-  small: { width: 96, height: 128 },
+  small: { width: 96, height: 128, borderWidth: 2, borderColor: light.card },
 });

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useStore } from 'zustand';
 import { LANGUAGE_LABELS } from '#common/languages.js';
 import { Card, Notice, Picker, Row, Stack, Text, optionsFrom, toast } from '@/components/ui';
@@ -21,6 +22,7 @@ export function Captions({ partner, session }) {
   const { captionLanguage } = useMe();
   const captions = useStore(session.captions.store);
   const partnerState = useStore(session.peer.store, ({ state }) => state);
+  const [choosing, setChoosing] = useState(false);
   const chooseLanguage = useMutation({
     mutationFn: (language) => updateMe({ captionLanguage: language }),
     onError: (error) => toast(error.message),
@@ -34,6 +36,7 @@ export function Captions({ partner, session }) {
         icon="text"
         title="This call is being transcribed"
         message={engineNote(captions, partnerState, partner)}
+        action={{ title: choosing ? 'Done' : 'Language', onPress: () => setChoosing(!choosing) }}
       />
       {captions.wanted && (
         <Card gap="xs" role="log" aria-label="Captions">
@@ -45,26 +48,28 @@ export function Captions({ partner, session }) {
           )}
         </Card>
       )}
-      <Row align="start">
-        <Stack grow>
-          <Picker
-            label="I speak"
-            options={LANGUAGE_OPTIONS}
-            value={captions.spokenLanguage}
-            onChange={session.captions.setSpokenLanguage}
-          />
-        </Stack>
-        {captions.wanted && (
+      {choosing && (
+        <Row align="start">
           <Stack grow>
             <Picker
-              label="Captions in"
+              label="I speak"
               options={LANGUAGE_OPTIONS}
-              value={captionLanguage}
-              onChange={chooseLanguage.mutate}
+              value={captions.spokenLanguage}
+              onChange={session.captions.setSpokenLanguage}
             />
           </Stack>
-        )}
-      </Row>
+          {captions.wanted && (
+            <Stack grow>
+              <Picker
+                label="Captions in"
+                options={LANGUAGE_OPTIONS}
+                value={captionLanguage}
+                onChange={chooseLanguage.mutate}
+              />
+            </Stack>
+          )}
+        </Row>
+      )}
     </>
   );
 }

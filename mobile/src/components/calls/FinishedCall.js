@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
+import { MemberSafetyMenu } from '@/components/account/MemberSafetyMenu';
 import { ReviewButton } from '@/components/reviews/ReviewButton';
 import { Avatar, Button, Card, ListRow, Notice, Screen, goBack } from '@/components/ui';
 import { ReceiptLines } from '@/components/wallet/ReceiptLines';
@@ -26,6 +27,7 @@ export function FinishedCall({ call }) {
   return (
     <Screen
       title={call.receipt ? 'Call ended' : label}
+      actions={<MemberSafetyMenu member={partner} />}
       footer={<Button title="Done" onPress={goBack} />}
     >
       {notice && (

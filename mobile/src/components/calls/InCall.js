@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 import { ThreadPanel } from '@/components/chat/ThreadPanel';
 import { KeyChangeNotice } from '@/components/encryption/KeyChangeNotice';
@@ -23,6 +24,8 @@ export function InCall({ call, partner, session, endButton }) {
   // A phone has room for the picture or for the chat and its keyboard. The sound goes on.
   const showsStage = isDesktop || !chatOpen;
 
+  const Column = showsStage ? ScrollingColumn : FixedColumn;
+
   const controls = (
     <CallControls
       {...{ call, partner, session, endButton, chatOpen }}
@@ -39,7 +42,7 @@ export function InCall({ call, partner, session, endButton }) {
       footer={controls}
     >
       <Row grow gap="lg" align="stretch" style={styles.body}>
-        <Stack grow gap="sm">
+        <Column>
           {call.meter && <MeterReadout meter={call.meter} />}
           {!chatOpen && <KeyChangeNotice partner={partner} />}
           <MediaProblemBanner problem={problem} />
@@ -59,12 +62,19 @@ export function InCall({ call, partner, session, endButton }) {
           {isActive && showsStage && <CallStage partner={partner} session={session} />}
           {isActive && <Captions partner={partner} session={session} />}
           {!showsStage && <Chat partner={partner} style={styles.fill} />}
-        </Stack>
+        </Column>
         {isDesktop && chatOpen && <Chat partner={partner} style={styles.side} />}
       </Row>
     </Screen>
   );
 }
+
+const FixedColumn = (props) => <Stack grow gap="sm" {...props} />;
+
+/** Banners and captions can outgrow a small phone. */
+const ScrollingColumn = (props) => (
+  <ScrollView tabIndex={0} contentContainerStyle={useStyles().column} {...props} />
+);
 
 function Chat({ partner, style }) {
   return (
@@ -77,6 +87,7 @@ function Chat({ partner, style }) {
 const useStyles = makeStyles((colors) => ({
   body: { paddingHorizontal: space.lg, paddingBottom: space.md },
   chat: { overflow: 'hidden', borderWidth: 1, borderRadius: radius.lg, borderColor: colors.border },
+  column: { flexGrow: 1, gap: space.sm },
   fill: { flex: 1 },
   side: { width: 380 },
 }));

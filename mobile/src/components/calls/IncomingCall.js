@@ -21,7 +21,8 @@ export function IncomingCall({ call, accept }) {
   return (
     <Modal aria-label={title} onRequestClose={() => {}}>
       <SafeAreaView style={styles.page}>
-        <ScrollView contentContainerStyle={styles.content}>
+        {/* It takes the focus, so that a key meant for the screen behind does not decline. */}
+        <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
           <CallerCard
             person={call.caller}
             status={title}

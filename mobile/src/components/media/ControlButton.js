@@ -24,6 +24,6 @@ export function ControlButton({ label, active, tone, large, turned, ...props }) 
 }
 
 const styles = StyleSheet.create({
-  slot: { flexBasis: 58, flexGrow: 1, maxWidth: 88, paddingBottom: space.xs },
+  slot: { flexBasis: 54, flexGrow: 1, maxWidth: 88, paddingBottom: space.xs },
   turned: { transform: [{ rotate: '135deg' }] },
 });
