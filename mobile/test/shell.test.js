@@ -87,7 +87,7 @@ describe('signing in', () => {
     await screen.findByText("You're offline");
     await setOffline(false);
     await press('Retry');
-    expect(await screen.findByText(/six digits to maya@example.com/)).toBeOnTheScreen();
+    expect(await screen.findByText('We sent six digits to Maya@Example.com.')).toBeOnTheScreen();
   });
 });
 

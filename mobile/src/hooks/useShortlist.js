@@ -18,10 +18,8 @@ export const useShortlist = (options) =>
     ...options,
   });
 
-/** Reads the shortlist that its screen has loaded; a card never fetches it. */
 export const useIsShortlisted = (id) =>
   useShortlist({
-    refetchOnMount: false,
     select: ({ items }) => items.some((item) => item.id === id),
   }).data ?? false;
 

@@ -1,11 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { persistQueryClient } from '@tanstack/query-persist-client-core';
 import { QueryClient } from '@tanstack/react-query';
 import Constants from 'expo-constants';
+import throttle from 'lodash/throttle';
 
 const KEPT_MS = 7 * 24 * 60 * 60 * 1000;
 const STARTED_AT = Date.now();
+const STORAGE_KEY = 'queries';
+const STORE_EVERY_MS = 1000;
 const STORED_PER_KIND = 20;
 const STORED_PAGES = 2;
 
@@ -18,7 +19,6 @@ export const queryClient = new QueryClient({
       retry: (failures, error) => error.status >= 500 && failures < 1,
     },
     mutations: { networkMode: 'always' },
-    hydrate: { queries: { gcTime: KEPT_MS } },
   },
 });
 
@@ -31,18 +31,16 @@ export const KEPT_ON_DEVICE = { meta: { persist: true }, gcTime: KEPT_MS };
 /** Whether a query's data came from the device and has not been fetched again since. */
 export const isFromEarlierRun = ({ dataUpdatedAt }) => dataUpdatedAt < STARTED_AT;
 
+const isKept = ({ meta, state }) => Boolean(meta?.persist) && state.data !== undefined;
+
 function newestOfEachKind(queries) {
   const counts = new Map();
-  return [...queries]
+  return queries
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
     .filter(({ queryKey: [kind] }) => {
       counts.set(kind, (counts.get(kind) ?? 0) + 1);
       return counts.get(kind) <= STORED_PER_KIND;
-    })
-    .map((query) => ({
-      ...query,
-      state: { ...query.state, status: 'success', error: null, fetchStatus: 'idle' },
-    }));
+    });
 }
 
 const firstPages = (data) =>
@@ -53,34 +51,42 @@ const firstPages = (data) =>
       }
     : data;
 
-const persister = createAsyncStoragePersister({
-  storage: AsyncStorage,
-  key: 'queries',
-  serialize: ({ clientState, ...stamp }) =>
-    JSON.stringify({
-      ...stamp,
-      clientState: { mutations: [], queries: newestOfEachKind(clientState.queries) },
-    }),
+function storeQueries() {
+  const kept = newestOfEachKind(queryClient.getQueryCache().getAll().filter(isKept));
+  const queries = kept.map(({ queryKey, state }) => ({
+    queryKey,
+    data: firstPages(state.data),
+    updatedAt: state.dataUpdatedAt,
+  }));
+  const stored = JSON.stringify({ version: Constants.expoConfig.version, queries });
+  // A full disk costs only the offline copy.
+  AsyncStorage.setItem(STORAGE_KEY, stored).catch(() => {});
+}
+
+const storeSoon = throttle(storeQueries, STORE_EVERY_MS, { leading: false });
+
+queryClient.getQueryCache().subscribe(({ type, action, query }) => {
+  if (isKept(query) && (type === 'removed' || action?.type === 'success')) storeSoon();
 });
 
-/** Loads the kept queries, and stores them again whenever they change. */
+/** Loads the kept queries. Those of another version of the app, or that cannot be read, are left. */
 export async function restoreQueries() {
-  const [, restored] = persistQueryClient({
-    queryClient,
-    persister,
-    maxAge: KEPT_MS,
-    buster: Constants.expoConfig.version,
-    dehydrateOptions: {
-      shouldDehydrateQuery: ({ meta, state }) =>
-        Boolean(meta?.persist) && state.data !== undefined && state.status !== 'pending',
-      serializeData: firstPages,
-    },
-  });
-  // The library discards a cache that it cannot read; the app then starts without one.
-  await restored.catch(() => {});
+  const stored = await AsyncStorage.getItem(STORAGE_KEY)
+    .then(JSON.parse)
+    .catch(() => null);
+  if (stored?.version !== Constants.expoConfig.version) return;
+  for (const { queryKey, data, updatedAt } of stored.queries) {
+    if (Date.now() - updatedAt > KEPT_MS) continue;
+    const options = queryClient.defaultQueryOptions({ ...KEPT_ON_DEVICE, queryKey });
+    queryClient
+      .getQueryCache()
+      .build(queryClient, options)
+      .setData(data, { updatedAt, manual: true });
+  }
 }
 
 export async function clearQueries() {
   queryClient.clear();
-  await persister.removeClient();
+  storeSoon.cancel();
+  await AsyncStorage.removeItem(STORAGE_KEY);
 }

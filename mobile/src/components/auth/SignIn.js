@@ -18,6 +18,7 @@ export function SignIn() {
   const [mailedTo, setMailedTo] = useState(null);
   const form = useForm({
     initialValues: { email: '' },
+    toBody: ({ email }) => ({ email: email.trim() }),
     onSubmit: requestCode,
     onSuccess: (_, { email }) => setMailedTo(email),
   });
@@ -26,7 +27,7 @@ export function SignIn() {
   return (
     <WelcomeFrame
       title="Sign in"
-      heading="Ask an expert. Pay by the minute."
+      heading={'Ask an expert.\nPay by the minute.'}
       lead="Sign in, or create an account, with a code that we e-mail you."
     >
       <Stack>

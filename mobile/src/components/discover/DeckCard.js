@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { ContactButton, openProfile, Skills } from '@/components/expert/ExpertCard';
 import {
   industriesOf,
@@ -13,17 +13,18 @@ import { Button, Card, Divider, Row, Stack } from '@/components/ui';
 import { useLiveExpert } from '@/hooks/useExpert';
 import { makeStyles, radius, shadow, space } from '@/theme';
 
+const SHORT_SCREEN = 800;
+
 /** One expert, large. Its face is not a button, so that a drag never opens the profile. */
 export function DeckCard({ expert: listed }) {
   const styles = useStyles();
   const expert = useLiveExpert(listed);
+  const { height } = useWindowDimensions();
   const words = expert.match?.words;
   return (
     <Card gap="none" style={styles.card}>
       <View style={styles.banner}>
-        <View style={styles.ring}>
-          <Portrait expert={expert} size={96} />
-        </View>
+        <Portrait expert={expert} size={height < SHORT_SCREEN ? 72 : 148} style={styles.portrait} />
       </View>
       <Stack gap={10} padding="lg">
         <Row>
@@ -73,5 +74,5 @@ const useStyles = makeStyles((colors) => ({
     borderTopRightRadius: radius.xl - 1,
     backgroundColor: colors.primaryTint,
   },
-  ring: { padding: space.xs, borderRadius: radius.pill, backgroundColor: colors.card },
+  portrait: { backgroundColor: colors.card },
 }));

@@ -61,7 +61,7 @@ function Funds() {
 }
 
 const useStyles = makeStyles((colors) => ({
-  header: { paddingHorizontal: space.lg, paddingTop: 10, paddingBottom: space.md },
+  header: { paddingHorizontal: space.lg, paddingVertical: space.md },
   funds: {
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',

@@ -31,7 +31,7 @@ export function NoMatches({ filters, drop, onChange }) {
       message={
         advice
           ? `Drop ${advice.label} to see ${plural(drop.total, 'expert')}.`
-          : 'No single filter is the cause.'
+          : 'Dropping one filter is not enough here.'
       }
       action={advice && { title: `Drop ${advice.label}`, onPress: () => onChange(advice.without) }}
     >

@@ -7,7 +7,7 @@ import { useMe } from '@/stores/session';
 import { space } from '@/theme';
 import { ChipStrip } from './ChipStrip';
 
-/** The industries as options with counts. The member's own come first, and the order never moves. */
+/** The industries as options with counts. The member's own come first. */
 export function useIndustryOptions(facets) {
   const { industries } = useMe();
   return [...new Set([...industries, ...INDUSTRIES])].map((value) => ({
@@ -18,7 +18,9 @@ export function useIndustryOptions(facets) {
 }
 
 export function QuickFilters({ filters, facets, onChange }) {
-  const options = useIndustryOptions(facets);
+  // Empty industries go to the end. Choosing one changes no count, so no chip moves under a tap.
+  const isEmpty = ({ value }) => Boolean(facets) && !facets.industries[value];
+  const options = [...useIndustryOptions(facets)].sort((a, b) => isEmpty(a) - isEmpty(b));
   const isNow = filters.availability === 'now';
   return (
     <ChipStrip label="Quick filters" style={styles.strip}>

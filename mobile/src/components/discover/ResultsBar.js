@@ -44,7 +44,7 @@ export function ResultsBar({ total, note, sort, onSort, view, onView }) {
   return (
     <Row>
       <Stack gap="none" grow>
-        <Row gap={6} wrap style={styles.line}>
+        <Row gap={6} wrap rowGap="none">
           <Text role="status" variant="strong">
             {total === undefined ? 'Experts' : plural(total, 'expert')}
           </Text>
@@ -79,7 +79,6 @@ export function ResultsBar({ total, note, sort, onSort, view, onView }) {
 }
 
 const styles = StyleSheet.create({
-  line: { rowGap: 0 },
   // The target reaches down over the note, which keeps the two lines close.
   sort: {
     minHeight: TOUCH_TARGET,

@@ -82,10 +82,17 @@ function NotifyButton({ expert, ...props }) {
   );
 }
 
+/** Where a match was found, unless that is only skills which the card shows anyway. */
+function snippetOf({ match, skills }) {
+  const parts = match?.snippet?.split(' · ') ?? [];
+  return parts.some((part) => !skills.includes(part)) ? match.snippet : null;
+}
+
 function CardLayout({ expert, onOpen, children }) {
   const styles = useStyles();
   const Body = onOpen ? Touchable : View;
   const words = expert.match?.words;
+  const snippet = snippetOf(expert);
   return (
     <Card testID="expert-card" gap="none" style={styles.card}>
       <Body onPress={onOpen} style={styles.body}>
@@ -106,9 +113,9 @@ function CardLayout({ expert, onOpen, children }) {
             {expert.headline}
           </Marked>
         )}
-        {Boolean(expert.match?.snippet) && (
+        {snippet && (
           <Marked words={words} variant="small" tone="secondary" numberOfLines={2}>
-            {expert.match.snippet}
+            {snippet}
           </Marked>
         )}
         <Skills expert={expert} />

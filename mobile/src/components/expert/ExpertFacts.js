@@ -23,11 +23,11 @@ export const answerRateOf = ({ answerRate }) =>
   typeof answerRate === 'number' ? `${Math.round(answerRate * 100)}%` : '–';
 
 /** The avatar, with the verified badge on its rim. */
-export function Portrait({ expert, size }) {
+export function Portrait({ expert, size, style }) {
   const styles = useStyles();
   return (
     <View>
-      <Avatar person={expert} size={size} />
+      <Avatar person={expert} size={size} style={style} />
       {expert.verified && (
         <View role="img" aria-label="Verified" style={styles.verified}>
           <Icon name="checkmark-circle" size={Math.max(18, size * 0.27)} color="success" />
@@ -107,7 +107,7 @@ export function TenMinutePrice({ rateCents }) {
   if (!rateCents) return null;
   const { chargeCents, grossCents } = quoteCall({ rateCents, wallet });
   return (
-    <Row gap={6} wrap style={styles.tight}>
+    <Row gap={6} wrap rowGap="none">
       <Text variant="small" tone="secondary">
         {TYPICAL_MINUTES} min:{' '}
         <Text variant="label">{chargeCents ? money(chargeCents) : 'Free'}</Text>
@@ -149,6 +149,5 @@ const useStyles = makeStyles((colors) => ({
   busy: { backgroundColor: colors.primary },
   offline: { borderWidth: 1.5, borderColor: colors.control },
   shrink: { flexShrink: 1 },
-  tight: { rowGap: 0 },
   struck: { textDecorationLine: 'line-through' },
 }));

@@ -24,7 +24,7 @@ export function PriceBar({ expert }) {
   return (
     <>
       {obstacle && <Notice {...obstacle} />}
-      <Row wrap justify="between" style={styles.tight}>
+      <Row wrap justify="between" rowGap="none">
         <Text variant="title" tone="accent">
           {money(expert.rateCents)}
           <Text tone="muted" style={styles.unit}>
@@ -67,7 +67,6 @@ export function OwnProfileBar() {
 }
 
 const styles = StyleSheet.create({
-  tight: { rowGap: 0 },
   unit: { letterSpacing: 0, fontWeight: '400' },
   call: { flex: 1.6 },
 });

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { StyleSheet } from 'react-native';
 import { languagesOf } from '@/components/expert/ExpertFacts';
 import { Card, Chip, DetailRow, Divider, Row, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
@@ -22,7 +21,7 @@ export function ProfileAbout({ profile }) {
       </Card>
       {profile.skills.length > 0 && (
         <Card title="Skills" gap="sm">
-          <Row wrap style={styles.skills}>
+          <Row wrap rowGap="none">
             {profile.skills.map((q) => (
               <Chip
                 key={q}
@@ -37,5 +36,3 @@ export function ProfileAbout({ profile }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ skills: { rowGap: 0 } });

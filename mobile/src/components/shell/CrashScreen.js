@@ -4,6 +4,7 @@ import { Button, EmptyState, goBack } from '@/components/ui';
 import { OFFLINE_MESSAGE } from '@/services/api';
 import { useIsOnline } from '@/services/network';
 import { makeStyles } from '@/theme';
+import { ScreenSlot } from './ScreenSlot';
 
 /** Shown in place of a screen that threw, or whose code a browser could not fetch. */
 export function CrashScreen({ retry }) {
@@ -40,7 +41,11 @@ class ScreenBoundary extends Component {
 }
 
 /** A navigator's `screenLayout`: one screen's crash leaves the others, and a running call, alone. */
-export const guardScreen = ({ children }) => <ScreenBoundary>{children}</ScreenBoundary>;
+export const guardScreen = ({ children }) => (
+  <ScreenSlot>
+    <ScreenBoundary>{children}</ScreenBoundary>
+  </ScreenSlot>
+);
 
 const useStyles = makeStyles((colors) => ({
   screen: { flex: 1, justifyContent: 'center', backgroundColor: colors.page },

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { makeStyles, radius, space, TOUCH_TARGET } from '@/theme';
+import { makeStyles, radius, TOUCH_TARGET } from '@/theme';
 import { Labelled } from './Field';
 import { Icon } from './Icon';
 import { Row } from './Stack';
@@ -45,7 +45,7 @@ export function ChipGroup({ label, hideLabel, options, value, onChange, multiple
   const styles = useStyles();
   return (
     <Labelled label={!hideLabel && label} hint={hint} error={error}>
-      <Row wrap role={multiple ? 'group' : 'radiogroup'} aria-label={label} style={styles.group}>
+      <Row wrap role={multiple ? 'group' : 'radiogroup'} aria-label={label} rowGap="none">
         {options.map((option) => (
           <Chip
             key={String(option.value)}
@@ -84,5 +84,4 @@ const useStyles = makeStyles((colors) => ({
   },
   active: { borderColor: colors.accent, backgroundColor: colors.accentTint },
   title: { flexShrink: 1 },
-  group: { rowGap: 0, columnGap: space.sm },
 }));

@@ -5,9 +5,19 @@ const FLEX_NAMES = { start: 'flex-start', end: 'flex-end', between: 'space-betwe
 const flexName = (name) => FLEX_NAMES[name] ?? name;
 
 /** A column. `gap` and `padding` name a space; `align` and `justify`: start, center, end, between. */
-export function Stack({ gap = 'md', padding, align, justify, grow, style, ...props }) {
+export function Stack({
+  gap = 'md',
+  rowGap = gap,
+  padding,
+  align,
+  justify,
+  grow,
+  style,
+  ...props
+}) {
   const layout = {
-    gap: space[gap] ?? gap,
+    columnGap: space[gap] ?? gap,
+    rowGap: space[rowGap] ?? rowGap,
     padding: space[padding],
     alignItems: flexName(align),
     justifyContent: flexName(justify),
