@@ -1,9 +1,8 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { Card, DetailRow, ListRow, PagedList, Sheet, Text } from '@/components/ui';
+import { DetailRow, PagedList, Sheet, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { plural } from '@/services/format';
-import { space } from '@/theme';
+import { MoneyRow } from './MoneyRow';
 import { ReceiptLines } from './ReceiptLines';
 import { transactionWords } from './transactionWords';
 
@@ -29,18 +28,13 @@ function TransactionRow({ row, onOpen }) {
   const freeMinutes = row.type === 'charge' && receipt.freeMinutesUsed;
   const notes = [format.when(row.createdAt), freeMinutes && plural(freeMinutes, 'free minute')];
   return (
-    <Card style={styles.row}>
-      <ListRow
-        {...transactionWords(row)}
-        subtitle={notes.filter(Boolean).join(' · ')}
-        trailing={
-          <Text variant="strong" tone={amountCents > 0 ? 'success' : 'plain'}>
-            {sign + format.money(Math.abs(amountCents))}
-          </Text>
-        }
-        onPress={receipt ? () => onOpen(row) : undefined}
-      />
-    </Card>
+    <MoneyRow
+      {...transactionWords(row)}
+      subtitle={notes.filter(Boolean).join(' · ')}
+      amount={sign + format.money(Math.abs(amountCents))}
+      amountTone={amountCents > 0 ? 'success' : 'plain'}
+      onPress={receipt ? () => onOpen(row) : undefined}
+    />
   );
 }
 
@@ -59,7 +53,3 @@ function ReceiptSheet({ row, onClose }) {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { paddingVertical: space.xs, paddingHorizontal: space.md },
-});

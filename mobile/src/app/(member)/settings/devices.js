@@ -1,0 +1,45 @@
+import { useMutation } from '@tanstack/react-query';
+import { Badge, Button, Card, ErrorNotice, ListRow, PagedList, Screen } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { DEVICES_PATH, signOutDevice } from '@/services/account';
+import { useMe } from '@/stores/session';
+
+export default function Devices() {
+  const { deviceId } = useMe();
+  const { date, when } = useFormat();
+  const devices = usePagedQuery({ path: DEVICES_PATH });
+  const signOut = useMutation({ mutationFn: signOutDevice });
+
+  const trailingFor = ({ id, name }) =>
+    id === deviceId ? (
+      <Badge tone="success" title="This device" />
+    ) : (
+      <Button
+        small
+        variant="secondary"
+        title="Sign out"
+        label={`Sign out ${name}`}
+        busy={signOut.isPending && signOut.variables === id}
+        onPress={() => signOut.mutate(id)}
+      />
+    );
+
+  return (
+    <Screen title="Signed-in devices" scroll={false}>
+      <PagedList
+        query={devices}
+        header={signOut.error && <ErrorNotice error={signOut.error} />}
+        renderItem={(device) => (
+          <Card>
+            <ListRow
+              title={device.name}
+              subtitle={`Signed in: ${date(device.createdAt)}\nActive: ${when(device.lastActiveAt)}`}
+              trailing={trailingFor(device)}
+            />
+          </Card>
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import { router } from 'expo-router';
+import { openBrowserAsync } from 'expo-web-browser';
+import { DataCard } from '@/components/account/DataCard';
+import { ProfileCard } from '@/components/account/ProfileCard';
+import { Card, ListRow, Screen } from '@/components/ui';
+import { API_URL } from '@/services/api';
+import { useMe } from '@/stores/session';
+
+const LEGAL_PAGES = { terms: 'Terms of use', privacy: 'Privacy notice' };
+
+export default function Settings() {
+  const { twoFactor } = useMe();
+  return (
+    <Screen title="Settings">
+      <ProfileCard />
+      <Card title="Security" gap="xs">
+        <ListRow
+          icon="shield-checkmark-outline"
+          title="Two-factor sign-in"
+          value={twoFactor ? 'On' : 'Off'}
+          onPress={() => router.push('/settings/two-factor')}
+        />
+        <ListRow
+          icon="phone-portrait-outline"
+          title="Signed-in devices"
+          onPress={() => router.push('/settings/devices')}
+        />
+        <ListRow
+          icon="ban-outline"
+          title="Blocked members"
+          onPress={() => router.push('/settings/blocked')}
+        />
+      </Card>
+      <DataCard />
+      <Card title="Legal" gap="xs">
+        {Object.entries(LEGAL_PAGES).map(([page, title]) => (
+          <ListRow
+            key={page}
+            role="link"
+            icon="document-text-outline"
+            title={title}
+            onPress={() => openBrowserAsync(`${API_URL}/legal/${page}`)}
+          />
+        ))}
+      </Card>
+    </Screen>
+  );
+}

@@ -1,0 +1,72 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { meApi } from '#common/api/me.js';
+import { INDUSTRY_LABELS } from '#common/industries.js';
+import { LANGUAGE_LABELS } from '#common/languages.js';
+import { TimeZonePicker } from '@/components/auth/TimeZonePicker';
+import {
+  Button,
+  Card,
+  ChipGroup,
+  ErrorNotice,
+  Field,
+  ListRow,
+  optionsFrom,
+  Picker,
+  Sheet,
+  toast,
+} from '@/components/ui';
+import { useForm } from '@/hooks/useForm';
+import { updateMe } from '@/services/session';
+import { useMe } from '@/stores/session';
+
+export function ProfileCard() {
+  const me = useMe();
+  const [editing, setEditing] = useState(false);
+  const save = useMutation({ mutationFn: updateMe, onSuccess: () => toast('Saved') });
+  return (
+    <Card title="You">
+      <ListRow
+        icon="person-outline"
+        title="Name and interests"
+        subtitle={me.displayName}
+        onPress={() => setEditing(true)}
+      />
+      <TimeZonePicker value={me.timezone} onChange={(timezone) => save.mutate({ timezone })} />
+      <Picker
+        label="Caption language"
+        hint="Captions in calls are shown in this language, where your device can translate."
+        options={optionsFrom(LANGUAGE_LABELS)}
+        value={me.captionLanguage}
+        onChange={(captionLanguage) => save.mutate({ captionLanguage })}
+      />
+      <ErrorNotice error={save.error} onRetry={() => save.mutate(save.variables)} />
+      {editing && <NameSheet me={me} onClose={() => setEditing(false)} />}
+    </Card>
+  );
+}
+
+function NameSheet({ me, onClose }) {
+  const form = useForm({
+    schema: meApi.updateMe.body,
+    initialValues: { displayName: me.displayName, industries: me.industries },
+    onSubmit: updateMe,
+    onSuccess: onClose,
+  });
+  return (
+    <Sheet
+      title="Name and interests"
+      onClose={onClose}
+      footer={<Button title="Save" busy={form.busy} onPress={form.submit} />}
+    >
+      <Field label="Name" autoComplete="name" {...form.field('displayName')} />
+      <ChipGroup
+        multiple
+        label="Interests"
+        options={optionsFrom(INDUSTRY_LABELS)}
+        {...form.choice('industries')}
+      />
+      <ErrorNotice error={form.error} />
+    </Sheet>
+  );
+}

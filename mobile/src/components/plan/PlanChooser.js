@@ -1,0 +1,108 @@
+import { useState } from 'react';
+import { isUpgrade, PLANS } from '#common/plans.js';
+import {
+  Badge,
+  Button,
+  Card,
+  ConfirmDialog,
+  ErrorNotice,
+  Notice,
+  Row,
+  Stack,
+  Text,
+  toast,
+} from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import { useChoosePlan, useRestorePlan } from '@/hooks/usePlan';
+
+function actionFor(current, tier) {
+  if (isUpgrade(current.tier, tier)) return current.onSale ? 'Upgrade' : null;
+  if (tier === current.nextTier) return null;
+  return tier === current.tier ? 'Keep' : 'Downgrade';
+}
+
+export function PlanChooser({ current, plans }) {
+  const format = useFormat();
+  const [chosen, setChosen] = useState(null);
+  const restore = useRestorePlan({
+    onSuccess: (plan) =>
+      toast(plan ? `You are on ${PLANS[plan.tier].label}.` : 'There is no purchase to restore.'),
+  });
+  const renewal = current.renewsAt && format.date(current.renewsAt);
+
+  return (
+    <>
+      <Text tone="secondary">Your plan sets how many people can attend a room that you host.</Text>
+      {current.nextTier !== current.tier && (
+        <Notice message={`Your plan changes to ${PLANS[current.nextTier].label} on ${renewal}.`} />
+      )}
+      {!current.onSale && <Notice message="Paid plans are not on sale on this server." />}
+      {plans.map((plan) => {
+        const action = actionFor(current, plan.tier);
+        const isCurrent = plan.tier === current.tier;
+        return (
+          <Card key={plan.tier} testID={`plan-${plan.tier}`}>
+            <Row gap="md">
+              <Stack gap={2} grow>
+                <Row wrap>
+                  <Text variant="subheading" level={2}>
+                    {plan.label}
+                  </Text>
+                  {isCurrent && <Badge tone="success" icon="checkmark" title="Your plan" />}
+                </Row>
+                <Text tone="secondary">Up to {plan.attendeeLimit} attendees</Text>
+                <Text variant="strong" tone="accent">
+                  {plan.priceCents ? `${format.money(plan.priceCents)} a month` : 'No charge'}
+                </Text>
+                {isCurrent && renewal && !action && (
+                  <Text variant="small" tone="muted">
+                    Renews on {renewal}
+                  </Text>
+                )}
+              </Stack>
+              {action && (
+                <Button
+                  small
+                  variant="secondary"
+                  title={action}
+                  label={`${action}${isCurrent ? '' : ' to'} ${plan.label}`}
+                  onPress={() => setChosen({ ...plan, action })}
+                />
+              )}
+            </Row>
+          </Card>
+        );
+      })}
+      <ErrorNotice error={restore.error} />
+      {current.onSale && (
+        <Button
+          variant="quiet"
+          title="Restore purchase"
+          busy={restore.isPending}
+          onPress={restore.mutate}
+        />
+      )}
+      {chosen && <ConfirmChange plan={chosen} renewal={renewal} onClose={() => setChosen(null)} />}
+    </>
+  );
+}
+
+function ConfirmChange({ plan, renewal, onClose }) {
+  const { money } = useFormat();
+  const choose = useChoosePlan({ onSuccess: onClose });
+  const messages = {
+    Upgrade: `It applies now and costs ${money(plan.priceCents)} a month. A room that is already live keeps its limit.`,
+    Downgrade: `You keep your present plan until ${renewal}. After that your rooms seat ${plan.attendeeLimit}.`,
+    Keep: `It renews on ${renewal} for ${money(plan.priceCents)}.`,
+  };
+  return (
+    <ConfirmDialog
+      title={plan.action === 'Keep' ? `Keep ${plan.label}?` : `${plan.action} to ${plan.label}?`}
+      message={messages[plan.action]}
+      busy={choose.isPending}
+      error={choose.error}
+      onConfirm={() => choose.mutate(plan.tier)}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,154 @@
+import { priceSession } from '#common/price.js';
+import Earnings from '@/app/(member)/earnings';
+import Plan from '@/app/(member)/plan';
+import DeleteAccount from '@/app/(member)/settings/delete';
+import TwoFactor from '@/app/(member)/settings/two-factor';
+import Wallet from '@/app/(member)/wallet';
+import RechargeNotices from '@/background/RechargeNotices';
+import { MemberSafetyMenu } from '@/components/account/MemberSafetyMenu';
+import { useSessionStore } from '@/stores/session';
+import { AUTHENTICATOR_CODE } from './fakes/account';
+import { ledgerRow } from './fakes/wallet';
+import {
+  newId,
+  press,
+  refusal,
+  renderScreen,
+  screen,
+  server,
+  setOffline,
+  socket,
+  type,
+  waitFor,
+} from './support';
+
+const elena = { id: newId(), displayName: 'Elena', photoUrl: null };
+const terms = { kind: 'call', rateCents: 200, seconds: 190, earlierSeconds: 0 };
+const receipt = { ...terms, ...priceSession({ ...terms, freeMinutes: 1 }) };
+
+describe('Wallet', () => {
+  test('a top-up keeps its key until it has an answer, and then shows in the list', async () => {
+    const { topUp } = server.handlers;
+    const answers = [
+      refusal(402, 'declined', 'Declined.'),
+      refusal(503, 'payment_pending', 'Wait.'),
+    ];
+    server.on('topUp', (request) =>
+      answers.length ? Promise.reject(answers.shift()) : topUp(request),
+    );
+    await renderScreen(<Wallet />);
+    await press('Top up');
+    await type('Amount', '1,000');
+    await press('Add');
+    await screen.findByText('Enter an amount of 1.00–1000.00.');
+    await type('Amount', ' 14,99 ');
+    for (const shown of ['Declined.', 'Wait.', '+$14.99']) {
+      await press('Add $14.99');
+      await screen.findByText(shown);
+    }
+    const keys = server.requestsTo('topUp').map(({ headers }) => headers['idempotency-key']);
+    expect([keys[0] === keys[1], keys[1] === keys[2]]).toEqual([false, true]);
+    expect(screen.getByTestId('balance')).toHaveTextContent('$14.99');
+  });
+
+  test('a charge opens its arithmetic, and a failed recharge is told', async () => {
+    const charge = { type: 'charge', amountCents: -400, counterpart: elena, receipt };
+    server.data.transactions.push(ledgerRow(charge));
+    await renderScreen(
+      <>
+        <Wallet />
+        <RechargeNotices />
+      </>,
+    );
+    await press(/Call with Elena/);
+    for (const line of ['3 min 10 s', '3 billed minutes × $2.00', '−$2.00', '$4.00']) {
+      await screen.findByText(line);
+    }
+
+    Object.assign(server.data.autoRecharge, { enabled: true, state: 'failed' });
+    await socket.emit('wallet.recharged', { payload: { succeeded: false, amountCents: 2500 } });
+    await screen.findByText('Auto-recharge was declined. Top up to keep going.');
+    await screen.findByText(/The last recharge was declined/);
+  });
+});
+
+test('Earnings recovers from being offline, and says what is held', async () => {
+  const [startAt, nextPayoutAt] = ['2027-03-01T00:00:00.000Z', '2027-03-08T00:00:00.000Z'];
+  const amounts = { availableCents: 2400, pendingCents: 30_000, heldCents: 30_000 };
+  const rating = { avgRating: 4.5, reviewCount: 2, callsRung: 8, acceptanceRate: 0.75 };
+  const rules = { platformFundedCapCents: 50_000, nextPayoutAt, payoutObstacle: null };
+  server.on('getEarnings', () => ({ ...amounts, ...rules }));
+  server.on('getInsights', () => ({ weeks: [{ startAt, minutes: 12 }], ...rating }));
+  server.on('listPayouts', () => ({ items: [], nextCursor: null }));
+  server.offline = true;
+  await renderScreen(<Earnings />);
+  await screen.findByText("You're offline");
+  server.offline = false;
+  await press('Retry');
+  for (const text of [
+    '$1.00 short of a payout',
+    /^\$300.00 stays pending/,
+    '75%',
+    'No payouts yet',
+  ]) {
+    await screen.findByText(text);
+  }
+  screen.getByLabelText('Week of Mar 1: 12 minutes');
+});
+
+test('Plan hands the receipt to the server, and shows a waiting downgrade', async () => {
+  await renderScreen(<Plan />);
+  for (const name of ['Upgrade to Pro', 'Confirm', 'Downgrade to Free', 'Confirm'])
+    await press(name);
+  await screen.findByText('Your plan changes to Free on Feb 1, 2099.');
+  expect(server.requestsTo('changePlan').map(({ body }) => body)).toEqual([
+    { tier: 'pro', receipt: 'test_plan_pro' },
+    { tier: 'free' },
+  ]);
+});
+
+test('two-factor is switched on with a code, shows recovery codes once, and goes off', async () => {
+  await renderScreen(<TwoFactor />);
+  await press('Set up');
+  await type('Two-factor code', '000000');
+  await press('Switch on');
+  await screen.findByText('That two-factor code is not right.');
+  await type('Two-factor code', AUTHENTICATOR_CODE);
+  await press('Switch on');
+  await screen.findByText(/BBBB-2222/);
+  await press('I have saved them');
+  await press('Switch off');
+  await type('Two-factor code', AUTHENTICATOR_CODE);
+  await press('Confirm');
+  await screen.findByText('Two-factor is off');
+});
+
+test('deletion needs a connection, then signs the device out', async () => {
+  await renderScreen(<DeleteAccount />);
+  await type('Your e-mail address', 'maya@example.com');
+  await setOffline();
+  await press('Delete my account');
+  await waitFor(() => expect(screen.getAllByText("You're offline")).toHaveLength(2));
+  expect(useSessionStore.getState().status).toBe('signedIn');
+  await setOffline(false);
+  await press('Delete my account');
+  await waitFor(() => expect(useSessionStore.getState().status).toBe('signedOut'));
+});
+
+test('a member is blocked and reported from the menu', async () => {
+  await renderScreen(<MemberSafetyMenu member={elena} />);
+  await press('Block or report Elena');
+  await press(/Neither of you/);
+  await screen.findByText('Blocked Elena.');
+  await press('Block or report Elena');
+  await press(/Tell the people/);
+  await press('Send report');
+  await screen.findByText('Choose a reason.');
+  await press('Scam or fraud', 'radio');
+  await press('Send report');
+  await screen.findByText('Your report was sent.');
+  expect(server.requestsTo('reportMember')[0].body).toMatchObject({
+    memberId: elena.id,
+    reason: 'scam',
+  });
+});
