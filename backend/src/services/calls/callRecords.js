@@ -1,6 +1,7 @@
 import { Call } from '../../models/Call.js';
 import { notFound } from '../../platform/errors.js';
 import { findPage } from '../../platform/paging.js';
+import { inTransaction } from '../../platform/transaction.js';
 import { publish } from '../../realtime/events.js';
 import { peopleById } from '../members/people.js';
 import { findMeter, toMeterView } from '../metering/meter.js';
@@ -32,20 +33,22 @@ function toView(call, people, meter = null) {
   };
 }
 
-export async function describeCall(call, meter) {
-  if (call.state === 'active') meter ??= toMeterView(await findMeter(call._id));
+async function describeCall(call) {
+  const meter = call.state === 'active' ? toMeterView(await findMeter(call._id)) : null;
   return toView(call, await peopleById(sidesOf(call)), meter);
 }
 
-/** Stores a changed call and tells both sides, inside a transaction. Returns its view. */
+/** Runs `work`, which returns a call, in a transaction. The view is read once that has let go. */
+export const changeCall = async (work) => describeCall(await inTransaction(work));
+
+/** Stores a changed call and tells both sides, inside a transaction. */
 export async function storeAndAnnounce(call, type, meter) {
   call.revision += 1;
   await Call.replaceOne({ _id: call._id }, call, { upsert: true });
-  const view = await describeCall(call, meter);
   // A stored event holds no names, which would outlive a deleted account.
-  const payload = { ...view, caller: { id: call.callerId }, expert: { id: call.expertId } };
+  const payload = toView(call, new Map(sidesOf(call).map((id) => [id, { id }])), meter);
   await publish(sidesOf(call), { type, sessionId: call._id, payload });
-  return view;
+  return call;
 }
 
 export async function findLiveCall(userId) {

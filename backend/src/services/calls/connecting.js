@@ -3,11 +3,10 @@ import { CALL_EVENTS } from '#common/events/calls.js';
 import { Call } from '../../models/Call.js';
 import { clock } from '../../platform/clock.js';
 import { conflict, forbidden } from '../../platform/errors.js';
-import { inTransaction } from '../../platform/transaction.js';
 import { openMeter } from '../metering/meter.js';
 import { noteHeartbeat } from '../metering/seats.js';
 import { countRing } from './acceptanceRate.js';
-import { describeCall, requireOwnCall, storeAndAnnounce } from './callRecords.js';
+import { changeCall, requireOwnCall, storeAndAnnounce } from './callRecords.js';
 import { finishCall, giveUp, isOverdue } from './ending.js';
 
 async function requireRungCall(userId, id) {
@@ -18,9 +17,9 @@ async function requireRungCall(userId, id) {
 
 /** The first device to answer gets the call. The event stops the others ringing. */
 export function acceptCall({ userId, deviceId, id }) {
-  return inTransaction(async () => {
+  return changeCall(async () => {
     const call = await requireRungCall(userId, id);
-    if (call.expertDeviceId === deviceId) return describeCall(call);
+    if (call.expertDeviceId === deviceId) return call;
     if (call.expertDeviceId)
       throw conflict('answered_elsewhere', 'You answered on another device.');
     if (call.state !== 'ringing' || isOverdue(call)) {
@@ -36,23 +35,23 @@ export function acceptCall({ userId, deviceId, id }) {
 
 /** Leaves alone a call that another of the expert's devices has just answered. */
 export function declineCall({ userId, id }) {
-  return inTransaction(async () => {
+  return changeCall(async () => {
     const call = await requireRungCall(userId, id);
-    return call.state === 'ringing' ? finishCall(call, { reason: 'declined' }) : describeCall(call);
+    return call.state === 'ringing' ? finishCall(call, { reason: 'declined' }) : call;
   });
 }
 
 /** Billing starts when the second side reports that media is arriving. */
 export function reportMedia({ userId, id }) {
-  return inTransaction(async () => {
+  return changeCall(async () => {
     const call = await requireOwnCall(userId, id);
     if (call.state === 'ringing')
       throw conflict('not_accepted', 'That call has not been accepted.');
-    if (call.state !== 'connecting' || call.firstToHearId === userId) return describeCall(call);
+    if (call.state !== 'connecting' || call.firstToHearId === userId) return call;
     if (isOverdue(call)) return giveUp(call);
     if (!call.firstToHearId) {
       await Call.updateOne({ _id: id }, { firstToHearId: userId });
-      return describeCall(call);
+      return call;
     }
 
     const { kind, rateCents, callerId: payerId, expertId: payeeId } = call;

@@ -5,7 +5,7 @@ import { inTransaction } from '../../platform/transaction.js';
 import { settleMeter } from '../metering/meter.js';
 import { billableUntil, findSeat, releaseSeats } from '../metering/seats.js';
 import { countRing } from './acceptanceRate.js';
-import { describeCall, findCall, requireOwnCall, storeAndAnnounce } from './callRecords.js';
+import { changeCall, findCall, requireOwnCall, storeAndAnnounce } from './callRecords.js';
 
 export const isOverdue = (call) => call.givesUpAt <= clock.now();
 
@@ -24,9 +24,9 @@ export const giveUp = (call) =>
   finishCall(call, { reason: call.state === 'ringing' ? 'unanswered' : 'no_media' });
 
 export function hangUp({ userId, id, reason }) {
-  return inTransaction(async () => {
+  return changeCall(async () => {
     const call = await requireOwnCall(userId, id);
-    if (!isLive(call)) return describeCall(call);
+    if (!isLive(call)) return call;
     const beforeAnswer = userId === call.callerId ? 'cancelled' : 'declined';
     return finishCall(call, {
       reason: call.state === 'ringing' ? beforeAnswer : reason,

@@ -5,13 +5,12 @@ import { Connection } from '../../models/Connection.js';
 import { clock, MINUTE } from '../../platform/clock.js';
 import { newId } from '../../platform/defineModel.js';
 import { conflict, tooManyRequests } from '../../platform/errors.js';
-import { inTransaction } from '../../platform/transaction.js';
 import { requireListedEarner } from '../earners/listing.js';
 import { assertCanContact } from '../members/contact.js';
 import { assertCanAffordMinute, assertRateUnchanged } from '../metering/quotes.js';
 import { takeSeats } from '../metering/seats.js';
 import { findBookingInProgress } from '../scheduling/findBookingInProgress.js';
-import { storeAndAnnounce } from './callRecords.js';
+import { changeCall, storeAndAnnounce } from './callRecords.js';
 
 // Ringing is free and makes an expert Busy, so it is limited.
 const MAX_MISSED_CALLS = 5;
@@ -50,7 +49,7 @@ export async function ringExpert({ callerId, callerDeviceId, expertId, kind, see
   await assertCanAffordMinute({ payerId: callerId, kind, rateCents });
   await assertNotPestering(callerId, expertId);
 
-  return inTransaction(async () => {
+  return changeCall(async () => {
     const call = {
       _id: newId(),
       ...{ kind, rateCents, callerId, callerDeviceId, expertId },
