@@ -71,10 +71,16 @@ export async function requireListedEarner(expertId) {
   return profile;
 }
 
+async function findPayObstacle(userId) {
+  const profile = await ExpertProfile.findById(userId).lean();
+  const unverified = { code: 'unverified', message: 'Your profile is waiting to be verified.' };
+  return (await findObstacle(profile)) ?? (profile.verified ? null : unverified);
+}
+
+export const mayEarn = async (userId) => !(await findPayObstacle(userId));
+
 /** Refuses, with the reason, a member who may not be paid: for hosting a room or taking a job. */
 export async function assertMayEarn(userId) {
-  const profile = await ExpertProfile.findById(userId).lean();
-  const obstacle = await findObstacle(profile);
+  const obstacle = await findPayObstacle(userId);
   if (obstacle) throw forbidden(obstacle.code, obstacle.message);
-  if (!profile.verified) throw forbidden('unverified', 'Your profile is waiting to be verified.');
 }

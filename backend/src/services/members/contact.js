@@ -19,3 +19,9 @@ export async function assertCanContact(userId, otherId) {
   // Worded so that it does not tell someone that they were blocked.
   if (blocks.length > 0) throw forbidden('unreachable', 'This member cannot be reached.');
 }
+
+/** The members whom this one has blocked or is blocked by. Lists leave them out. */
+export async function listBlockedEitherWay(userId) {
+  const blocks = await Block.find({ $or: [{ blockerId: userId }, { blockedId: userId }] }).lean();
+  return blocks.map(({ blockerId, blockedId }) => (blockerId === userId ? blockedId : blockerId));
+}

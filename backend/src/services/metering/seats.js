@@ -45,6 +45,11 @@ export function noteDropped({ userId, socketId }) {
   return Seat.updateOne({ _id: userId, socketId }, { dropped: true });
 }
 
+const isDropped = (seat) => seat.dropped || seat.lastHeartbeatAt < clock.ago(DROPPED_AFTER_MS);
+
+/** Whether a seated account's socket has closed, or its heartbeat is overdue. */
+export const hasDropped = async (userId) => isDropped(await findSeat(userId));
+
 /**
  * When billing between these accounts stops: now, or the last heartbeat of a side that has dropped.
  * The request of `actorId` shows that its side is there, unless it comes after the cutoff.
@@ -52,9 +57,7 @@ export function noteDropped({ userId, socketId }) {
 export async function billableUntil({ sessionId, userIds, actorId }) {
   const now = clock.now();
   const seats = await Seat.find({ _id: { $in: userIds }, sessionId }).lean();
-  const hasDropped = ({ _id, lastHeartbeatAt, dropped }) =>
-    _id === actorId
-      ? now - lastHeartbeatAt >= SILENCE_CUTOFF_MS
-      : dropped || now - lastHeartbeatAt > DROPPED_AFTER_MS;
-  return new Date(Math.min(now, ...seats.filter(hasDropped).map((seat) => seat.lastHeartbeatAt)));
+  const isGone = (seat) =>
+    seat._id === actorId ? now - seat.lastHeartbeatAt >= SILENCE_CUTOFF_MS : isDropped(seat);
+  return new Date(Math.min(now, ...seats.filter(isGone).map((seat) => seat.lastHeartbeatAt)));
 }

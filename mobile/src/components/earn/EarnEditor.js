@@ -1,14 +1,6 @@
-import { useState } from 'react';
 import { ExpertCard } from '@/components/expert/ExpertCard';
-import {
-  Button,
-  ConfirmDialog,
-  ErrorNotice,
-  goBack,
-  Screen,
-  Section,
-  toast,
-} from '@/components/ui';
+import { Section, toast } from '@/components/ui';
+import { FormScreen } from '@/components/ui/FormScreen';
 import { useEarnerForm } from '@/hooks/useEarnerForm';
 import { AvailabilityCard } from './AvailabilityCard';
 import { PayoutCard } from './PayoutCard';
@@ -19,7 +11,6 @@ const savedMessage = ({ listed, obstacle }) =>
   listed ? 'Saved. Your profile is in Discover.' : `Saved. ${obstacle?.message ?? ''}`.trim();
 
 export function EarnEditor({ earner, rules }) {
-  const [leaving, setLeaving] = useState(false);
   const form = useEarnerForm({
     earner,
     bannedTerms: rules.bannedTerms,
@@ -28,16 +19,7 @@ export function EarnEditor({ earner, rules }) {
   const status = earner.available ? 'available' : 'offline';
 
   return (
-    <Screen
-      title="Earn"
-      onBack={() => (form.isDirty ? setLeaving(true) : goBack())}
-      footer={
-        <>
-          <ErrorNotice error={form.error} />
-          <Button title="Save" busy={form.busy} disabled={form.isBlocked} onPress={form.submit} />
-        </>
-      }
-    >
+    <FormScreen title="Earn" form={form} submitTitle="Save" blocked={form.isBlocked}>
       <AvailabilityCard earner={earner} />
       <PayoutCard earner={earner} countries={rules.countries} />
       <RateCard form={form} />
@@ -47,17 +29,6 @@ export function EarnEditor({ earner, rules }) {
           <ExpertCard preview expert={{ ...earner, ...form.draft, status, nextBookableAt: null }} />
         </Section>
       )}
-      {leaving && (
-        <ConfirmDialog
-          destructive
-          title="Leave without saving?"
-          message="Your changes to the rate and profile will be lost."
-          confirmTitle="Leave"
-          cancelTitle="Keep editing"
-          onConfirm={goBack}
-          onClose={() => setLeaving(false)}
-        />
-      )}
-    </Screen>
+    </FormScreen>
   );
 }

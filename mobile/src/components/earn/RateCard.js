@@ -1,6 +1,7 @@
 import { INDUSTRY_LABELS } from '#common/industries.js';
 import { EARNER_SHARE_PERCENT, priceSession } from '#common/price.js';
-import { Card, Field, Notice } from '@/components/ui';
+import { Card, Notice } from '@/components/ui';
+import { AmountField } from '@/components/wallet/AmountField';
 import { useIndustryRates } from '@/hooks/useEarner';
 import { useFormat } from '@/hooks/useFormat';
 
@@ -32,11 +33,9 @@ export function RateCard({ form }) {
   const example = rateCents ? `: ${format.money(earningCents)} for a ten-minute call` : '';
   return (
     <Card title="Your rate">
-      <Field
+      <AmountField
         label="Rate per minute"
-        prefix={format.currencySign}
         suffix="/min"
-        inputMode="decimal"
         hint={`You keep ${EARNER_SHARE_PERCENT}%${example}. A call's first minute is free.`}
         {...form.field('rateCents')}
       />

@@ -1,0 +1,111 @@
+import { JOB_EVENTS } from '#common/events/jobs.js';
+import { ExpertProfile } from '../../models/ExpertProfile.js';
+import { Application, Job } from '../../models/Job.js';
+import { conflict, notFound } from '../../platform/errors.js';
+import { findPage } from '../../platform/paging.js';
+import { inTransaction } from '../../platform/transaction.js';
+import { publish } from '../../realtime/events.js';
+import { assertMayEarn, mayEarn } from '../earners/listing.js';
+import { assertCanContact } from '../members/contact.js';
+import { peopleById } from '../members/people.js';
+import { assertAllowedWording } from '../members/wording.js';
+import { searchTermsFor } from './board.js';
+import { describeJob, requireJob } from './jobViews.js';
+import { endSessionsOf } from './workSessions.js';
+
+const MAX_OPEN_JOBS = 50;
+const MAX_APPLICATIONS = 500;
+
+function assertOpen({ state }) {
+  if (state !== 'open') throw conflict('job_not_open', `That job is ${state}.`);
+}
+
+export async function addJob(posterId, fields) {
+  await assertAllowedWording({ title: fields.title, scope: fields.scope });
+  const open = Job.countDocuments({ posterId, state: 'open' }).hint({ posterId: 1, _id: -1 });
+  if ((await open) >= MAX_OPEN_JOBS) {
+    throw conflict('too_many_jobs', `You have ${MAX_OPEN_JOBS} open jobs. Close one first.`);
+  }
+  const { _id } = await Job.create({ ...fields, posterId, terms: searchTermsFor(fields) });
+  return describeJob(posterId, _id);
+}
+
+export async function addApplication(applicantId, jobId, note) {
+  await assertAllowedWording({ note });
+  await inTransaction(async () => {
+    const job = await requireJob(jobId);
+    await assertCanContact(applicantId, job.posterId);
+    if (await Application.exists({ applicantId, jobId })) {
+      throw conflict('already_applied', 'You have already applied to this job.');
+    }
+    assertOpen(job);
+    await assertMayEarn(applicantId);
+    if (job.applicationCount >= MAX_APPLICATIONS) {
+      throw conflict('too_many_applications', 'That job has all the applications it can take.');
+    }
+    // Writing the job also keeps an application from slipping in while it is being filled.
+    await Job.updateOne({ _id: jobId }, { $inc: { applicationCount: 1 } });
+    await Application.create({ jobId, applicantId, note });
+    await publish(job.posterId, { type: JOB_EVENTS.applied, payload: { jobId } });
+  });
+  return describeJob(applicantId, jobId);
+}
+
+export async function listApplicationsTo(posterId, jobId, paging) {
+  await requireJob(jobId, { posterId });
+  const { items, nextCursor } = await findPage(Application, { jobId }, paging);
+  const ids = items.map(({ applicantId }) => applicantId);
+  const people = await peopleById(ids);
+  const listed = await ExpertProfile.find({ _id: { $in: ids }, listed: true }).distinct('_id');
+  const toView = ({ _id, applicantId, note, state, createdAt }) => ({
+    ...{ id: _id, note, state, createdAt },
+    applicant: people.get(applicantId),
+    applicantIsListed: listed.includes(applicantId),
+  });
+  return { items: items.map(toView), nextCursor };
+}
+
+async function answerPending(filter, state) {
+  const pending = { ...filter, state: 'pending' };
+  const applicantIds = await Application.find(pending).distinct('applicantId');
+  await Application.updateMany(pending, { state });
+  await publish(applicantIds, {
+    type: JOB_EVENTS.answered,
+    payload: { jobId: filter.jobId, state },
+  });
+}
+
+async function takeOffBoard(jobId, changes) {
+  await Job.updateOne({ _id: jobId }, { ...changes, terms: [] });
+  await answerPending({ jobId }, 'rejected');
+}
+
+/** Fills the job and rejects the other applicants, in one step. */
+export async function hireApplicant(posterId, applicationId) {
+  const jobId = await inTransaction(async () => {
+    const application = await Application.findById(applicationId).lean();
+    const job = application && (await Job.findOne({ _id: application.jobId, posterId }).lean());
+    if (!job) throw notFound('application');
+    if (application.state === 'accepted') return job._id;
+
+    const { applicantId } = application;
+    assertOpen(job);
+    await assertCanContact(posterId, applicantId);
+    if (!(await mayEarn(applicantId))) {
+      throw conflict('cannot_earn', 'That applicant cannot be paid at the moment.');
+    }
+    await answerPending({ jobId: job._id, applicantId }, 'accepted');
+    await takeOffBoard(job._id, { state: 'filled', workerId: applicantId });
+    return job._id;
+  });
+  return describeJob(posterId, jobId);
+}
+
+export async function closePostedJob(posterId, jobId) {
+  await inTransaction(async () => {
+    await requireJob(jobId, { posterId });
+    await takeOffBoard(jobId, { state: 'closed' });
+    await endSessionsOf(posterId, { jobId });
+  });
+  return describeJob(posterId, jobId);
+}

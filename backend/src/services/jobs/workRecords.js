@@ -1,0 +1,68 @@
+import { JOB_EVENTS } from '#common/events/jobs.js';
+import { LIVE_WORK_STATES } from '#common/work.js';
+import { WorkSession } from '../../models/WorkSession.js';
+import { notFound } from '../../platform/errors.js';
+import { findPage } from '../../platform/paging.js';
+import { publish } from '../../realtime/events.js';
+import { peopleById } from '../members/people.js';
+import { findMeter, toMeterView } from '../metering/meter.js';
+import { requireJob } from './jobViews.js';
+
+export const eitherSide = (userId) => ({ $or: [{ posterId: userId }, { workerId: userId }] });
+export const sidesOf = ({ posterId, workerId }) => [posterId, workerId];
+
+export const findLiveSessions = (userId, filter) =>
+  WorkSession.find({ ...eitherSide(userId), state: { $in: LIVE_WORK_STATES }, ...filter }).lean();
+
+export async function requireOwnSession(userId, id) {
+  const session = await WorkSession.findById(id).lean();
+  if (!session || !sidesOf(session).includes(userId)) throw notFound('work session');
+  return session;
+}
+
+function toView(session, people, meter = null) {
+  const { jobId, revision, state, rateCents, deviceIds, proposedBy, activity, createdAt } = session;
+  const { reason = null, pausedBy = null, receipt = null } = session;
+  return {
+    ...{ id: session._id, jobId, revision, state, reason, rateCents, deviceIds, createdAt },
+    ...{ proposedBy, pausedBy, activity, meter, receipt },
+    poster: people.get(session.posterId),
+    worker: people.get(session.workerId),
+  };
+}
+
+export async function describeSession(session) {
+  const isMetered = ['active', 'paused'].includes(session.state);
+  const meter = isMetered ? toMeterView(await findMeter(session._id)) : null;
+  return toView(session, await peopleById(sidesOf(session)), meter);
+}
+
+/** Changes and stores a session and tells both sides, inside a transaction. */
+export async function changeSession(session, changes) {
+  Object.assign(session, changes, { revision: session.revision + 1 });
+  await WorkSession.replaceOne({ _id: session._id }, session, { upsert: true });
+  const payload = { jobId: session.jobId, state: session.state };
+  await publish(sidesOf(session), {
+    type: JOB_EVENTS.workChanged,
+    sessionId: session._id,
+    payload,
+  });
+}
+
+export const describeOwnSession = async (userId, id) =>
+  describeSession(await requireOwnSession(userId, id));
+
+/** The session that holds this account's seat, or else one that waits for its answer. */
+export async function describeCurrentSession(userId) {
+  const live = await findLiveSessions(userId);
+  const isIn = ({ state, proposedBy }) => state !== 'proposed' || proposedBy === userId;
+  const current = live.find(isIn) ?? live[0];
+  return { session: current ? await describeSession(current) : null };
+}
+
+export async function listSessionsOf(userId, jobId, paging) {
+  const job = await requireJob(jobId, eitherSide(userId));
+  const { items, nextCursor } = await findPage(WorkSession, { jobId }, paging);
+  const people = await peopleById(sidesOf(job));
+  return { items: items.map((session) => toView(session, people)), nextCursor };
+}

@@ -1,0 +1,145 @@
+import { IDLE_PROMPT_MS, PROPOSAL_TIMEOUT_MS } from '#common/work.js';
+import { Job } from '../../models/Job.js';
+import { WorkSession } from '../../models/WorkSession.js';
+import { clock } from '../../platform/clock.js';
+import { newId } from '../../platform/defineModel.js';
+import { conflict, forbidden } from '../../platform/errors.js';
+import { inTransaction } from '../../platform/transaction.js';
+import { mayEarn } from '../earners/listing.js';
+import { assertCanContact } from '../members/contact.js';
+import { openMeter, resumeMeter } from '../metering/meter.js';
+import { assertCanAffordMinute, assertRateUnchanged } from '../metering/quotes.js';
+import { hasDropped, takeSeats } from '../metering/seats.js';
+import { requireJob } from './jobViews.js';
+import { catchUp, finishSession, pauseSession } from './workDeadlines.js';
+import {
+  changeSession,
+  describeSession,
+  eitherSide,
+  findLiveSessions,
+  requireOwnSession,
+  sidesOf,
+} from './workRecords.js';
+
+const running = () => ({
+  state: 'active',
+  activity: 'active',
+  pausedBy: undefined,
+  dueAt: clock.after(IDLE_PROMPT_MS),
+});
+
+const over = () => conflict('session_over', 'That work session has ended.');
+
+// The worker cannot top up the poster's wallet, so they are told whose it is.
+const wordForWorker =
+  (userId, { posterId }) =>
+  (error) => {
+    if (error.status !== 402 || userId === posterId) throw error;
+    throw conflict('poster_unfunded', 'The poster has to top up before work can go on.');
+  };
+
+async function assertMayStart(userId, { posterId, workerId, rateCents }, seenRateCents) {
+  await assertCanContact(userId, userId === posterId ? workerId : posterId);
+  assertRateUnchanged(seenRateCents, rateCents);
+  if (!(await mayEarn(workerId))) {
+    throw conflict('cannot_earn', 'The worker cannot be paid at the moment.');
+  }
+  await assertCanAffordMinute({ payerId: posterId, kind: 'work', rateCents }).catch(
+    wordForWorker(userId, { posterId }),
+  );
+}
+
+const takeSeat = (userId, sessionId) =>
+  takeSeats([userId], { sessionId, kind: 'work', actorId: userId });
+
+/** Seats the one who asks. If the other side has asked already, answers with that session. */
+export function proposeSession({ userId, deviceId }, jobId, seenRateCents) {
+  return inTransaction(async () => {
+    const job = await requireJob(jobId, eitherSide(userId));
+    if (job.state !== 'filled') throw conflict('job_not_filled', `That job is ${job.state}.`);
+    const [live] = await findLiveSessions(userId, { jobId });
+    if (live) return describeSession(live);
+
+    await assertMayStart(userId, job, seenRateCents);
+    // Writing the job makes two proposals at once, or one beside closing it, take turns.
+    await Job.updateOne({ _id: jobId }, { $inc: { sessionCount: 1 } });
+    const { posterId, workerId, rateCents } = job;
+    const session = { _id: newId(), jobId, posterId, workerId, rateCents, revision: 0 };
+    await takeSeat(userId, session._id);
+    await changeSession(session, {
+      ...{ state: 'proposed', proposedBy: userId, deviceIds: [deviceId], activity: 'active' },
+      dueAt: clock.after(PROPOSAL_TIMEOUT_MS),
+      createdAt: clock.now(),
+    });
+    return describeSession(session);
+  });
+}
+
+function actOn(userId, id, act) {
+  return inTransaction(async () => {
+    const session = await catchUp(await requireOwnSession(userId, id));
+    await act(session);
+    return describeSession(session);
+  });
+}
+
+export const confirmSession = ({ userId, deviceId }, id, seenRateCents) =>
+  actOn(userId, id, async (session) => {
+    if (session.state === 'ended') throw over();
+    if (session.state !== 'proposed') return;
+    if (session.proposedBy === userId) {
+      throw forbidden('own_proposal', 'The other side has to confirm the start.');
+    }
+    if (await hasDropped(session.proposedBy)) {
+      throw conflict(
+        'partner_away',
+        'They have lost their connection. Try again when they are back.',
+      );
+    }
+    await assertMayStart(userId, session, seenRateCents);
+    await takeSeat(userId, id);
+    const [payerId, payeeId] = sidesOf(session);
+    await openMeter({
+      kind: 'work',
+      sessionId: id,
+      payerId,
+      payeeId,
+      rateCents: session.rateCents,
+    });
+    await changeSession(session, { ...running(), deviceIds: [...session.deviceIds, deviceId] });
+  });
+
+export const pauseOwnSession = (userId, id) =>
+  actOn(userId, id, async (session) => {
+    if (session.state !== 'active') return;
+    await pauseSession(session, { pausedBy: userId, activity: 'active', actorId: userId });
+  });
+
+export const resumeOwnSession = (userId, id) =>
+  actOn(userId, id, async (session) => {
+    if (session.state === 'ended') throw over();
+    if (session.state !== 'paused') return;
+    if (session.pausedBy !== userId) throw forbidden('not_your_pause', 'Whoever paused resumes.');
+    await resumeMeter(id).catch(wordForWorker(userId, session));
+    await changeSession(session, running());
+  });
+
+/** Puts off the idle pause. It never ends one: resuming is the worker's own step. */
+export const noteActivity = (userId, id) =>
+  actOn(userId, id, async (session) => {
+    if (userId !== session.workerId) throw forbidden('not_worker', 'Only the worker reports that.');
+    if (session.state !== 'active') return;
+    if (session.activity === 'prompted') await changeSession(session, running());
+    else await WorkSession.updateOne({ _id: id }, { dueAt: running().dueAt });
+  });
+
+export const endOwnSession = (userId, id) =>
+  actOn(userId, id, async (session) => {
+    if (session.state === 'ended') return;
+    const reason = session.state === 'proposed' ? 'cancelled' : 'ended';
+    await finishSession(session, { reason, actorId: userId });
+  });
+
+export async function endSessionsOf(userId, filter) {
+  for (const { _id } of await findLiveSessions(userId, filter)) await endOwnSession(userId, _id);
+}

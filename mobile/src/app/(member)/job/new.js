@@ -1,0 +1,5 @@
+import { PostJobForm } from '@/components/jobs/PostJobForm';
+
+export default function PostJobScreen() {
+  return <PostJobForm />;
+}

@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { MemberSafetyMenu } from '@/components/account/MemberSafetyMenu';
+import { Button, Card, ConfirmDialog, Screen } from '@/components/ui';
+import { useJobStep } from '@/hooks/useJobs';
+import { useMe } from '@/stores/session';
+import { Applicants } from './Applicants';
+import { ApplyCard, OwnApplication } from './ApplyCard';
+import { JobSessions } from './JobSessions';
+import { JobSummary } from './JobSummary';
+
+function CloseJobButton({ job }) {
+  const [asking, setAsking] = useState(false);
+  const close = useJobStep(`/jobs/${job.id}/close`);
+  if (job.state === 'closed') return null;
+  return (
+    <>
+      <Button small variant="secondary" title="Close job" onPress={() => setAsking(true)} />
+      <ConfirmDialog
+        destructive
+        open={asking}
+        title="Close this job?"
+        message="It takes no more applications or sessions, and a running session ends."
+        confirmTitle="Close it"
+        busy={close.isPending}
+        error={close.error}
+        onConfirm={() => close.mutate()}
+        onClose={() => setAsking(false)}
+      />
+    </>
+  );
+}
+
+export function JobDetail({ job }) {
+  const isPoster = useMe().id === job.poster.id;
+  const actions = isPoster ? (
+    <CloseJobButton job={job} />
+  ) : (
+    <MemberSafetyMenu member={job.poster} />
+  );
+  const summary = (
+    <Card>
+      <JobSummary job={job} />
+    </Card>
+  );
+
+  if (job.worker || (isPoster && job.state === 'open')) {
+    const List = job.worker ? JobSessions : Applicants;
+    return (
+      <Screen title="Job" actions={actions} scroll={false}>
+        <List job={job} isPoster={isPoster} header={summary} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen title="Job" actions={actions}>
+      {summary}
+      {job.ownApplication && <OwnApplication application={job.ownApplication} />}
+      {!job.ownApplication && job.state === 'open' && <ApplyCard job={job} />}
+    </Screen>
+  );
+}

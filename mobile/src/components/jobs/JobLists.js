@@ -1,0 +1,99 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { INDUSTRY_LABELS } from '#common/industries.js';
+import {
+  Card,
+  Chip,
+  Field,
+  optionsFrom,
+  PagedList,
+  SegmentedControl,
+  Stack,
+} from '@/components/ui';
+import { useDebounced } from '@/hooks/useDebounced';
+import { useJobList } from '@/hooks/useJobs';
+import { space } from '@/theme';
+import { JobSummary } from './JobSummary';
+
+const TYPING_PAUSE_MS = 200;
+const BOARD = '/jobs';
+const LISTS = optionsFrom({
+  [BOARD]: 'Board',
+  '/me/jobs': 'My posts',
+  '/me/applications': 'My applications',
+});
+
+const EMPTY = {
+  [BOARD]: { title: 'No open jobs', message: 'Post one, and pay by the minute for the work.' },
+  '/me/jobs': { title: 'You have posted no jobs', message: 'Describe the work and name a rate.' },
+  '/me/applications': { title: 'You have applied to no jobs', message: 'Find one on the board.' },
+};
+const NO_MATCH = { title: 'No jobs match', message: 'Try other words, or another industry.' };
+
+const renderJob = (job) => (
+  <Card onPress={() => router.push(`/job/${job.id}`)}>
+    <JobSummary job={job} brief />
+  </Card>
+);
+
+function BoardFilters({ filters, onChange }) {
+  const search = useDebounced((q) => onChange({ q: q.trim() || undefined }), TYPING_PAUSE_MS);
+  return (
+    <>
+      <Field
+        hideLabel
+        label="Search jobs"
+        placeholder="Search jobs"
+        icon="search"
+        maxLength={100}
+        defaultValue={filters.q}
+        onChangeText={search}
+      />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.chips}
+      >
+        {Object.entries(INDUSTRY_LABELS).map(([industry, title]) => (
+          <Chip
+            key={industry}
+            title={title}
+            selected={filters.industry === industry}
+            onPress={() =>
+              onChange({ industry: filters.industry === industry ? undefined : industry })
+            }
+          />
+        ))}
+      </ScrollView>
+    </>
+  );
+}
+
+export function JobLists() {
+  const [path, setPath] = useState(BOARD);
+  const [filters, setFilters] = useState({});
+  const isBoard = path === BOARD;
+  const query = useJobList(path, isBoard ? filters : undefined);
+  const empty = isBoard && (filters.q || filters.industry) ? NO_MATCH : EMPTY[path];
+  const changeFilters = (changes) => setFilters((before) => ({ ...before, ...changes }));
+
+  return (
+    <>
+      <Stack gap="sm" style={styles.controls}>
+        <SegmentedControl label="Show" options={LISTS} value={path} onChange={setPath} />
+        {isBoard && <BoardFilters filters={filters} onChange={changeFilters} />}
+      </Stack>
+      <PagedList
+        query={query}
+        empty={{ icon: 'briefcase-outline', ...empty }}
+        renderItem={renderJob}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+  chips: { gap: space.sm },
+});

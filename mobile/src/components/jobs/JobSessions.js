@@ -1,0 +1,77 @@
+import { router } from 'expo-router';
+import { Avatar, Button, Card, ListRow, PagedList, Text } from '@/components/ui';
+import { StepError } from '@/components/work/StepError';
+import { useFormat } from '@/hooks/useFormat';
+import { useJobList, useJobStep } from '@/hooks/useJobs';
+import { formatDuration } from '@/services/format';
+
+const NO_SESSIONS = {
+  icon: 'timer-outline',
+  title: 'No work sessions yet',
+  message: 'Either of you asks to start, and the timer runs once the other confirms.',
+};
+
+const openSession = ({ id }) => router.push(`/work/${id}`);
+
+function SessionRow({ session, isPoster }) {
+  const format = useFormat();
+  const { receipt, state, createdAt } = session;
+  const unbilled = state === 'ended' ? 'Not started' : 'In progress';
+  return (
+    <Card gap="none">
+      <ListRow
+        title={format.when(createdAt)}
+        subtitle={receipt ? formatDuration(receipt.seconds) : unbilled}
+        value={
+          receipt ? format.money(isPoster ? receipt.chargeCents : receipt.earningCents) : undefined
+        }
+        onPress={() => openSession(session)}
+      />
+    </Card>
+  );
+}
+
+function StartCard({ job, isPoster }) {
+  const format = useFormat();
+  const partner = isPoster ? job.worker : job.poster;
+  const propose = useJobStep(`/jobs/${job.id}/sessions`, { onSuccess: openSession });
+  return (
+    <Card>
+      <ListRow
+        leading={<Avatar person={partner} />}
+        title={partner.displayName}
+        subtitle={`${isPoster ? 'Your worker' : 'The poster'} · open the chat`}
+        onPress={() => router.push(`/chat/${partner.id}`)}
+      />
+      <StepError error={propose.error} />
+      {job.state === 'filled' && (
+        <Button
+          icon="play"
+          title={`Start a session · ${format.rate(job.rateCents)}`}
+          busy={propose.isPending}
+          onPress={() => propose.mutate({ rateCents: job.rateCents })}
+        />
+      )}
+    </Card>
+  );
+}
+
+/** A job as its poster and its worker see it, under `header`. */
+export function JobSessions({ job, isPoster, header }) {
+  return (
+    <PagedList
+      query={useJobList(`/jobs/${job.id}/sessions`)}
+      header={
+        <>
+          {header}
+          <StartCard job={job} isPoster={isPoster} />
+          <Text variant="subheading" level={2}>
+            Work sessions
+          </Text>
+        </>
+      }
+      empty={NO_SESSIONS}
+      renderItem={(session) => <SessionRow session={session} isPoster={isPoster} />}
+    />
+  );
+}

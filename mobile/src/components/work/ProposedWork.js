@@ -1,0 +1,50 @@
+import { EARNER_SHARE_PERCENT } from '#common/price.js';
+import { Avatar, Button, Card, Row, Screen, Text } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import { useJobStep } from '@/hooks/useJobs';
+import { StepError } from './StepError';
+
+export function ProposedWork({ session, side: { partner, isPoster, isAsked } }) {
+  const rate = useFormat().rate(session.rateCents);
+  const confirm = useJobStep(`/work-sessions/${session.id}/confirm`);
+  const end = useJobStep(`/work-sessions/${session.id}/end`);
+  const { displayName } = partner;
+
+  const footer = (
+    <>
+      <StepError error={confirm.error ?? end.error} />
+      <Row>
+        <Button
+          grow
+          variant="secondary"
+          title={isAsked ? 'Not now' : 'Cancel'}
+          busy={end.isPending}
+          onPress={() => end.mutate()}
+        />
+        {isAsked && (
+          <Button
+            grow
+            title={`Start · ${rate}`}
+            busy={confirm.isPending}
+            onPress={() => confirm.mutate({ rateCents: session.rateCents })}
+          />
+        )}
+      </Row>
+    </>
+  );
+  return (
+    <Screen title="Work session" footer={footer}>
+      <Card align="center">
+        <Avatar person={partner} size={88} />
+        <Text variant="heading" align="center">
+          {isAsked ? `${displayName} is ready to start` : `Waiting for ${displayName} to confirm`}
+        </Text>
+        <Text tone="secondary" align="center">
+          {isPoster ? `You pay ${rate}` : `You earn ${EARNER_SHARE_PERCENT}% of ${rate}`} for each
+          started minute of active work. Pauses and chat are free. Either of you can pause or end
+          it.
+        </Text>
+      </Card>
+    </Screen>
+  );
+}

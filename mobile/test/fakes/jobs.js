@@ -1,0 +1,36 @@
+import { newId } from '../support/newId';
+
+const page = (items) => ({ items, nextCursor: null });
+
+export default function jobFakes({ data }) {
+  data.jobs = [];
+  data.addJob = (fields) => {
+    const job = {
+      id: newId(),
+      poster: { id: newId(), displayName: 'Omar Poster', photoUrl: null },
+      title: 'Sort receipts',
+      scope: 'One shoebox.',
+      rateCents: 150,
+      industry: 'finance',
+      state: 'open',
+      applicationCount: 0,
+      worker: null,
+      ownApplication: null,
+      createdAt: new Date(),
+      ...fields,
+    };
+    data.jobs.push(job);
+    return job;
+  };
+  const find = ({ params }) => data.jobs.find((job) => job.id === params.id);
+
+  return {
+    searchJobs: ({ query: { industry } }) =>
+      page(data.jobs.filter((job) => !industry || job.industry === industry)),
+    postJob: ({ body }) => data.addJob({ ...body, poster: data.me }),
+    getJob: find,
+    applyToJob: (request) =>
+      Object.assign(find(request), { ownApplication: { state: 'pending', ...request.body } }),
+    getCurrentWork: () => ({ session: null }),
+  };
+}

@@ -1,0 +1,34 @@
+import Jobs from '@/app/(member)/(tabs)/jobs';
+import Job from '@/app/(member)/job/[id]';
+import PostJob from '@/app/(member)/job/new';
+import { press, renderScreen, screen, server, type } from './support';
+
+test('the board shows rates, and says when a filter leaves nothing', async () => {
+  server.data.addJob();
+  await renderScreen(<Jobs />);
+  await screen.findByText('$1.50/min');
+  await press('Legal', 'checkbox');
+  await screen.findByText('No jobs match');
+});
+
+test('posting names what is missing, then takes a rate with a decimal comma', async () => {
+  await renderScreen(<PostJob />);
+  await type('Title', 'Sort receipts');
+  await press('Post job');
+  await screen.findByText('Enter the scope.');
+  await screen.findByText(/0\.25–100/);
+
+  await type('Scope', 'One shoebox.');
+  await type('Rate per minute', '1,5');
+  await press('Finance', 'radio');
+  await press('Post job');
+  expect(server.data.jobs).toMatchObject([{ rateCents: 150, industry: 'finance' }]);
+});
+
+test('an application shows on the job once it is sent', async () => {
+  const { id } = server.data.addJob();
+  await renderScreen(<Job />, { params: { id } });
+  await type('Cover note', 'I like receipts.');
+  await press('Send application');
+  await screen.findByText('Applied');
+});
