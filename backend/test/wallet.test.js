@@ -4,12 +4,15 @@ import { after, afterEach, before, describe, mock, test } from 'node:test';
 import fc from 'fast-check';
 import { WALLET_EVENTS } from '#common/events/wallet.js';
 import { settings } from '../src/config/settings.js';
+import { EarningsAccount } from '../src/models/EarningsAccount.js';
+import { ExpertProfile } from '../src/models/ExpertProfile.js';
 import { Payment } from '../src/models/Payment.js';
 import { TestPayment } from '../src/models/TestPayment.js';
 import { testProvider } from '../src/providers/payments/testProvider.js';
 import { chargeOneMinute } from '../src/services/metering/meter.js';
 import { attendeeLimitOf } from '../src/services/plans/plans.js';
 import { auditLedger } from '../src/services/wallet/audit.js';
+import { postEntry } from '../src/services/wallet/ledger.js';
 import { mondayAfter, mondayOf, WEEK } from '../src/services/wallet/payoutWeeks.js';
 import { connectCall } from './support/calls.js';
 import { eventually } from './support/eventually.js';
@@ -227,20 +230,23 @@ describe('earnings and payouts', () => {
   });
 
   test('two processes that run the payout together pay once', async () => {
-    const experts = [];
-    for (let made = 0; made < 12; made += 1) experts.push(await earn(await server.earner(), 4000));
+    // More earners than one batch of a cursor holds.
+    const ids = Array.from({ length: 110 }, () => randomUUID());
+    await ExpertProfile.insertMany(ids.map((_id) => ({ _id, payoutAccountId: _id })));
+    const earning = { account: 'earnings', type: 'earning', availableAt: server.clock.now() };
+    const rows = ids.map((userId) => ({ ...earning, userId, amountCents: 4000 }));
+    const source = { account: 'promotions', type: 'charge', amountCents: -4000 * ids.length };
+    await postEntry({ key: 'many earners', rows: [...rows, source] });
+
     const peer = await server.spawnPeer();
     await Promise.all([peer.advance(14 * DAY), server.clock.advance(14 * DAY)]);
     await peer.kill();
     await server.clock.advance(60);
-    for (const expert of experts) {
-      const { items } = await read(expert, '/earnings/payouts');
-      assert.deepEqual(
-        items.map(({ state }) => state),
-        ['succeeded'],
-      );
-      assert.deepEqual(await sentToProvider(expert, 'payout'), [4000]);
-    }
+    const paid = await TestPayment.find({ userId: { $in: ids } }).lean();
+    assert.deepEqual(
+      paid.map(({ userId, amountCents }) => [userId, amountCents]).sort(),
+      ids.map((userId) => [userId, 4000]).sort(),
+    );
   });
 
   test('runs missed while the server was down happen after it starts', async () => {
@@ -282,6 +288,13 @@ describe('earnings and payouts', () => {
     await server.clock.advance(7 * DAY);
     assert.deepEqual(await figures(expert), [30_000, 400], 'a lower cap takes nothing back');
     assert.equal((await read(expert, '/earnings')).heldCents, 30_000);
+
+    const uncarried = await EarningsAccount.updateOne(
+      { _id: expert.id },
+      { $unset: { carried: 1 } },
+    );
+    assert.equal(uncarried.modifiedCount, 1);
+    assert.deepEqual(await figures(expert), [30_000, 400], 'the rows alone give the same');
   });
 
   test('insights count minutes by week, the rating and the share of calls answered', async () => {

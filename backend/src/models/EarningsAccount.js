@@ -8,6 +8,8 @@ export const EarningsAccount = defineModel(
     revision: counter,
     // By UTC month: platform-funded earnings that are free of the cap, as released or already paid.
     clearedCents: { type: Map, of: Number, default: () => ({}) },
+    // `{ throughId, totals }`: the sums of the ledger rows up to an id. Removing it loses nothing.
+    carried: Object,
     // The next payout run looks at this earner even if no new earning has come off hold.
     revisit: Boolean,
   },

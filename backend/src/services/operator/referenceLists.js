@@ -1,4 +1,3 @@
-import pMap from 'p-map';
 import { earnerFields } from '#common/api/earner.js';
 import { line } from '#common/api/fields.js';
 import { AllowedCountry } from '../../models/AllowedCountry.js';
@@ -38,7 +37,10 @@ export async function editList(list, typed, listed) {
 /** Lists or delists these countries' earners. There may be too many for one transaction. */
 export async function refreshCountries(typed) {
   const profiles = ExpertProfile.find({ country: { $in: parseItems('countries', typed) } });
-  await pMap(profiles.select('_id').lean().cursor(), ({ _id }) => refreshListing(_id), {
-    concurrency: PROFILES_AT_ONCE,
-  });
+  const options = { parallel: PROFILES_AT_ONCE };
+  await profiles
+    .select('_id')
+    .lean()
+    .cursor()
+    .eachAsync(({ _id }) => refreshListing(_id), options);
 }

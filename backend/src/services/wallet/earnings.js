@@ -1,18 +1,18 @@
 import { settings } from '../../config/settings.js';
 import { EarningsAccount } from '../../models/EarningsAccount.js';
 import { Transaction } from '../../models/Transaction.js';
-import { clock } from '../../platform/clock.js';
+import { clock, DAY } from '../../platform/clock.js';
 import { inTransaction } from '../../platform/transaction.js';
 import { EARNINGS_HOLD_MS } from '../metering/settlementRows.js';
 
 const sumOf = (items, pick) => items.reduce((sum, item) => sum + pick(item), 0);
 
 /** An earner's rows by the month they were earned in. Payouts have no hold, and so no month. */
-function totalsByMonth(userId, at) {
+function totalsByMonth(userId, at, ids) {
   const onceOffHold = (field) => ({ $sum: { $cond: [{ $gt: ['$availableAt', at] }, 0, field] } });
   const earnedAt = { $subtract: ['$availableAt', EARNINGS_HOLD_MS] };
   return Transaction.aggregate([
-    { $match: { userId, account: 'earnings' } },
+    { $match: { userId, account: 'earnings', _id: ids } },
     {
       $group: {
         _id: { $dateToString: { date: earnedAt, format: '%Y-%m' } },
@@ -25,13 +25,46 @@ function totalsByMonth(userId, at) {
   ]);
 }
 
+function addTotals(earlier, later) {
+  const byMonth = new Map(earlier.map((totals) => [totals._id, { ...totals }]));
+  for (const { _id, ...figures } of later) {
+    const sums = byMonth.get(_id) ?? byMonth.set(_id, { _id }).get(_id);
+    for (const [name, cents] of Object.entries(figures)) sums[name] = (sums[name] ?? 0) + cents;
+  }
+  return [...byMonth.values()];
+}
+
+const findAccount = async (userId) => ({
+  clearedCents: {},
+  carried: { throughId: '', totals: [] },
+  ...(await EarningsAccount.findById(userId).lean()),
+});
+
+const changeAccount = (userId, change) =>
+  EarningsAccount.updateOne({ _id: userId }, change, { upsert: true });
+
+/** Sums the rows that were well off hold by `at`, so that a balance reads only recent ones. */
+export async function carryForward(userId, at) {
+  const { throughId, totals } = (await findAccount(userId)).carried;
+  const old = { _id: { $gt: throughId }, createdAt: { $lt: at - EARNINGS_HOLD_MS - DAY } };
+  const last = await Transaction.findOne({ userId, account: 'earnings', ...old })
+    .sort({ _id: -1 })
+    .lean();
+  if (!last) return;
+  const added = await totalsByMonth(userId, at, { $gt: throughId, $lte: last._id });
+  await changeAccount(userId, {
+    carried: { throughId: last._id, totals: addTotals(totals, added) },
+  });
+}
+
 /**
  * An earner's balance as of `at`. Pending is what is inside its seven days, and what is over a
  * month's cap on platform-funded earnings; `heldCents` is the latter.
  */
 export async function earningsBalance(userId, at = clock.now()) {
-  const totals = await totalsByMonth(userId, at);
-  const { clearedCents = {} } = (await EarningsAccount.findById(userId).lean()) ?? {};
+  const { clearedCents, carried } = await findAccount(userId);
+  const recent = await totalsByMonth(userId, at, { $gt: carried.throughId });
+  const totals = addTotals(carried.totals, recent);
   const months = totals
     .filter(({ funded }) => funded > 0)
     .map(({ _id: month, funded, fundedOffHold }) => {
@@ -52,9 +85,6 @@ export async function earningsBalance(userId, at = clock.now()) {
   );
   return { totalCents, availableCents, pendingCents, heldCents, months };
 }
-
-const changeAccount = (userId, change) =>
-  EarningsAccount.updateOne({ _id: userId }, change, { upsert: true });
 
 /** Call this first in a transaction that reads the balance in order to take from it. */
 export const lockEarnings = (userId) => changeAccount(userId, { $inc: { revision: 1 } });

@@ -1,4 +1,3 @@
-import pMap from 'p-map';
 import { MIN_PAYOUT_CENTS } from '#common/wallet.js';
 import { settings } from '../../config/settings.js';
 import { EarningsAccount, PayoutSchedule } from '../../models/EarningsAccount.js';
@@ -8,7 +7,13 @@ import { Transaction } from '../../models/Transaction.js';
 import { clock } from '../../platform/clock.js';
 import { findPage } from '../../platform/paging.js';
 import { inTransaction } from '../../platform/transaction.js';
-import { clearFromCap, earningsBalance, flagForNextRun, lockEarnings } from './earnings.js';
+import {
+  carryForward,
+  clearFromCap,
+  earningsBalance,
+  flagForNextRun,
+  lockEarnings,
+} from './earnings.js';
 import { queueOutgoing } from './payments.js';
 import { mondayAfter, mondayOf } from './payoutWeeks.js';
 
@@ -57,10 +62,13 @@ const earnersToVisit = (after, until) =>
 export async function runPayouts({ _id, coveredUntil }) {
   const monday = mondayOf(clock.now());
   const run = { requestKey: monday.toISOString(), asOf: monday, leastCents: MIN_PAYOUT_CENTS };
-  await pMap(earnersToVisit(coveredUntil, monday), (earner) => payEarner(earner._id, run), {
-    concurrency: EARNERS_AT_ONCE,
-    stopOnError: false,
-  });
+  const visit = async ({ _id: userId }) => {
+    await carryForward(userId, monday);
+    await payEarner(userId, run);
+  };
+  // A fault with one earner holds up no other, and brings the run back at the next poll.
+  const options = { parallel: EARNERS_AT_ONCE, continueOnError: true };
+  await earnersToVisit(coveredUntil, monday).eachAsync(visit, options);
   await PayoutSchedule.updateOne(
     { _id },
     { $max: { coveredUntil: monday, dueAt: mondayAfter(monday) } },
