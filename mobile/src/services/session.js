@@ -14,6 +14,8 @@ const DEVICE_NAMES = { ios: 'iPhone', android: 'Android phone', web: 'Web browse
 /** `status` is starting, signedOut or signedIn. */
 export const useSessionStore = create(() => ({ status: 'starting', me: null }));
 
+export const getMe = () => useSessionStore.getState().me;
+
 const cleanUps = new Set([clearQueries]);
 let closeSocket = null;
 
@@ -32,7 +34,7 @@ export function setMe(me) {
 
 export async function reloadMe() {
   const me = await api.get('/me');
-  const before = useSessionStore.getState().me;
+  const before = getMe();
   // Another tab of this browser may have signed in as someone else.
   if (before && before.id !== me.id) await forgetMember();
   await setMe(me);

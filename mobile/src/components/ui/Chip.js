@@ -42,7 +42,6 @@ export const optionsFrom = (labels) =>
 
 /** Wrapping chips over `[{ value, label }]`. With `multiple`, `value` is a list. */
 export function ChipGroup({ label, hideLabel, options, value, onChange, multiple, hint, error }) {
-  const styles = useStyles();
   return (
     <Labelled label={!hideLabel && label} hint={hint} error={error}>
       <Row wrap role={multiple ? 'group' : 'radiogroup'} aria-label={label} rowGap="none">
