@@ -233,7 +233,8 @@ describe('earnings and payouts', () => {
     // More earners than one batch of a cursor holds.
     const ids = Array.from({ length: 110 }, () => randomUUID());
     await ExpertProfile.insertMany(ids.map((_id) => ({ _id, payoutAccountId: _id })));
-    const earning = { account: 'earnings', type: 'earning', availableAt: server.clock.now() };
+    const availableAt = new Date(+server.clock.now() + WEEK);
+    const earning = { account: 'earnings', type: 'earning', availableAt };
     const rows = ids.map((userId) => ({ ...earning, userId, amountCents: 4000 }));
     const source = { account: 'promotions', type: 'charge', amountCents: -4000 * ids.length };
     await postEntry({ key: 'many earners', rows: [...rows, source] });
