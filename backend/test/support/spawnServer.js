@@ -4,8 +4,9 @@ import { once } from 'node:events';
 const ENTRY = new URL('./serverProcess.js', import.meta.url);
 
 /** The server as a process of its own, on a test clock: `{ url, child, advance(seconds), kill() }`. */
-export async function spawnServer({ env, port = 0, startAt = new Date(), flowing = false, stdio }) {
-  const child = fork(ENTRY, [JSON.stringify({ startAt, flowing })], {
+export async function spawnServer(options) {
+  const { env, port = 0, startAt = new Date(), flowing = false, stdio, entry = ENTRY } = options;
+  const child = fork(entry, [JSON.stringify({ startAt, flowing })], {
     env: { PATH: process.env.PATH, TZ: process.env.TZ, ...env, PORT: port },
     execArgv: [],
     stdio: stdio ?? ['ignore', 'inherit', 'inherit', 'ipc'],

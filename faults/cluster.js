@@ -1,0 +1,25 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { openBackend } from '../backend/src/backend.js';
+import { startApiProcess } from './apiProcess.js';
+import { createRacingClock } from './racingClock.js';
+import { startReplicaSet } from './replicaSet.js';
+
+/** Two API processes on a three-member replica set, which this process can also read. */
+export async function startCluster({ logLevel, onCrash, onStop }) {
+  const directory = await mkdtemp(path.join(tmpdir(), 'ppme-faults-'));
+  onStop(() => rm(directory, { recursive: true, force: true }));
+  const database = await startReplicaSet({ directory, onStop });
+  const env = {
+    MONGODB_URI: database.uri,
+    DATA_DIR: directory,
+    API_RATE_LIMIT: '1000000',
+    LOG_LEVEL: logLevel,
+  };
+  const startAt = new Date();
+  const clock = createRacingClock(startAt);
+  onStop((await openBackend({ env, clock })).close);
+  const start = () => startApiProcess({ env, startAt, onCrash, onStop });
+  return { clock, database, servers: [await start(), await start()] };
+}

@@ -1,0 +1,42 @@
+import { Command } from 'commander';
+import { runFaults } from './faultRun.js';
+
+const PROGRESS_EVERY_MS = 15_000;
+const BREACHES_SHOWN = 10;
+
+const options = new Command('npm run faults --')
+  .option('--seed <number>', 'chooses the mix', Number, 1)
+  .option('--sessions <number>', 'calls, chats, rooms and work sessions', Number, 2000)
+  .option('--kills <number>', 'of API processes and of the primary', Number, 30)
+  .option('--at-once <number>', 'sessions at a time', Number, 80)
+  .option('--log-level <level>', "for the servers' logs", 'silent')
+  .parse()
+  .opts();
+
+// Exiting, unlike the default, lets the database processes be ended.
+for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit(130));
+
+let shownAt = Date.now();
+function onProgress({ started, kills }) {
+  if (Date.now() - shownAt < PROGRESS_EVERY_MS) return;
+  shownAt = Date.now();
+  console.log(`${started} of ${options.sessions} sessions, ${kills} of ${options.kills} kills`);
+}
+
+console.log(`Starting three MongoDB members and two API processes, with seed ${options.seed}…`);
+const { counts, crashes, findings, planted } = await runFaults({ ...options, onProgress });
+
+console.log();
+for (const [what, count] of Object.entries(counts).sort()) {
+  console.log(`${String(count).padStart(7)} ${what}`);
+}
+console.log();
+findings.forEach(({ name, breaches }, index) => {
+  const proof = planted[index].caught ? 'a planted fault is caught' : 'A PLANTED FAULT IS MISSED';
+  console.log(`${breaches.length === 0 ? 'holds ' : 'BROKEN'}  ${name} (${proof})`);
+  for (const breach of breaches.slice(0, BREACHES_SHOWN)) console.log(`          ${breach}`);
+});
+if (crashes.length > 0) console.log(`BROKEN  ${crashes.length} API processes ended by themselves`);
+
+const holds = findings.every(({ breaches }) => breaches.length === 0);
+process.exit(holds && crashes.length === 0 && planted.every(({ caught }) => caught) ? 0 : 1);
