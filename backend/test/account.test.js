@@ -9,6 +9,7 @@ import { Report } from '../src/models/Report.js';
 import { TestPayment } from '../src/models/TestPayment.js';
 import { Transaction } from '../src/models/Transaction.js';
 import { setTestBehaviour } from '../src/providers/payments/testProvider.js';
+import { publish } from '../src/realtime/events.js';
 import { loadPersonalData } from '../src/services/account/personalData.js';
 import { auditLedger } from '../src/services/wallet/audit.js';
 import { createApiClient } from './support/apiClient.js';
@@ -220,6 +221,7 @@ describe('deletion', () => {
     await billSession(server, leaver, other, { kind: 'work', seconds: 60 });
     await leaver.post('/reports', { memberId: other.id, reason: 'other', details: 'I, Zebulon' });
     await other.post('/reports', { memberId: leaver.id, reason: 'other', details: 'Mr Quill' });
+    await publish(other.id, { type: 'notice', payload: leaver.displayName, aboutId: leaver.id });
     const call = await connectCall(caller, leaver);
     await server.clock.advance(130);
 

@@ -9,9 +9,16 @@ export const Event = defineModel(
     type: required(String),
     sessionId: String,
     payloadJson: required(String),
+    aboutId: String,
     storedAt: required(Date),
   },
-  { indexes: [[{ userId: 1, sequence: 1 }], [{ storedAt: 1 }, { expireAfterSeconds: 24 * 3600 }]] },
+  {
+    indexes: [
+      [{ userId: 1, sequence: 1 }],
+      [{ aboutId: 1 }, { sparse: true }],
+      [{ storedAt: 1 }, { expireAfterSeconds: 24 * 3600 }],
+    ],
+  },
 );
 
 /** The last event id given out, under the account's id. */

@@ -42,7 +42,11 @@ export default [
   { model: Block, owned: (userId) => ({ blockerId: userId }), erase: 'delete' },
   { model: Connection, owned: byUser, erase: 'delete' },
   { model: Device, owned: byUser, erase: 'delete' },
-  { model: Event, owned: byUser, erase: 'delete' },
+  {
+    model: Event,
+    owned: byUser,
+    erase: (owned, aboutId) => Event.deleteMany({ $or: [owned, { aboutId }] }),
+  },
   { model: EventSequence, owned: byId, erase: 'delete' },
   { model: ExpertProfile, owned: byId, erase: 'delete' },
   { model: Meter, owned: (id) => ({ $or: [{ payerId: id }, { payeeId: id }] }), erase: 'keep' },

@@ -38,12 +38,21 @@ async function storeEvents(events) {
   await Event.insertMany(stored, { lean: true });
 }
 
-/** Stores an event for one account or several, with the change that caused it. It will arrive. */
-export function publish(userIds, { type, sessionId = null, payload = {} }) {
+/**
+ * Stores an event for one account or several, with the change that caused it. It will arrive.
+ * If the payload names a member, `aboutId` is their id, so that deleting them erases it.
+ */
+export function publish(userIds, { type, sessionId = null, payload = {}, aboutId }) {
   const payloadJson = JSON.stringify(payload);
   return inTransaction(() => {
     for (const userId of [userIds].flat()) {
-      batchUntilCommit(storeEvents, { userId, type, sessionId, payloadJson });
+      batchUntilCommit(storeEvents, {
+        userId,
+        type,
+        sessionId,
+        payloadJson,
+        ...(aboutId && { aboutId }),
+      });
     }
   });
 }
