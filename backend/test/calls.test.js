@@ -226,7 +226,9 @@ describe('billing', () => {
     const { id } = await connectCall(caller, expert);
     await server.clock.advance(115);
     server.clock.jump(20);
-    const { body } = await caller.post(`/calls/${id}/end`, { reason: 'connection_lost' }).expect(200);
+    const { body } = await caller
+      .post(`/calls/${id}/end`, { reason: 'connection_lost' })
+      .expect(200);
     assert.deepEqual([body.receipt.seconds, body.receipt.chargeCents], [115, 200]);
   });
 

@@ -1,6 +1,6 @@
 import { CALL_EVENTS } from '#common/events/calls.js';
-import { getMe } from '@/stores/session';
 import { askPermission, readPermission, showNotification } from './push/notifications';
+import { getMe } from './session';
 import { onSocketEvent } from './socket';
 
 /**

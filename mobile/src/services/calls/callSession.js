@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { getMe } from '@/stores/session';
 import { ApiError } from '../api';
 import { joinPeer } from '../media/joinPeer';
 import { createLocalMedia } from '../media/localMedia';
 import { describeMediaProblem } from '../media/mediaProblem';
+import { getMe } from '../session';
 import { keepAlive } from '../socket';
 import { createCaptions } from './captions';
 import { sideOf } from './sides';

@@ -1,9 +1,9 @@
 import { isLive } from '#common/calls.js';
-import { getMe } from '@/stores/session';
 import { ApiError, api } from '../api';
 import { openSystemCall } from '../media/systemCall';
 import { isOnline } from '../network';
 import { queryClient } from '../queryClient';
+import { getMe } from '../session';
 import { NO_CALL, useCallStore } from './callStore';
 import { sideOf } from './sides';
 

@@ -1,10 +1,10 @@
 import throttle from 'lodash/throttle';
 import uniqBy from 'lodash/uniqBy';
 import { MAX_NOTES_BYTES, notesAddress } from '#common/calls.js';
-import { getMe } from '@/stores/session';
 import { api } from '../api';
 import { openSealed, sealFor } from '../encryption';
 import { queryClient } from '../queryClient';
+import { getMe } from '../session';
 import { summarize } from '../summary';
 import { sideOf } from './sides';
 
