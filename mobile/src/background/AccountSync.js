@@ -6,19 +6,18 @@ import { reloadMe } from '@/services/session';
 import { SOCKET_READY } from '@/services/socket';
 import { reloadWallet, setWallet } from '@/stores/wallet';
 
-/** Keeps the wallet current, and reloads what is on screen after a gap in the connection. */
+/** Keeps the wallet current, and reloads what is on screen on each connection: events may have been missed. */
 export default function AccountSync() {
-  const { refetch } = useQuery({
+  useQuery({
     queryKey: ['walletSync'],
     queryFn: () => reloadWallet().then(() => null),
   });
 
   useSocketEvent(CORE_EVENTS.walletChanged, ({ payload }) => setWallet(payload));
   useSocketEvent(SOCKET_READY, ({ payload }) => {
-    if (payload.first) return refetch({ cancelRefetch: false });
     queryClient.invalidateQueries(undefined, { cancelRefetch: false });
     // A failure leaves the kept account in place until the next connection.
-    reloadMe().catch(() => {});
+    if (!payload.first) reloadMe().catch(() => {});
   });
   return null;
 }

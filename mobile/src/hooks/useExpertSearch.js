@@ -1,6 +1,6 @@
-import { hashKey, keepPreviousData, useQuery } from '@tanstack/react-query';
+import { hashKey, keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect, useMemo } from 'react';
+import { useEffect } from 'react';
 import { api } from '@/services/api';
 import {
   filtersFromParams,
@@ -9,9 +9,10 @@ import {
 } from '@/services/discover/filters';
 import { isFromEarlierRun, KEPT_ON_DEVICE, queryClient } from '@/services/queryClient';
 import { fetchExperts } from './useExpert';
-import { usePagedQuery } from './usePagedQuery';
+import { pagedQuery } from './usePagedQuery';
 
 const RETRIES_WHILE_STARTING = 5;
+const RESULTS_FRESH_MS = 2000;
 const SUGGESTIONS_FRESH_MS = 5 * 60_000;
 
 /** Discover's filters and view, which live in the address. */
@@ -26,9 +27,39 @@ export function useDiscoverParams() {
   };
 }
 
-// Reloading would reorder a list that the member has gone deep into, so only they can ask for it.
-const staleTime = ({ state }) =>
-  state.data?.pages.length > 1 && !isFromEarlierRun(state) ? 'static' : 0;
+function staleTime({ state }) {
+  if (isFromEarlierRun(state)) return 0;
+  // Reloading would reorder a list that the member has gone deep into, so only they can ask for it.
+  return state.data.pages.length > 1 ? 'static' : RESULTS_FRESH_MS;
+}
+
+function searchQuery(filters) {
+  const params = queryFromFilters(filters);
+  return pagedQuery({
+    ...KEPT_ON_DEVICE,
+    // The plain list is a kind of its own, so that many searches cannot push it off the device.
+    queryKey: [Object.keys(params).length > 0 ? 'search' : 'discover', params],
+    path: '/experts',
+    params,
+    get: fetchExperts,
+    staleTime,
+    retry: (failures, error) =>
+      error.code === 'search_starting' && failures < RETRIES_WHILE_STARTING,
+    refetchOnWindowFocus: false,
+  });
+}
+
+const suggestionsQuery = (q) => ({
+  queryKey: ['suggestions', q],
+  queryFn: ({ signal }) => api.get('/experts/suggestions', { params: { q }, signal }),
+  staleTime: SUGGESTIONS_FRESH_MS,
+});
+
+/** Asks ahead for a search that is likely to follow, so that it can be drawn in one go. */
+export function prefetchSearch(filters) {
+  queryClient.prefetchInfiniteQuery(searchQuery(filters));
+  queryClient.prefetchQuery(suggestionsQuery(filters.q));
+}
 
 function keepFirstPage(queryKey) {
   const { data, dataUpdatedAt } = queryClient.getQueryState(queryKey) ?? {};
@@ -39,26 +70,10 @@ function keepFirstPage(queryKey) {
 
 /** The results for some filters. Each set has its own cache entry, so a slow reply replaces nothing. */
 export function useExpertSearch(filters) {
-  const params = queryFromFilters(filters);
-  // The plain list is a kind of its own, so that many searches cannot push it off the device.
-  const searchKey = hashKey([Object.keys(params).length > 0 ? 'search' : 'discover', params]);
-  const queryKey = useMemo(() => JSON.parse(searchKey), [searchKey]);
-
-  const query = usePagedQuery({
-    ...KEPT_ON_DEVICE,
-    queryKey,
-    path: '/experts',
-    params,
-    get: fetchExperts,
-    staleTime,
-    retry: (failures, error) =>
-      error.code === 'search_starting' && failures < RETRIES_WHILE_STARTING,
-    placeholderData: keepPreviousData,
-    refetchOnWindowFocus: false,
-  });
-
-  useEffect(() => () => keepFirstPage(queryKey), [queryKey]);
-
+  const options = searchQuery(filters);
+  const searchKey = hashKey(options.queryKey);
+  const query = useInfiniteQuery({ ...options, placeholderData: keepPreviousData });
+  useEffect(() => () => keepFirstPage(JSON.parse(searchKey)), [searchKey]);
   return { query, searchKey, summary: query.data?.pages[0] };
 }
 
@@ -73,11 +88,6 @@ export function useSearchPreview(filters) {
 }
 
 export function useSuggestions(q) {
-  const { data } = useQuery({
-    queryKey: ['suggestions', q],
-    queryFn: ({ signal }) => api.get('/experts/suggestions', { params: { q }, signal }),
-    placeholderData: keepPreviousData,
-    staleTime: SUGGESTIONS_FRESH_MS,
-  });
+  const { data } = useQuery({ ...suggestionsQuery(q), placeholderData: keepPreviousData });
   return data?.items.map((item) => item.text) ?? [];
 }

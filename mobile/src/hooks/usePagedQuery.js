@@ -1,23 +1,23 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { api } from '@/services/api';
 
-/** An infinite query over a route that answers `{ items, nextCursor }`. */
-export function usePagedQuery({
+/** The options of an infinite query over a route that answers `{ items, nextCursor }`. */
+export const pagedQuery = ({
   path,
   params,
   queryKey = [path, params],
   get = api.get,
   ...options
-}) {
-  return useInfiniteQuery({
-    queryKey,
-    queryFn: ({ pageParam, signal }) =>
-      get(path, { params: { ...params, cursor: pageParam }, signal }),
-    initialPageParam: null,
-    getNextPageParam: (page) => page.nextCursor,
-    ...options,
-  });
-}
+}) => ({
+  queryKey,
+  queryFn: ({ pageParam, signal }) =>
+    get(path, { params: { ...params, cursor: pageParam }, signal }),
+  initialPageParam: null,
+  getNextPageParam: (page) => page.nextCursor,
+  ...options,
+});
+
+export const usePagedQuery = (options) => useInfiniteQuery(pagedQuery(options));
 
 /** The items of all loaded pages. */
 export const itemsOf = (data) => data?.pages.flatMap((page) => page.items) ?? [];

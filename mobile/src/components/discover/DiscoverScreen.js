@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { SavedCopy } from '@/components/expert/SavedCopy';
 import { Screen, SkeletonList, Stack } from '@/components/ui';
-import { useDiscoverParams, useExpertSearch } from '@/hooks/useExpertSearch';
+import { prefetchSearch, useDiscoverParams, useExpertSearch } from '@/hooks/useExpertSearch';
 import { useFormat } from '@/hooks/useFormat';
 import { activeFilters } from '@/services/discover/filters';
 import { formatAgo } from '@/services/format';
@@ -60,6 +60,7 @@ export function DiscoverScreen() {
       <SearchBar
         q={filters.q}
         filterCount={active.length}
+        onHesitate={(q) => prefetchSearch({ ...filters, q })}
         onSearch={(q) => change({ q })}
         onFocus={startSearch}
         onSubmit={() => setSuggesting(false)}

@@ -8,9 +8,21 @@ import { makeStyles, radius, shadow, space, useColors } from '@/theme';
 import { CountBubble } from '../shell/CountBubble';
 
 const TYPING_PAUSE_MS = 200;
+const HESITATION_MS = 100;
 
-/** The search pill. It holds what is being typed, and hands it on at each pause. */
-export function SearchBar({ q, filterCount, onSearch, onFocus, onSubmit, onOpenFilters }) {
+/**
+ * The search pill. It holds what is being typed, and hands it on at each pause.
+ * `onHesitate` comes halfway through a pause, in time to fetch what it will need.
+ */
+export function SearchBar({
+  q,
+  filterCount,
+  onHesitate,
+  onSearch,
+  onFocus,
+  onSubmit,
+  onOpenFilters,
+}) {
   const styles = useStyles();
   const colors = useColors();
   const [text, setText] = useState(q);
@@ -30,8 +42,11 @@ export function SearchBar({ q, filterCount, onSearch, onFocus, onSubmit, onOpenF
     onSearch(typed.trim());
   }, TYPING_PAUSE_MS);
 
+  const hesitate = useDebounced((typed) => onHesitate(typed.trim()), HESITATION_MS);
+
   function change(typed) {
     setText(typed);
+    hesitate(typed);
     search(typed);
     if (!typed) search.flush();
   }

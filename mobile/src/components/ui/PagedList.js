@@ -9,6 +9,9 @@ import { SkeletonList } from './Skeleton';
 import { Stack } from './Stack';
 
 const KEEP_NO_ANCHOR = { disabled: true };
+const DRAWN_BEYOND_SCREEN = 200;
+
+const idOf = (item) => item.id;
 
 /**
  * An endless list over `usePagedQuery`, with pull to refresh and every state. It scrolls by itself,
@@ -17,14 +20,15 @@ const KEEP_NO_ANCHOR = { disabled: true };
  */
 export function PagedList({
   query,
-  items = itemsOf(query.data),
+  items: givenItems,
   renderItem,
   header,
   empty,
-  renderEmpty = () => <EmptyState {...empty} />,
+  renderEmpty,
   gap = 'md',
   ...props
 }) {
+  const items = givenItems ?? itemsOf(query.data);
   const [refreshing, setRefreshing] = useState(false);
 
   function refresh() {
@@ -41,12 +45,15 @@ export function PagedList({
   return (
     <FlashList
       data={items}
-      keyExtractor={(item) => item.id}
+      keyExtractor={idOf}
+      drawDistance={DRAWN_BEYOND_SCREEN}
       renderItem={({ item, index }) => (
         <View style={[styles.item, { paddingBottom: space[gap] }]}>{renderItem(item, index)}</View>
       )}
       ListHeaderComponent={header ? <Stack style={styles.header}>{header}</Stack> : null}
-      ListEmptyComponent={<QueryState query={query}>{renderEmpty}</QueryState>}
+      ListEmptyComponent={
+        <QueryState query={query}>{renderEmpty ?? (() => <EmptyState {...empty} />)}</QueryState>
+      }
       ListFooterComponent={items.length > 0 ? <Footer query={query} /> : null}
       onEndReached={loadMore}
       onEndReachedThreshold={2}

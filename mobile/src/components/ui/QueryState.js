@@ -6,6 +6,8 @@ import { SkeletonList } from './Skeleton';
 import { Stack } from './Stack';
 import { Text } from './Text';
 
+const SKELETONS = <SkeletonList />;
+
 /** An icon, a title, one line and one `action`, which is a Button's props. */
 export function EmptyState({ icon = 'file-tray-outline', title, message, action, children }) {
   const styles = useStyles();
@@ -53,13 +55,7 @@ export function ErrorState({ error, onRetry, busy }) {
  * Draws `children(data)` once a query has data, and its loading, error or offline state until then.
  * With `empty` (EmptyState's props), it shows that when `isEmpty(data)`.
  */
-export function QueryState({
-  query,
-  loading = <SkeletonList />,
-  empty,
-  isEmpty = hasNoItems,
-  children,
-}) {
+export function QueryState({ query, loading = SKELETONS, empty, isEmpty = hasNoItems, children }) {
   if (query.data !== undefined) {
     return empty && isEmpty(query.data) ? <EmptyState {...empty} /> : children(query.data);
   }
