@@ -14,6 +14,7 @@ import {
 } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useChoosePlan, useRestorePlan } from '@/hooks/usePlan';
+import { useMe } from '@/stores/session';
 
 function actionFor(current, tier) {
   if (isUpgrade(current.tier, tier)) return current.onSale ? 'Upgrade' : null;
@@ -23,6 +24,7 @@ function actionFor(current, tier) {
 
 export function PlanChooser({ current, plans }) {
   const format = useFormat();
+  const { testMoney } = useMe();
   const [chosen, setChosen] = useState(null);
   const restore = useRestorePlan({
     onSuccess: (plan) =>
@@ -36,6 +38,7 @@ export function PlanChooser({ current, plans }) {
       {current.nextTier !== current.tier && (
         <Notice message={`Your plan changes to ${PLANS[current.nextTier].label} on ${renewal}.`} />
       )}
+      {testMoney && <Notice message="These are test purchases. No store is charged." />}
       {!current.onSale && <Notice message="Paid plans are not on sale on this server." />}
       {plans.map((plan) => {
         const action = actionFor(current, plan.tier);
