@@ -1,0 +1,136 @@
+import { claimKey } from '#common/encryption/identity.js';
+import {
+  generateRecoveryKey,
+  lockBackup,
+  recoveryIdentity,
+} from '#common/encryption/recoveryKey.js';
+import { CORE_EVENTS } from '#common/events/core.js';
+import { eventually } from '../support/eventually.js';
+import { JOB } from '../support/jobs.js';
+import { connectRoomDevice } from '../support/roomDevice.js';
+
+export const PRIVATE_WORDS = 'my landlord owes me a deposit';
+
+/** Lets a session of the two tourists run for a while. */
+async function spend(seconds, sessionId, { server, socket, expertSocket }) {
+  const stops = [socket, expertSocket].map((each) => each.keepAlive(sessionId));
+  for (const each of [socket, expertSocket]) await each.send(CORE_EVENTS.heartbeat, { sessionId });
+  await server.clock.advance(seconds);
+  stops.forEach((stop) => stop());
+}
+
+async function publishKeys({ go, member, expert }) {
+  await go(member, 'registerDeviceKey', { body: claimKey(member.identity, member.id) });
+  const recovery = await recoveryIdentity(generateRecoveryKey());
+  const backup = lockBackup(recovery, member.id, member.readers);
+  await go(member, 'setRecoveryKey', { body: { ...claimKey(recovery, member.id), backup } });
+  await go(member, 'getKeyBackup', { params: { keyId: recovery.keyId } });
+  await go(member, 'listOwnKeys');
+  await go(member, 'listMemberKeys', { params: { id: expert.id } });
+}
+
+export async function chat(scene) {
+  const { server, go, member, expert } = scene;
+  await publishKeys(scene);
+  const params = { partnerId: expert.id };
+  const file = await go(member, 'uploadFile', { params, body: Buffer.alloc(2048, 7) });
+  const body = await member.seal(
+    expert,
+    { text: PRIVATE_WORDS },
+    { fileId: file.id, acceptedRateCents: 200 },
+  );
+  const { message } = await go(member, 'sendMessage', { params, body });
+  await go(expert, 'downloadFile', { params: { id: file.id } });
+  await go(expert, 'countUnread');
+  await go(expert, 'listThreads');
+  await go(expert, 'markRead', {
+    params: { partnerId: member.id },
+    body: { sequence: message.sequence },
+  });
+  await go(member, 'saveSummary', { params, body: { summary: body.envelope } });
+  for (const name of ['getThread', 'listMessages', 'getSummary'])
+    await go(member, name, { params });
+
+  const colleague = await server.earner();
+  await go(expert, 'setWaiver', { params: { partnerId: colleague.id }, body: { isOn: true } });
+}
+
+export async function call(scene) {
+  const { go, member, expert } = scene;
+  const ring = { body: { expertId: expert.id, kind: 'call', rateCents: expert.rateCents } };
+  await go(expert, 'declineCall', { params: { id: (await go(member, 'ring', ring)).id } });
+
+  const { id } = await go(member, 'ring', ring);
+  const params = { id };
+  await go(expert, 'getCurrentCall');
+  await go(expert, 'acceptCall', { params });
+  await go(member, 'getIceServers');
+  for (const side of [member, expert]) await go(side, 'reportMedia', { params });
+  await spend(70, id, scene);
+  await go(member, 'endCall', { params, body: { reason: 'hung_up' } });
+
+  const { envelope } = await member.seal(expert, { text: PRIVATE_WORDS });
+  await go(member, 'saveCallNotes', { params, body: { envelope } });
+  await go(member, 'createReview', { body: { sessionId: id, stars: 5, text: 'Clear.' } });
+  for (const name of ['getCall', 'getCallNotes', 'getSessionReview'])
+    await go(member, name, { params });
+  await go(member, 'listCalls');
+  await go(member, 'listReviews', { params: { id: expert.id } });
+}
+
+export async function room(scene) {
+  const { go, member, expert: host } = scene;
+  const { id, maxAttendees } = await go(host, 'createRoom', {
+    body: { title: 'VAT clinic', rateCents: 100 },
+  });
+  const params = { id };
+  await go(host, 'startRoom', { params, body: { microphoneOn: true } });
+  await go(member, 'listRooms');
+  await go(member, 'joinRoom', { params, body: { rateCents: 100 } });
+
+  const devices = [];
+  try {
+    for (const side of [host, member]) {
+      const negotiate = async (offer) =>
+        (await go(side, 'connectRoomMedia', { params, body: { offer } })).answer;
+      devices.push(await connectRoomDevice(maxAttendees, negotiate));
+    }
+    await eventually(async () => (await member.get(`/rooms/${id}`)).body.meter.id);
+    await go(member, 'setRoomDevices', { params, body: { cameraOn: true } });
+    await go(host, 'muteAttendee', {
+      params: { id, attendeeId: member.id },
+      body: { muted: true },
+    });
+    await go(member, 'getRoom', { params });
+    await spend(15, id, scene);
+    await go(member, 'leaveRoom', { params });
+    await go(host, 'endRoom', { params });
+  } finally {
+    await Promise.all(devices.map((device) => device.close()));
+  }
+}
+
+export async function work(scene) {
+  const { go, member: poster, expert: worker } = scene;
+  const job = { params: { id: (await go(poster, 'postJob', { body: JOB })).id } };
+  await go(worker, 'searchJobs', { query: { q: 'bookkeeping' } });
+  await go(worker, 'searchJobs', { query: { industry: 'finance' } });
+  await go(worker, 'applyToJob', { ...job, body: { note: 'I do this every week.' } });
+  const { items } = await go(poster, 'listApplications', job);
+  await go(poster, 'acceptApplication', { params: { id: items[0].id } });
+  await go(worker, 'getJob', job);
+  await go(worker, 'listOwnApplications');
+  await go(poster, 'listOwnJobs');
+
+  const body = { rateCents: JOB.rateCents };
+  const { id } = await go(worker, 'proposeWork', { ...job, body });
+  const params = { id };
+  await go(poster, 'getCurrentWork');
+  await go(poster, 'confirmWork', { params, body });
+  await spend(30, id, scene);
+  for (const name of ['reportActivity', 'pauseWork', 'resumeWork', 'getWorkSession', 'endWork']) {
+    await go(worker, name, { params });
+  }
+  await go(poster, 'listWorkSessions', job);
+  await go(poster, 'closeJob', job);
+}

@@ -1,0 +1,31 @@
+import assert from 'node:assert/strict';
+import { withChat } from '../support/chatDevice.js';
+import { closeAccount, openAccount } from './accountLegs.js';
+import { browse, earn, schedule } from './marketLegs.js';
+import { requestFor, ROUTES } from './request.js';
+import { call, chat, room, work } from './sessionLegs.js';
+
+/** The two people of a tour: a member, and an expert who is online. */
+export async function createTourists(server) {
+  const member = await withChat(await server.member({ balanceCents: 5000 }));
+  const expert = await withChat(await server.earner());
+  return { member, expert, socket: await member.connect(), expertSocket: await expert.connect() };
+}
+
+/**
+ * Uses every route once or more, rightly, in an order that works. `around(visit, send)` wraps each
+ * request, where `visit` is `{ route, account, input }`, and returns `send()`'s response.
+ */
+export async function takeTour({ server, tourists, around = (visit, send) => send() }) {
+  async function go(account, name, input = {}) {
+    const route = ROUTES.get(name);
+    const send = async () => requestFor(account, route, input);
+    const { status, body, text } = await around({ route, account, input }, send);
+    assert.equal(status, 200, `${name}: ${text}`);
+    return body;
+  }
+  const scene = { server, go, ...tourists };
+  for (const leg of [openAccount, earn, browse, schedule, chat, call, room, work, closeAccount]) {
+    await leg(scene);
+  }
+}
