@@ -10,17 +10,19 @@ import * as profile from './app/(member)/expert/[id]';
 globalThis.firstPageRoutes = [rootLayout, memberLayout, tabsLayout, discover, profile];
 
 // Expo gathers all that any two on-demand chunks share into one large script, and would load it up
-// front. The web build names it in a meta tag instead, and it is loaded with the first such chunk.
-const sharedCode = document.querySelector('meta[name="shared-code"]')?.content;
+// front. The web build lists it in a meta tag instead, followed by the other screens' chunks.
+const laterCode = document.querySelector('meta[name="later-code"]')?.content.split(' ');
 
-if (sharedCode) {
+function prefetchLaterCode() {
+  for (const href of laterCode) {
+    document.head.append(Object.assign(document.createElement('link'), { rel: 'prefetch', href }));
+  }
+}
+
+if (laterCode) {
   const loaderName = `${globalThis.__METRO_GLOBAL_PREFIX__}__loadBundleAsync`;
   const load = globalThis[loaderName];
-  globalThis[loaderName] = (chunk) => Promise.all([load(sharedCode), load(chunk)]);
-
-  const prefetch = Object.assign(document.createElement('link'), {
-    rel: 'prefetch',
-    href: sharedCode,
-  });
-  window.addEventListener('pointerdown', () => document.head.append(prefetch), { once: true });
+  globalThis[loaderName] = (chunk) => Promise.all([load(laterCode[0]), load(chunk)]);
+  // Once the member is using the app, other screens should open at once, and offline too.
+  window.addEventListener('pointerdown', prefetchLaterCode, { once: true });
 }

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { readFileSync } from 'node:fs';
+import { readFileSync, statSync } from 'node:fs';
 import { readFile, rm, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
@@ -8,6 +8,7 @@ import { filesUnder } from './files.js';
 
 const GLYPHS = '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
 const SHARED_SCRIPT = /<script src="([^"]*\/__common-[^"]*)" defer><\/script>/;
+const LARGEST_PREFETCHED_BYTES = 300_000;
 const NOTHING = /^$/;
 
 const requireInApp = createRequire(inRoot('mobile/package.json'));
@@ -16,11 +17,15 @@ async function rewrite(file, change) {
   await writeFile(file, change(await readFile(file, 'utf8')));
 }
 
-/** Leaves the code that later screens share for mobile/src/firstPage.web.js to load. */
-const deferSharedCode = (folder) =>
+/** Leaves the shared script and the screens' chunks for mobile/src/firstPage.web.js to load. */
+const deferLaterCode = (folder) =>
   rewrite(path.join(folder, 'index.html'), (page) => {
-    const [script, address] = page.match(SHARED_SCRIPT);
-    const meta = `<meta name="shared-code" content="${address}" />`;
+    const [script, shared] = page.match(SHARED_SCRIPT);
+    const chunks = filesUnder(path.join(folder, path.dirname(shared)))
+      .filter((file) => statSync(file).size < LARGEST_PREFETCHED_BYTES)
+      .map((file) => `${path.posix.dirname(shared)}/${path.basename(file)}`)
+      .filter((address) => !page.includes(address));
+    const meta = `<meta name="later-code" content="${[shared, ...chunks].join(' ')}" />`;
     return page.replace(script, '').replace('</head>', `${meta}</head>`);
   });
 
@@ -50,6 +55,6 @@ async function trimIconFont(folder) {
 
 /** Takes out of an exported web app what its first page does not need. */
 export async function trimWebBuild(folder) {
-  await deferSharedCode(folder);
+  await deferLaterCode(folder);
   await trimIconFont(folder);
 }

@@ -1,9 +1,11 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
+import { AppState } from 'react-native';
 import { DISCOVER_EVENTS } from '#common/events/discover.js';
 import { toast } from '@/components/ui';
 import { useSocketEvent } from '@/hooks/useSocketEvent';
 import { useIsOnline } from '@/services/network';
+import { PushGateway } from '@/services/PushGateway';
 import { useIsConnected } from '@/services/socket';
 import { noteAlert } from '@/stores/discover';
 import { forgetLiveExperts, syncWatchList, updateExperts } from '@/stores/liveExperts';
@@ -22,7 +24,9 @@ export default function ExpertUpdates() {
   useSocketEvent(DISCOVER_EVENTS.expertChanged, ({ payload }) => updateExperts([payload]));
   useSocketEvent(DISCOVER_EVENTS.expertAvailable, ({ payload: { expertId, displayName } }) => {
     noteAlert(expertId, false);
-    toast(`${displayName} is available now`, {
+    const title = `${displayName} is available now`;
+    if (AppState.currentState === 'background') PushGateway.notify({ tag: expertId, title });
+    toast(title, {
       action: { title: 'View', onPress: () => router.push(`/expert/${expertId}`) },
     });
   });

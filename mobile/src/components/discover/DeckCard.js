@@ -1,7 +1,7 @@
 import { useWindowDimensions, View } from 'react-native';
 import { ContactButton, openProfile, Skills } from '@/components/expert/ExpertCard';
 import {
-  industriesOf,
+  bylineOf,
   Portrait,
   Price,
   Rating,
@@ -33,7 +33,7 @@ export function DeckCard({ expert: listed }) {
               {expert.displayName}
             </Marked>
             <Rating expert={expert} words={words}>
-              {industriesOf(expert)}
+              {bylineOf(expert)}
             </Rating>
           </Stack>
           <Price rateCents={expert.rateCents} />

@@ -71,7 +71,7 @@ export function DiscoverScreen() {
   );
 
   const header = (
-    <Stack gap="xs">
+    <Stack gap={6}>
       {suggesting && <Suggestions q={filters.q} onPick={pick} />}
       <SavedCopy query={query} />
       <ResultsBar

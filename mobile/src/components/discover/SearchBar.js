@@ -63,7 +63,7 @@ export function SearchBar({
       <TextInput
         role="searchbox"
         aria-label="Search experts"
-        placeholder="What do you need help with?"
+        placeholder="Search a topic or a name"
         placeholderTextColor={colors.mutedText}
         autoCapitalize="none"
         autoCorrect={false}

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { Chip } from '@/components/ui';
+import { Chip, Text } from '@/components/ui';
 import { useSuggestions } from '@/hooks/useExpertSearch';
 import { forgetSearches, useDiscoverStore } from '@/stores/discover';
 import { space, TOUCH_TARGET } from '@/theme';
@@ -16,6 +16,9 @@ export function Suggestions({ q, onPick }) {
   if (recent.length + suggested.length === 0) return null;
   return (
     <ChipStrip label="Suggestions" style={styles.strip}>
+      <Text variant="label" tone="muted" style={styles.lead}>
+        Try
+      </Text>
       {recent.map((text) => (
         <Chip
           key={text}
@@ -41,5 +44,6 @@ export function Suggestions({ q, onPick }) {
 }
 
 const styles = StyleSheet.create({
+  lead: { alignSelf: 'center' },
   strip: { minHeight: TOUCH_TARGET, marginHorizontal: -space.lg },
 });

@@ -5,7 +5,7 @@ import { useAvailabilityAlert, useLiveExpert } from '@/hooks/useExpert';
 import { openQuote } from '@/stores/discover';
 import { makeStyles, radius, space } from '@/theme';
 import {
-  industriesOf,
+  bylineOf,
   Portrait,
   Price,
   Rating,
@@ -47,6 +47,7 @@ export function ContactButton({ expert, ...props }) {
       <Button
         small
         icon="call"
+        variant={status ? 'primary' : 'secondary'}
         title="Call"
         label={label}
         onPress={() => openQuote(id)}
@@ -103,7 +104,7 @@ function CardLayout({ expert, onOpen, children }) {
               {expert.displayName}
             </Marked>
             <Rating expert={expert} words={words}>
-              {industriesOf(expert)}
+              {bylineOf(expert)}
             </Rating>
           </Stack>
           <Price rateCents={expert.rateCents} />
@@ -131,11 +132,11 @@ function CardLayout({ expert, onOpen, children }) {
   );
 }
 
-export function Skills({ expert, ...props }) {
+export function Skills({ expert }) {
   const styles = useStyles();
-  if (expert.skills.length === 0 && !expert.sample) return null;
+  if (expert.skills.length === 0) return null;
   return (
-    <Row gap={6} wrap {...props}>
+    <Row gap={6} wrap>
       {expert.skills.slice(0, SKILLS_SHOWN).map((skill, index) => (
         <Marked
           key={index}
@@ -148,41 +149,32 @@ export function Skills({ expert, ...props }) {
           {skill}
         </Marked>
       ))}
-      {expert.sample && (
-        <Text variant="caption" tone="muted" style={styles.sample}>
-          Sample
-        </Text>
-      )}
     </Row>
   );
 }
 
-const useStyles = makeStyles((colors) => {
-  const tag = {
+const useStyles = makeStyles((colors) => ({
+  card: { flexGrow: 1, padding: 0 },
+  body: {
+    flexGrow: 1,
+    gap: 10,
+    padding: space.lg,
+    paddingBottom: space.md,
+    borderRadius: radius.lg,
+  },
+  footer: {
+    minHeight: 64,
+    marginHorizontal: space.lg,
+    paddingVertical: 10,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+  tag: {
     maxWidth: '100%',
     paddingHorizontal: space.sm,
-    paddingVertical: 3,
+    paddingVertical: space.xs,
     overflow: 'hidden',
     borderRadius: radius.sm,
-    borderWidth: 1,
-  };
-  return {
-    card: { flexGrow: 1, padding: 0 },
-    body: {
-      flexGrow: 1,
-      gap: 10,
-      padding: space.lg,
-      paddingBottom: space.md,
-      borderRadius: radius.lg,
-    },
-    footer: {
-      minHeight: 64,
-      marginHorizontal: space.lg,
-      paddingVertical: 10,
-      borderTopWidth: 1,
-      borderColor: colors.border,
-    },
-    tag: { ...tag, borderColor: colors.field, backgroundColor: colors.field },
-    sample: { ...tag, borderColor: colors.border, borderStyle: 'dashed' },
-  };
-});
+    backgroundColor: colors.field,
+  },
+}));

@@ -10,11 +10,14 @@ import { useWallet } from '@/stores/wallet';
 import { makeStyles, radius } from '@/theme';
 import { Marked } from './Marked';
 
-export const STATUS_LABELS = { available: 'Available', busy: 'Busy', offline: 'Offline' };
+const STATUS_LABELS = { available: 'Available', busy: 'Busy', offline: 'Offline' };
 const STATUS_TONES = { available: 'success', busy: 'warning', offline: 'secondary' };
 
 export const industriesOf = (expert) =>
   expert.industries.map((industry) => INDUSTRY_LABELS[industry]).join(', ');
+
+export const bylineOf = (expert) =>
+  [expert.sample && 'Sample', industriesOf(expert)].filter(Boolean).join(' · ');
 
 export const languagesOf = ({ languages = [] }) =>
   languages.map((language) => LANGUAGE_LABELS[language]).join(', ');
@@ -43,7 +46,7 @@ export function Status({ expert: { status, nextBookableAt } }) {
   const format = useFormat();
   if (!status) return null;
   return (
-    <Row gap={6}>
+    <Row gap={6} wrap rowGap="none">
       <View style={[styles.dot, styles[status]]} />
       <Text variant="label" tone={STATUS_TONES[status]}>
         {STATUS_LABELS[status]}

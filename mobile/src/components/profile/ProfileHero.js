@@ -53,10 +53,10 @@ export function ProfileHero({ expert }) {
 function Figure({ icon, value, label }) {
   return (
     <Stack accessible gap={2} align="center" grow>
-      <Row gap={5}>
-        <Icon name={icon} size={15} color="primary" />
-        <Text variant="subheading">{value}</Text>
-      </Row>
+      <Icon name={icon} size={16} color="primary" />
+      <Text variant="subheading" align="center">
+        {value}
+      </Text>
       <Text variant="caption" tone="muted" align="center">
         {label}
       </Text>

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { makeStyles, radius, shadow, space, TOUCH_TARGET } from '@/theme';
+import { makeStyles, radius, shadow, TOUCH_TARGET } from '@/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -47,7 +47,6 @@ const useStyles = makeStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    paddingHorizontal: space.xs,
     borderRadius: radius.md - 3,
     borderWidth: 1,
     borderColor: 'transparent',
