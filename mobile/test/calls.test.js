@@ -29,6 +29,7 @@ jest.mock('expo-notifications', () => ({
   setNotificationHandler() {},
   getPermissionsAsync: async () => ({ status: 'denied' }),
 }));
+jest.mock('@/hooks/useThread', () => ({ useThread: () => ({}) }));
 jest.mock('@/services/media/joinPeer', () => ({
   joinPeer: () => ({
     store: require('zustand').createStore(() => ({ status: 'connected', streams: {}, state: {} })),
