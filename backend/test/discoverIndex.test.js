@@ -5,6 +5,7 @@ import { earnerFields } from '#common/api/earner.js';
 import { SORTS } from '#common/discover.js';
 import { readCursor, writeCursor } from '../src/services/discover/cursor.js';
 import { ExpertIndex } from '../src/services/discover/index/ExpertIndex.js';
+import { pageJson } from '../src/services/discover/index/pageJson.js';
 import { LIVE_DEPTH, searchIndex } from '../src/services/discover/index/searchIndex.js';
 import { generateExperts } from '../src/services/samples/generateExperts.js';
 import { profileWith } from './support/experts.js';
@@ -29,8 +30,10 @@ function indexOf(list) {
 }
 
 const DEFAULTS = { sort: 'recommended', limit: 50, interests: [], hiddenIds: [] };
-const search = (index, request, position) =>
-  searchIndex(index, { ...DEFAULTS, ...request }, position);
+function search(index, request, position) {
+  const { found, ...rest } = searchIndex(index, { ...DEFAULTS, ...request }, position);
+  return JSON.parse(pageJson(index, found, rest));
+}
 const headlinesFor = (index, q, more) =>
   search(index, { q, ...more }).items.map(({ headline }) => headline);
 const withHeadlines = (headlines) =>

@@ -1,8 +1,10 @@
 import { clock, DAY } from '../../platform/clock.js';
 import { invalid } from '../../platform/errors.js';
+import { PreparedJson } from '../../platform/PreparedJson.js';
 import { bookableBefore } from './bookableBefore.js';
 import { readCursor, writeCursor } from './cursor.js';
 import { expertIndex } from './feed/indexFeed.js';
+import { pageJson } from './index/pageJson.js';
 import { findSimilar, rateQuartiles, searchIndex } from './index/searchIndex.js';
 import { requireVisibleProfile } from './profiles.js';
 import { viewerOf } from './viewers.js';
@@ -22,9 +24,16 @@ export async function searchExperts(userId, query) {
   index.setDay(Math.floor(now / DAY));
 
   const before = query.bookable && bookableBefore(query.bookable, timezone, now);
-  const request = { ...query, bookableBefore: before, interests, hiddenIds };
-  const { next, ...page } = searchIndex(index, request, position);
-  return { ...page, nextCursor: next && writeCursor(next, query) };
+  const request = { bookableBefore: before, interests, hiddenIds, ...query };
+  const { found, total, next, facets, partialMatch, dropFilter } = searchIndex(
+    index,
+    request,
+    position,
+  );
+  const nextCursor = next && writeCursor(next, query);
+  return new PreparedJson(
+    pageJson(index, found, { total, nextCursor, facets, partialMatch, dropFilter }),
+  );
 }
 
 export async function suggestSearches(typed) {
@@ -35,7 +44,8 @@ export async function suggestSearches(typed) {
 export async function listSimilar(userId, expertId) {
   const profile = await requireVisibleProfile(userId, expertId);
   const { hiddenIds } = await viewerOf(userId);
-  return { items: findSimilar(await expertIndex(), profile, hiddenIds) };
+  const index = await expertIndex();
+  return new PreparedJson(pageJson(index, findSimilar(index, profile, hiddenIds)));
 }
 
 export async function describeIndustryRates(userId, industry) {

@@ -5,12 +5,15 @@ import { statusOf } from '../statusOf.js';
 import { SkillSuggestions } from '../text/SkillSuggestions.js';
 import { Vocabulary } from '../text/Vocabulary.js';
 import { industrySetOf, setBit } from './bits.js';
+import { CardStore } from './CardStore.js';
 import { Order } from './Order.js';
 import { fingerprintOf, newcomerLift, shownRating, soonnessOf, sortKeysOf } from './scores.js';
 import { SlotSpace } from './SlotSpace.js';
 import { TextStore } from './TextStore.js';
 import { Threshold } from './Threshold.js';
 
+/** Each cell's last block is part empty. This is about what a few hundred cells leave. */
+const PART_FILLED_SLOTS = 14_000;
 const ORDERS = ['merit', 'recommended', 'price_asc', 'price_desc', 'rating', 'soonest'];
 
 export const unlistedState = (id) => ({
@@ -33,7 +36,9 @@ export class ExpertIndex {
 
   /** `expectedSize` only saves regrowing. */
   constructor(expectedSize = 0) {
-    const space = new SlotSpace(expectedSize * 1.02);
+    const space = new SlotSpace(
+      expectedSize * 1.02 + Math.min(expectedSize * 8, PART_FILLED_SLOTS),
+    );
     this.space = space;
     this.vocabulary = new Vocabulary(space);
     this.suggestions = new SkillSuggestions();
@@ -48,7 +53,7 @@ export class ExpertIndex {
     this.ratings = new Threshold(space);
     this.soonness = new Threshold(space);
     this.orders = Object.fromEntries(ORDERS.map((name) => [name, new Order(space)]));
-    this.cards = new TextStore(space);
+    this.cards = new CardStore(space);
     this.bios = new TextStore(space);
   }
 
@@ -69,33 +74,27 @@ export class ExpertIndex {
     return this.busy.has(slot) ? 'busy' : 'offline';
   }
 
-  /** A card with all of its skills. */
-  cardAt(slot) {
-    const card = JSON.parse(this.cards.read(slot));
-    card.status = this.statusAt(slot);
-    return card;
-  }
-
   /** What a card on screen is kept up to date with. */
   liveStateOf(id) {
     const slot = this.#slots.get(id);
     if (slot === undefined) return unlistedState(id);
-    const { status, rateCents, nextBookableAt } = this.cardAt(slot);
-    return { id, status, rateCents, nextBookableAt };
+    const { rateCents, nextBookableAt } = this.cards.read(slot);
+    return { id, status: this.statusAt(slot), rateCents, nextBookableAt };
   }
 
   /** Adds an ExpertProfile, or replaces the one with its id. */
   put(profile, presence) {
-    const industrySet = industrySetOf(profile.industries);
     const bar = RATE_BAR_STARTS.findLastIndex((start) => start <= profile.rateCents);
+    const cell = this.space.cellFor(industrySetOf(profile.industries), bar);
     let slot = this.#slots.get(profile._id);
     const staysPut =
       slot !== undefined &&
-      this.space.fits(slot, industrySet, bar) &&
+      this.space.cellOf(slot) === cell &&
       wordingOf(this.#textAt(slot)) === wordingOf(profile);
-    if (!staysPut) {
+    if (staysPut) this.#forgetLanguages(slot);
+    else {
       this.remove(profile._id);
-      slot = this.space.take(industrySet, bar);
+      slot = this.space.take(cell);
       this.#slots.set(profile._id, slot);
       this.listed.add(slot);
       this.bios.write(slot, profile.bio);
@@ -113,6 +112,7 @@ export class ExpertIndex {
     this.vocabulary.remove(slot, text);
     this.suggestions.count(text.skills, -1);
     for (const name of ORDERS) this.orders[name].set(slot, 0);
+    this.#forgetLanguages(slot);
     this.listed.remove(slot);
     this.newcomers.remove(slot);
     this.#slots.delete(id);
@@ -134,21 +134,23 @@ export class ExpertIndex {
     this.newcomers.forEach((slot) => this.#recommend(slot));
   }
 
+  #forgetLanguages(slot) {
+    for (const speakers of this.speakers.values()) speakers.remove(slot);
+  }
+
   #textAt(slot) {
-    return { ...this.cardAt(slot), bio: this.bios.read(slot) };
+    return { ...this.cards.read(slot), bio: this.bios.read(slot) };
   }
 
   #writeFigures(slot, profile) {
-    this.cards.write(slot, JSON.stringify(cardOf(profile)));
+    this.cards.write(slot, cardOf(profile));
     this.rates.values[slot] = profile.rateCents;
     this.fingerprints.values[slot] = fingerprintOf(profile._id);
     this.ratings.set(slot, shownRating(profile) ?? 0);
     this.soonness.set(slot, soonnessOf(profile.nextBookableAt));
     setBit(this.toggledOn, slot, profile.available);
     setBit(this.newcomers, slot, profile.reviewCount === 0);
-    this.speakers.forEach((speakers, language) => {
-      setBit(speakers, slot, profile.languages.includes(language));
-    });
+    for (const language of profile.languages) this.speakers.get(language)?.add(slot);
     const keys = sortKeysOf(profile);
     for (const name in keys) this.orders[name].set(slot, keys[name]);
     this.#recommend(slot);

@@ -1,10 +1,13 @@
 import { BLOCK_SIZE } from './SlotSpace.js';
 
 /**
- * One way to sort experts: a key for each slot, higher first, and each block's highest key. With
- * those, finding a page skips nearly every block, and no sorted list has to be kept.
+ * One way to sort experts: a key for each slot, higher first, and each block's highest key. A page
+ * is found in the few best blocks, so no sorted list of experts has to be kept.
  */
 export class Order {
+  #blocks = [];
+  #sorted = true;
+
   constructor(space) {
     this.keys = space.column(Float64Array);
     this.blockBest = space.column(Float64Array, 1);
@@ -12,17 +15,25 @@ export class Order {
 
   /** Keys are positive. An empty slot has 0. */
   set(slot, key) {
-    const keys = this.keys.values;
+    const [keys, blockBest] = [this.keys.values, this.blockBest.values];
     const block = slot >>> 5;
-    const wasBest = keys[slot] === this.blockBest.values[block];
+    const wasBest = keys[slot] === blockBest[block];
     keys[slot] = key;
-    let best = Math.max(key, wasBest ? 0 : this.blockBest.values[block]);
-    if (wasBest) {
-      const first = block * BLOCK_SIZE;
-      for (let other = first; other < first + BLOCK_SIZE; other += 1) {
-        best = Math.max(best, keys[other]);
-      }
-    }
-    this.blockBest.values[block] = best;
+    const first = block * BLOCK_SIZE;
+    const best = wasBest
+      ? Math.max(...keys.subarray(first, first + BLOCK_SIZE))
+      : Math.max(key, blockBest[block]);
+    if (best === blockBest[block]) return;
+    blockBest[block] = best;
+    while (this.#blocks.length <= block) this.#blocks.push(this.#blocks.length);
+    this.#sorted = false;
+  }
+
+  /** Few edits change a block's best key, and sorting a nearly sorted list takes one pass. */
+  blocksBestFirst() {
+    const best = this.blockBest.values;
+    if (!this.#sorted) this.#blocks.sort((a, b) => (best[a] > best[b] ? -1 : +(best[a] < best[b])));
+    this.#sorted = true;
+    return this.#blocks;
   }
 }

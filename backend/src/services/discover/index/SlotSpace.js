@@ -10,23 +10,23 @@ function resized(values, length) {
 }
 
 /**
- * Gives each expert a slot: a position in every bitset and column. The 32 slots of a block share
- * their industries and their bar of the rate histogram, so one count of a bitset's word serves
- * every facet at once.
+ * Gives each expert a slot: a position in every bitset and column. The 32 slots of a block belong
+ * to one cell, which is a set of industries and a bar of the rate histogram, so one count of a
+ * bitset's words serves every facet at once.
  */
 export class SlotSpace {
   blockCount = 0;
-  /** Each set of industries in use, as a bit mask. A block names its set by position here. */
-  industrySets = [];
-  #freeSlots = new Map();
+  /** Each is `{ industrySet, bar, blocks, freeSlots }`. A block names its cell by position here. */
+  cells = [];
+  #cellNumbers = new Map();
   #resizers = [];
   #scratch = [];
   #borrowed = 0;
 
   constructor(expectedSlots) {
     this.blockCapacity = 8 + Math.ceil(expectedSlots / BLOCK_SIZE);
-    this.blockSet = this.column(Uint16Array, 1);
-    this.blockBar = this.column(Uint8Array, 1);
+    this.blockCell = this.column(Uint32Array, 1);
+    this.blockIndustries = this.column(Uint16Array, 1);
   }
 
   /** A number for each slot, or for each block with a `perBlock` of 1, under `values`. */
@@ -66,45 +66,38 @@ export class SlotSpace {
     return rest.reduce((union, bitset) => union.union(bitset), this.borrow(first));
   }
 
-  fits(slot, industrySet, bar) {
-    const block = slot >>> 5;
-    return this.industriesOf(block) === industrySet && this.blockBar.values[block] === bar;
+  cellOf(slot) {
+    return this.cells[this.blockCell.values[slot >>> 5]];
   }
 
-  industriesOf(block) {
-    return this.industrySets[this.blockSet.values[block]];
-  }
-
-  take(industrySet, bar) {
-    const free = this.#freeSlotsOf(industrySet, bar);
-    if (free.length === 0) {
-      const end = (this.#addBlock(industrySet, bar) + 1) * BLOCK_SIZE;
-      for (let back = 1; back <= BLOCK_SIZE; back += 1) free.push(end - back);
+  cellFor(industrySet, bar) {
+    const key = (industrySet << 8) | bar;
+    if (!this.#cellNumbers.has(key)) {
+      this.#cellNumbers.set(key, this.cells.length);
+      this.cells.push({ number: this.cells.length, industrySet, bar, blocks: [], freeSlots: [] });
     }
-    return free.pop();
+    return this.cells[this.#cellNumbers.get(key)];
+  }
+
+  take(cell) {
+    if (cell.freeSlots.length === 0) this.#addBlock(cell);
+    return cell.freeSlots.pop();
   }
 
   release(slot) {
-    const block = slot >>> 5;
-    this.#freeSlotsOf(this.industriesOf(block), this.blockBar.values[block]).push(slot);
+    this.cellOf(slot).freeSlots.push(slot);
   }
 
-  #freeSlotsOf(industrySet, bar) {
-    const kind = (industrySet << 8) | bar;
-    if (!this.#freeSlots.has(kind)) this.#freeSlots.set(kind, []);
-    return this.#freeSlots.get(kind);
-  }
-
-  #addBlock(industrySet, bar) {
+  #addBlock(cell) {
     if (this.blockCount === this.blockCapacity) {
       this.blockCapacity = Math.ceil(this.blockCapacity * GROWTH);
       for (const resize of this.#resizers) resize();
     }
-    if (!this.industrySets.includes(industrySet)) this.industrySets.push(industrySet);
     const block = this.blockCount;
     this.blockCount += 1;
-    this.blockSet.values[block] = this.industrySets.indexOf(industrySet);
-    this.blockBar.values[block] = bar;
-    return block;
+    this.blockCell.values[block] = cell.number;
+    this.blockIndustries.values[block] = cell.industrySet;
+    cell.blocks.push(block);
+    for (let at = BLOCK_SIZE - 1; at >= 0; at -= 1) cell.freeSlots.push(block * BLOCK_SIZE + at);
   }
 }

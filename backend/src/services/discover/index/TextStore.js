@@ -23,6 +23,12 @@ export class TextStore {
     return this.#pages[slot >>> 5].toString('utf8', start, start + this.#lengths.values[slot]);
   }
 
+  /** A view of the store, to be copied before the next write. */
+  firstBytes(slot, length) {
+    const start = this.#starts.values[slot];
+    return this.#pages[slot >>> 5].subarray(start, start + length);
+  }
+
   write(slot, text) {
     const block = slot >>> 5;
     const length = Buffer.byteLength(text);

@@ -44,21 +44,30 @@ function insert(best, candidate, limit) {
  * `{ slots, points }` whose first match counts. `shown` fingerprints are passed over, and so is
  * everything down to `after`.
  */
-export function bestSlots(index, { slots, order, boosts: given, interests, limit, shown, after }) {
-  const { space } = index;
+export function bestSlots(
+  index,
+  slots,
+  { order, boosts: given, interests },
+  { limit, shown, after },
+) {
+  const industries = index.space.blockIndustries.values;
   const boosts = given.map((levels) =>
     levels.map((level) => ({ words: level.slots.words, points: level.points })),
   );
-  const mostPoints = boosts.reduce((sum, [top]) => sum + top.points, interests && INTEREST_POINTS);
+  const mostBoost = boosts.reduce((sum, [top]) => sum + top.points, 0);
+  const mostPoints = mostBoost + (interests && INTEREST_POINTS);
   const [words, keys, blockBest] = [slots.words, order.keys.values, order.blockBest.values];
   const best = [];
   let cutoff = 0;
 
-  for (let block = 0; block < space.blockCount; block += 1) {
-    if (blockBest[block] + mostPoints < cutoff) continue;
+  const blocks = order.blocksBestFirst();
+  for (let at = 0; at < blocks.length; at += 1) {
+    const block = blocks[at];
     const bits = words[block] | 0;
     if (bits === 0) continue;
-    const shared = space.industriesOf(block) & interests ? INTEREST_POINTS : 0;
+    if (blockBest[block] + mostPoints < cutoff) break;
+    const shared = industries[block] & interests ? INTEREST_POINTS : 0;
+    if (blockBest[block] + (shared + mostBoost) < cutoff) continue;
     const slack = blockBest[block] + (shared + totalPoints(boosts, block, bits)) - cutoff;
     if (slack < 0) continue;
 

@@ -8,12 +8,11 @@ const BARS = RATE_BAR_STARTS.map((fromCents, bar) => ({
   fromCents,
   toCents: (RATE_BAR_STARTS[bar + 1] ?? MAX_RATE_CENTS + 1) - 1,
 }));
-const [OUTSIDE, PARTLY, INSIDE] = [0, 1, 2];
 
 /** Applies the filters that no facet leaves out. */
-function narrow(index, filters) {
+function narrow(index, filters, textSlots) {
   const { space, available } = index;
-  const { textSlots, hiddenIds, language, availableNow, bookableBefore, minRating } = filters;
+  const { hiddenIds, language, availableNow, bookableBefore, minRating } = filters;
   const slots = space.borrow(textSlots ?? index.listed);
   if (availableNow) slots.intersection(available);
   if (language) slots.intersection(space.unionOf(language.map((code) => index.speakers.get(code))));
@@ -40,61 +39,59 @@ function withinRates(rates, block, bits, min, max) {
   return kept;
 }
 
-function countsByIndustry(industrySets, countsBySet) {
-  const counts = INDUSTRIES.map(() => 0);
-  industrySets.forEach((set, position) => {
-    for (let rest = set; rest !== 0; rest &= rest - 1) {
-      counts[lowestSlot(0, rest)] += countsBySet[position];
-    }
-  });
-  const byName = {};
-  INDUSTRIES.forEach((industry, position) => (byName[industry] = counts[position]));
-  return byName;
+/** Counts the set bits of each cell's blocks. */
+function countByCell({ blockCount, blockCell, cells }, { words }) {
+  const counts = new Int32Array(cells.length);
+  const cellOf = blockCell.values;
+  for (let block = 0; block < blockCount; block += 1) {
+    const bits = words[block] | 0;
+    if (bits !== 0) counts[cellOf[block]] += countBits(bits);
+  }
+  return counts;
 }
 
-/** The `slots` that pass every filter, their `total` and the `facets`, in one pass over blocks. */
-export function filterSlots(index, filters) {
-  const { industry, minRateCents: min = 0, maxRateCents: max = MAX_RATE_CENTS } = filters;
-  const { industrySets, blockCount, blockSet, blockBar } = index.space;
-  const slots = narrow(index, filters);
-  const wanted = industry ? industrySetOf(industry) : 0;
-  const reach = BARS.map(({ fromCents, toCents }) => {
-    if (toCents < min || fromCents > max) return OUTSIDE;
-    return fromCents >= min && toCents <= max ? INSIDE : PARTLY;
-  });
+/** Clears the slots of a cell whose rate is out of range, and returns how many are left. */
+function trimToRates(words, { blocks }, rates, min, max) {
+  let count = 0;
+  for (const block of blocks) {
+    words[block] = withinRates(rates, block, words[block] | 0, min, max);
+    count += countBits(words[block] | 0);
+  }
+  return count;
+}
 
-  const [words, available, rates] = [slots.words, index.available.words, index.rates.values];
-  const [sets, bars] = [blockSet.values, blockBar.values];
-  const countsBySet = industrySets.map(() => 0);
-  const countsByBar = BARS.map(() => 0);
+/** The `slots` that pass every filter, among `textSlots` if given, with their `total` and `facets`. */
+export function filterSlots(index, filters, textSlots) {
+  const { industry, minRateCents: min = 0, maxRateCents: max = MAX_RATE_CENTS } = filters;
+  const { space } = index;
+  const slots = narrow(index, filters, textSlots);
+  const wanted = industry ? industrySetOf(industry) : 0;
+  const counts = countByCell(space, slots);
+  const rates = BARS.map(({ fromCents, toCents }) => ({ fromCents, toCents, count: 0 }));
+  const byIndustry = INDUSTRIES.map(() => 0);
   let total = 0;
-  let availableNow = 0;
-  for (let block = 0; block < blockCount; block += 1) {
-    let bits = words[block] | 0;
-    if (bits === 0) continue;
-    const bar = bars[block];
-    const inIndustry = wanted === 0 || (industrySets[sets[block]] & wanted) !== 0;
-    let count = countBits(bits);
-    if (inIndustry) countsByBar[bar] += count;
-    if (reach[bar] !== INSIDE) {
-      bits = reach[bar] === PARTLY ? withinRates(rates, block, bits, min, max) : 0;
-      count = countBits(bits);
+
+  for (let at = 0; at < counts.length; at += 1) {
+    let count = counts[at];
+    if (count === 0) continue;
+    const cell = space.cells[at];
+    const bar = rates[cell.bar];
+    const inIndustry = wanted === 0 || (cell.industrySet & wanted) !== 0;
+    if (inIndustry) bar.count += count;
+
+    if (bar.toCents < min || bar.fromCents > max) count = 0;
+    else if (bar.fromCents < min || bar.toCents > max) {
+      count = trimToRates(slots.words, cell, index.rates.values, min, max);
     }
-    countsBySet[sets[block]] += count;
-    words[block] = inIndustry ? bits : 0;
-    if (!inIndustry) continue;
-    total += count;
-    availableNow += countBits(bits & available[block]);
+    for (let rest = cell.industrySet; rest !== 0; rest &= rest - 1) {
+      byIndustry[lowestSlot(0, rest)] += count;
+    }
+    if (inIndustry && count > 0) total += count;
+    else for (const block of cell.blocks) slots.words[block] = 0;
   }
 
-  const facets = {
-    industries: countsByIndustry(industrySets, countsBySet),
-    availableNow,
-    rates: BARS.map(({ fromCents, toCents }, bar) => ({
-      fromCents,
-      toCents,
-      count: countsByBar[bar],
-    })),
-  };
-  return { slots, total, facets };
+  const industries = {};
+  INDUSTRIES.forEach((name, at) => (industries[name] = byIndustry[at]));
+  const availableNow = filters.availableNow ? total : slots.intersection_size(index.available);
+  return { slots, total, facets: { industries, availableNow, rates } };
 }

@@ -1,11 +1,9 @@
-import { createHighlighter } from '../text/highlight.js';
 import { matchText } from '../text/matchText.js';
 import { bestSlots } from './bestSlots.js';
 import { industrySetOf } from './bits.js';
 import { filterSlots } from './filterSlots.js';
 import { AVAILABLE_POINTS, BUSY_POINTS, SOONEST_POINTS } from './scores.js';
 
-const SKILLS_ON_A_CARD = 3;
 const SIMILAR_COUNT = 6;
 
 /**
@@ -25,16 +23,16 @@ const FILTER_FIELDS = {
   minRating: ['minRating'],
   language: ['language'],
   industry: ['industry'],
-  q: ['textSlots'],
+  q: ['q'],
 };
 
-function filterToDrop(index, filters) {
+function filterToDrop(index, filters, textSlots) {
   let best = null;
   for (const [filter, fields] of Object.entries(FILTER_FIELDS)) {
     if (fields.every((field) => filters[field] === undefined) || (filter === 'q' && best)) continue;
     const without = { ...filters };
     for (const field of fields) without[field] = undefined;
-    const { total } = filterSlots(index, without);
+    const { total } = filterSlots(index, without, without.q ? textSlots : undefined);
     if (total > (best?.total ?? 0)) best = { filter, total };
   }
   return best;
@@ -61,57 +59,42 @@ function rankingOf(index, { sort, interests }, text, live) {
   };
 }
 
-function cardsOf(index, ranked, words) {
-  const highlight = words && createHighlighter(words);
-  return ranked.map(({ slot }) => {
-    const card = index.cardAt(slot);
-    const marked = highlight?.(card, () => index.bios.read(slot));
-    card.skills = (marked ?? card).skills.slice(0, SKILLS_ON_A_CARD);
-    card.match = marked?.match ?? null;
-    return card;
-  });
-}
-
 /**
  * One page of a search. `request` has the filters of `GET /experts`, with `bookableBefore` as a
- * time, and the viewer's `interests` and `hiddenIds`. `next` is the position of the next page.
+ * time, and the viewer's `interests` and `hiddenIds`. `found` is for `pageJson`, and `next` is
+ * the position of the next page.
  */
 export function searchIndex(index, request, { shown, after } = FIRST_PAGE) {
   index.space.returnAll();
   const text = request.q ? matchText(index, request.q) : undefined;
-  const filters = { ...request, textSlots: text?.slots };
-  const { slots, total, facets } = filterSlots(index, filters);
+  const { slots, total, facets } = filterSlots(index, request, text?.slots);
 
   const live = shown.length < LIVE_DEPTH;
-  const ranked = bestSlots(index, {
-    ...rankingOf(index, request, text, live),
-    slots,
-    limit: request.limit + 1,
-    shown: new Set(shown),
-    after,
-  });
+  const range = { limit: request.limit + 1, shown: new Set(shown), after };
+  const ranked = bestSlots(index, slots, rankingOf(index, request, text, live), range);
   const page = ranked.slice(0, request.limit);
   const next = live
     ? { shown: [...shown, ...page.map(({ fingerprint }) => fingerprint)], after: null }
     : { shown, after: page.at(-1) };
 
   return {
-    items: cardsOf(index, page, text?.words),
+    found: { slots: page.map(({ slot }) => slot), words: text?.words },
     total,
     next: ranked.length > page.length ? next : null,
     facets,
     partialMatch: text?.partial ?? false,
-    dropFilter: total === 0 ? filterToDrop(index, filters) : null,
+    dropFilter: total === 0 ? filterToDrop(index, request, text?.slots) : null,
   };
 }
 
-/** Cards of the experts who share an industry with a profile, those with its skills first. */
+/** The experts who share an industry with a profile, those with its skills first. */
 export function findSimilar(index, { _id: id, skills, headline, industries }, hiddenIds) {
   index.space.returnAll();
   const text = matchText(index, [...skills, headline].join(' '), { anyWord: true });
   const { slots } = filterSlots(index, { industry: industries, hiddenIds: [id, ...hiddenIds] });
   const ranking = rankingOf(index, { sort: 'recommended', interests: [] }, text, true);
-  return cardsOf(index, bestSlots(index, { ...ranking, slots, limit: SIMILAR_COUNT }));
+  const ranked = bestSlots(index, slots, ranking, { limit: SIMILAR_COUNT });
+  return { slots: ranked.map(({ slot }) => slot) };
 }
 
 /** The quartiles of an industry's rates. */

@@ -6,7 +6,9 @@ import { termsOf } from './terms.js';
 import { TypoFinder } from './TypoFinder.js';
 
 export const FIELDS = { title: 0, skills: 1, bio: 2 };
-const LONGEST_KEYED_PREFIX = 3;
+const LONGEST_KEYED_PREFIX = 4;
+/** Prefixes this short cover thousands of terms, so each has postings of its own. */
+export const LONGEST_MERGED_PREFIX = 2;
 
 /** A profile's texts by field, from the one that says most about it to the one that says least. */
 const textsOf = ({ displayName, headline, skills, industries, bio }) => [
@@ -19,6 +21,14 @@ const textsOf = ({ displayName, headline, skills, industries, bio }) => [
 const FALSE_RELATIVES = new Set(['busy', 'organic', 'organ', 'universe', 'universal']);
 const stemOf = (term) =>
   /^[a-z]{4,30}$/.test(term) && !FALSE_RELATIVES.has(term) ? stemmer(term) : term;
+
+const newEntry = (term, shorter) => ({
+  term,
+  size: 0,
+  postings: [null, null, null],
+  visit: 0,
+  shorter,
+});
 
 function append(lists, key, entry) {
   const list = lists.get(key);
@@ -35,6 +45,7 @@ export class Vocabulary {
   #space;
   #entries = new Map();
   #byPrefix = new Map();
+  #mergedPrefixes = new Map();
   #byStem = new Map();
   #visit = 0;
 
@@ -68,10 +79,16 @@ export class Vocabulary {
     return entries;
   }
 
+  /** For a prefix of two characters or more. */
   startingWith(prefix) {
     const entries = this.#byPrefix.get(prefix.slice(0, LONGEST_KEYED_PREFIX)) ?? [];
     if (prefix.length <= LONGEST_KEYED_PREFIX) return entries;
     return entries.filter(({ term }) => term.startsWith(prefix));
+  }
+
+  /** One entry for all the terms of titles and skills that start with a very short prefix. */
+  mergedPrefix(prefix) {
+    return this.#mergedPrefixes.get(prefix);
   }
 
   /** Words of the same family, such as investing and investment. */
@@ -80,24 +97,37 @@ export class Vocabulary {
   }
 
   #eachEntry(profile, act) {
-    this.#visit += 1;
+    const visit = (this.#visit += 1);
     textsOf(profile).forEach((texts, field) => {
       for (const text of texts) {
         for (const { term } of termsOf(text)) {
-          const entry = this.#entries.get(term) ?? this.#create(term);
-          if (entry.visit !== this.#visit) act(entry, field);
-          entry.visit = this.#visit;
+          let entry = this.#entries.get(term) ?? this.#create(term);
+          while (entry && entry.visit !== visit) {
+            entry.visit = visit;
+            act(entry, field);
+            entry = field === FIELDS.bio ? null : entry.shorter;
+          }
         }
       }
     });
   }
 
+  #mergedPrefixFor(prefix) {
+    if (prefix && !this.#mergedPrefixes.has(prefix)) {
+      this.#mergedPrefixes.set(
+        prefix,
+        newEntry(prefix, this.#mergedPrefixFor(prefix.slice(0, -1))),
+      );
+    }
+    return this.#mergedPrefixes.get(prefix) ?? null;
+  }
+
   #create(term) {
-    const entry = { term, size: 0, postings: [null, null, null], visit: 0 };
+    const entry = newEntry(term, this.#mergedPrefixFor(term.slice(0, LONGEST_MERGED_PREFIX)));
     this.#entries.set(term, entry);
     this.typos.add(term);
     append(this.#byStem, stemOf(term), entry);
-    for (let length = Math.min(term.length, LONGEST_KEYED_PREFIX); length > 0; length -= 1) {
+    for (let length = 2; length <= Math.min(term.length, LONGEST_KEYED_PREFIX); length += 1) {
       append(this.#byPrefix, term.slice(0, length), entry);
     }
     return entry;

@@ -1,6 +1,7 @@
 import { formsOf } from './plurals.js';
 import { synonymsOf } from './synonyms.js';
 import { startsNearly, typosAllowed } from './TypoFinder.js';
+import { LONGEST_MERGED_PREFIX } from './Vocabulary.js';
 
 // What a match costs in the title, in the skills and in the bio. A field left out does not match.
 // Everything else in Recommended is worth less than 2.5 together.
@@ -11,7 +12,6 @@ const PENALTIES = {
   prefix: [4, 4, 9],
 };
 export const TYPO_PENALTY = 128;
-const SHORTEST_PREFIX_IN_BIO = 3;
 
 const withoutBio = (penalties) => penalties.slice(0, 2);
 const withTypos = (penalties, typos) => penalties.map((penalty) => penalty + typos * TYPO_PENALTY);
@@ -39,9 +39,11 @@ function asTyped(vocabulary, { term, phrase }) {
 }
 
 function asPrefix(vocabulary, term) {
-  const short = term.length < SHORTEST_PREFIX_IN_BIO;
-  const penalties = short ? withoutBio(PENALTIES.prefix) : PENALTIES.prefix;
-  return { entries: vocabulary.startingWith(term), penalties, prefix: term };
+  const entries =
+    term.length > LONGEST_MERGED_PREFIX
+      ? vocabulary.startingWith(term)
+      : [vocabulary.mergedPrefix(term) ?? []].flat();
+  return { entries, penalties: PENALTIES.prefix, prefix: term };
 }
 
 /** A word that some profile does use is probably meant, so its neighbours count for less. */

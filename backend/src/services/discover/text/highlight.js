@@ -34,6 +34,21 @@ function excerpt(text, position) {
   return `${start > 0 ? '…' : ''}${line}${end < text.length ? '…' : ''}`;
 }
 
+/** Which typed words a text answers, as `found`, and its `spellings` of them. */
+function findMarks(text, wordsMatching) {
+  const spans = [];
+  let found = 0;
+  for (const { term, start, end } of termsOf(text)) {
+    const bits = wordsMatching(term);
+    if (!bits) continue;
+    found |= bits;
+    // A pair overlaps its words, and they are marked as one.
+    if (start < spans.at(-1)?.end) spans.at(-1).end = end;
+    else spans.push({ start, end });
+  }
+  return { found, spellings: spans.map(({ start, end }) => text.slice(start, end)) };
+}
+
 /**
  * Builds `highlight(card, readBio)`, which gives a card's `match` and its `skills` with the
  * matching ones first. The bio is read only for words that the card does not show.
@@ -41,35 +56,24 @@ function excerpt(text, position) {
 export function createHighlighter(words) {
   const wordsMatching = createTermTest(words);
   const everyWord = (1 << words.length) - 1;
+  // The cards of one page tend to share their skills.
+  const marksByText = new Map();
 
   return function highlight({ displayName, headline, skills, industries }, readBio) {
-    const spellings = new Set();
+    const spellings = [];
     function mark(text) {
-      let found = 0;
-      let span = null;
-      for (const { term, start, end } of termsOf(text)) {
-        const bits = wordsMatching(term);
-        if (!bits) continue;
-        found |= bits;
-        // A pair overlaps its words, and the two are marked as one.
-        const overlaps = span && start < span.end;
-        if (span && !overlaps) spellings.add(text.slice(span.start, span.end));
-        span = { start: overlaps ? span.start : start, end };
+      let marks = marksByText.get(text);
+      if (!marks) marksByText.set(text, (marks = findMarks(text, wordsMatching)));
+      for (const spelling of marks.spellings) {
+        if (!spellings.includes(spelling)) spellings.push(spelling);
       }
-      if (span) spellings.add(text.slice(span.start, span.end));
-      return found;
+      return marks.found;
     }
 
     let missing = everyWord & ~(mark(displayName) | mark(headline));
-    let snippet = null;
-    const [matching, others] = [[], []];
-    let inSkills = 0;
-    for (const skill of skills) {
-      const found = mark(skill);
-      (found ? matching : others).push(skill);
-      inSkills |= found;
-    }
-    if (missing & inSkills) snippet = matching.join(' · ');
+    const matching = skills.filter(mark);
+    const inSkills = matching.reduce((found, skill) => found | mark(skill), 0);
+    let snippet = missing & inSkills ? matching.join(' · ') : null;
     missing &= ~inSkills;
     for (const industry of industries) if (missing) missing &= ~mark(INDUSTRY_LABELS[industry]);
     if (missing) {
@@ -77,6 +81,7 @@ export function createHighlighter(words) {
       const first = termsOf(bio).find(({ term }) => wordsMatching(term) & missing);
       if (first) mark((snippet = excerpt(bio, first.start)));
     }
-    return { skills: [...matching, ...others], match: { words: [...spellings], snippet } };
+    const others = skills.filter((skill) => !matching.includes(skill));
+    return { skills: matching.concat(others), match: { words: spellings, snippet } };
   };
 }
