@@ -4,8 +4,8 @@ import { ExpertProfile } from '../../models/ExpertProfile.js';
 import { repeat } from '../../platform/repeat.js';
 import { inTransaction } from '../../platform/transaction.js';
 import { publish } from '../../realtime/events.js';
+import { listBlockedEitherWay } from '../members/contact.js';
 import { readStatuses } from './profiles.js';
-import { findBlockedIds } from './viewers.js';
 
 const CHECK_EVERY_MS = 250;
 const EXPERTS_AT_ONCE = 2000;
@@ -23,10 +23,10 @@ function sendSomeNotices({ _id: expertId, displayName }) {
   return inTransaction(async () => {
     const alerts = await ExpertMark.find({ expertId, kind: 'alert' }).limit(NOTICES_AT_ONCE).lean();
     await ExpertMark.deleteMany({ _id: { $in: alerts.map(({ _id }) => _id) } });
-    const blockedIds = await findBlockedIds(expertId);
+    const blockedIds = await listBlockedEitherWay(expertId);
     const waiting = alerts.map(({ userId }) => userId).filter((id) => !blockedIds.includes(id));
     const payload = { expertId, displayName };
-    await publish(waiting, { type: DISCOVER_EVENTS.expertAvailable, payload });
+    await publish(waiting, { type: DISCOVER_EVENTS.expertAvailable, payload, aboutId: expertId });
     if (alerts.length === NOTICES_AT_ONCE) checkAlertsOf(expertId);
   });
 }

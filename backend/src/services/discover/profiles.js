@@ -3,15 +3,15 @@ import { ExpertMark } from '../../models/ExpertMark.js';
 import { ExpertProfile } from '../../models/ExpertProfile.js';
 import { Seat } from '../../models/Seat.js';
 import { notFound } from '../../platform/errors.js';
+import { listBlockedEitherWay } from '../members/contact.js';
 import { cardOf } from './cardOf.js';
 import { statusOf } from './statusOf.js';
-import { findBlockedIds } from './viewers.js';
 
 /** Of these profiles, the viewer's own and the listed ones with no block either way, in order. */
 export async function findVisibleProfiles(userId, ids) {
   const [profiles, blockedIds] = await Promise.all([
     ExpertProfile.find({ _id: { $in: ids } }).lean(),
-    findBlockedIds(userId),
+    listBlockedEitherWay(userId),
   ]);
   return profiles
     .filter(({ _id, listed }) => _id === userId || (listed && !blockedIds.includes(_id)))

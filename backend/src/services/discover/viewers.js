@@ -1,20 +1,14 @@
 import { LRUCache } from 'lru-cache';
-import { Block } from '../../models/Block.js';
 import { User } from '../../models/User.js';
+import { listBlockedEitherWay } from '../members/contact.js';
 
 // The feed drops an entry when the account or a block changes, so a search reads no database.
 const viewers = new LRUCache({ max: 50_000 });
 
-/** The members whom an account blocked, and those who blocked it. */
-export async function findBlockedIds(userId) {
-  const blocks = await Block.find({ $or: [{ blockerId: userId }, { blockedId: userId }] }).lean();
-  return blocks.map(({ blockerId, blockedId }) => (blockerId === userId ? blockedId : blockerId));
-}
-
 async function readViewer(userId) {
   const [user, blockedIds] = await Promise.all([
     User.findById(userId, 'industries timezone').lean(),
-    findBlockedIds(userId),
+    listBlockedEitherWay(userId),
   ]);
   return {
     interests: user.industries,
