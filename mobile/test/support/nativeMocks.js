@@ -7,6 +7,7 @@ jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
 jest.mock('@livekit/react-native-webrtc', () => ({}));
 jest.mock('expo-callkit-telecom', () => ({}));
+jest.mock('expo-notifications', () => ({ setNotificationHandler: () => {} }));
 jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
 jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
 jest.mock('expo-constants', () => ({ expoConfig: { version: 'test', extra: {} } }));

@@ -1,13 +1,6 @@
 import { useWindowDimensions, View } from 'react-native';
-import { ContactButton, openProfile, Skills } from '@/components/expert/ExpertCard';
-import {
-  bylineOf,
-  Portrait,
-  Price,
-  Rating,
-  Status,
-  TenMinutePrice,
-} from '@/components/expert/ExpertFacts';
+import { ContactButton, NameAndPrice, openProfile, Skills } from '@/components/expert/ExpertCard';
+import { Portrait, Status, TenMinutePrice } from '@/components/expert/ExpertFacts';
 import { Marked } from '@/components/expert/Marked';
 import { Button, Card, Divider, Row, Stack } from '@/components/ui';
 import { useLiveExpert } from '@/hooks/useExpert';
@@ -28,15 +21,7 @@ export function DeckCard({ expert: listed }) {
       </View>
       <Stack gap={10} padding="lg">
         <Row>
-          <Stack gap={2} grow>
-            <Marked words={words} variant="heading" level={2} aria-live="polite">
-              {expert.displayName}
-            </Marked>
-            <Rating expert={expert} words={words}>
-              {bylineOf(expert)}
-            </Rating>
-          </Stack>
-          <Price rateCents={expert.rateCents} />
+          <NameAndPrice expert={expert} variant="heading" level={2} />
         </Row>
         <Marked words={words} numberOfLines={2}>
           {expert.headline}

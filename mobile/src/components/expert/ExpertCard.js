@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
-import { Button, Card, Row, Stack, Text, Touchable } from '@/components/ui';
+import { Button, Card, Row, Stack, Touchable } from '@/components/ui';
 import { useAvailabilityAlert, useLiveExpert } from '@/hooks/useExpert';
 import { openQuote } from '@/stores/discover';
 import { makeStyles, radius, space } from '@/theme';
@@ -99,15 +99,7 @@ function CardLayout({ expert, onOpen, children }) {
       <Body onPress={onOpen} style={styles.body}>
         <Row gap="md">
           <Portrait expert={expert} size={52} />
-          <Stack gap={2} grow>
-            <Marked words={words} variant="subheading" numberOfLines={2}>
-              {expert.displayName}
-            </Marked>
-            <Rating expert={expert} words={words}>
-              {bylineOf(expert)}
-            </Rating>
-          </Stack>
-          <Price rateCents={expert.rateCents} />
+          <NameAndPrice expert={expert} variant="subheading" />
         </Row>
         {Boolean(expert.headline) && (
           <Marked words={words} numberOfLines={2}>
@@ -129,6 +121,24 @@ function CardLayout({ expert, onOpen, children }) {
         {children}
       </Row>
     </Card>
+  );
+}
+
+/** The name over the rating, then the rate. It goes in a Row; other props are for the name's Text. */
+export function NameAndPrice({ expert, ...props }) {
+  const words = expert.match?.words;
+  return (
+    <>
+      <Stack gap={2} grow>
+        <Marked words={words} numberOfLines={2} {...props}>
+          {expert.displayName}
+        </Marked>
+        <Rating expert={expert} words={words}>
+          {bylineOf(expert)}
+        </Rating>
+      </Stack>
+      <Price rateCents={expert.rateCents} />
+    </>
   );
 }
 
