@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { CHAT_EVENTS } from '#common/events/chat.js';
@@ -5,17 +6,27 @@ import { CORE_EVENTS } from '#common/events/core.js';
 import { useSocketEvent } from '@/hooks/useSocketEvent';
 import { api } from '@/services/api';
 import { historyKey } from '@/services/chat/history';
-import { flushOutbox } from '@/services/chat/outbox';
+import { flushOutbox, useOutboxStore } from '@/services/chat/outbox';
 import { reload, reloadThread, THREAD_LIST_KEY, UNREAD_KEY } from '@/services/chat/threads';
 import { publishDeviceKey } from '@/services/encryption';
 import { useIsOnline } from '@/services/network';
 import { KEPT_ON_DEVICE } from '@/services/queryClient';
 import { SOCKET_READY } from '@/services/socket';
-import { useOutboxStore } from '@/stores/outbox';
 import { useMe } from '@/stores/session';
 import { setTabBadge } from '@/stores/tabBadges';
 
 const RETRY_EVERY_MS = 15_000;
+
+const PUBLISHED_KEY = 'deviceKeyPublishedFor';
+
+// Later starts skip loading the ciphers; opening a thread or a call publishes the key again.
+async function publishOnFirstLoad(deviceId) {
+  if ((await AsyncStorage.getItem(PUBLISHED_KEY)) !== deviceId) {
+    await publishDeviceKey();
+    await AsyncStorage.setItem(PUBLISHED_KEY, deviceId);
+  }
+  return null;
+}
 
 function reloadAround(partnerId) {
   reloadThread(partnerId);
@@ -31,7 +42,7 @@ export default function ChatSync() {
 
   useQuery({
     queryKey: ['deviceKey', deviceId],
-    queryFn: () => publishDeviceKey().then(() => null),
+    queryFn: () => publishOnFirstLoad(deviceId),
   });
 
   const { data: unread } = useQuery({

@@ -3,7 +3,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useSyncExternalStore } from 'react';
 import { hasEarlier, historyQuery, loadEarlier } from '@/services/chat/history';
 import { markRead, threadQuery } from '@/services/chat/threads';
-import { useOutboxStore } from '@/stores/outbox';
+import { useOutboxStore } from '@/services/chat/outbox';
 
 export const useThread = (partnerId) => useQuery(threadQuery(partnerId));
 

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { QuoteSheet } from '@/components/quote/QuoteSheet';
 import { Button, IconButton, Row } from '@/components/ui';
 import { space } from '@/theme';
 import { SummarySheet } from './SummarySheet';
@@ -10,6 +11,15 @@ export function ThreadActions({ thread }) {
   const close = () => setSheet(null);
   return (
     <Row wrap style={styles.row}>
+      {thread.partnerIsListed && !thread.closedBecause && (
+        <Button
+          small
+          variant="secondary"
+          icon="call-outline"
+          title="Switch to call"
+          onPress={() => setSheet('call')}
+        />
+      )}
       <Button
         small
         variant="secondary"
@@ -23,6 +33,7 @@ export function ThreadActions({ thread }) {
         label="Safety number"
         onPress={() => setSheet('details')}
       />
+      {sheet === 'call' && <QuoteSheet expertId={thread.partner.id} kind="call" onClose={close} />}
       {sheet === 'summary' && <SummarySheet partner={thread.partner} onClose={close} />}
       {sheet === 'details' && <ThreadDetailsSheet thread={thread} onClose={close} />}
     </Row>

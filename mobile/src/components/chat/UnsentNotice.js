@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { Notice } from '@/components/ui';
 import { plural } from '@/services/format';
-import { useOutboxStore } from '@/stores/outbox';
+import { useOutboxStore } from '@/services/chat/outbox';
 import { space } from '@/theme';
 
 /** Leads to the latest unsent message, whose thread the server may not list yet. */

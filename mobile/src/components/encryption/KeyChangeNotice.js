@@ -25,6 +25,9 @@ export function KeyChangeNotice({ partner, style }) {
 }
 
 function Review({ partnerId, onClose }) {
-  const { data: thread } = useThread(partnerId);
-  return thread ? <ThreadDetailsSheet thread={thread} onClose={onClose} /> : null;
+  // The thread in the cache may still hold the keys from before the change.
+  const { data: thread, isFetchedAfterMount, isSuccess } = useThread(partnerId);
+  return isFetchedAfterMount && isSuccess ? (
+    <ThreadDetailsSheet thread={thread} onClose={onClose} />
+  ) : null;
 }

@@ -1,6 +1,6 @@
-import { getMe, useSessionStore } from '@/stores/session';
 import { api } from '../api';
 import { openMessage } from '../encryption';
+import { currentMember, isSignedInAs } from '../encryption/member';
 import { vaultOf } from '../encryption/vault';
 import { queryClient } from '../queryClient';
 import { onSignOut } from '../session';
@@ -41,8 +41,7 @@ async function keepOnDevice(userId, partnerId, messages) {
 }
 
 function add(userId, partnerId, messages) {
-  const { status, me } = useSessionStore.getState();
-  if (status !== 'signedIn' || me.id !== userId) return [];
+  if (!isSignedInAs(userId)) return [];
   const history = merged(held(partnerId) ?? [], messages);
   queryClient.setQueryData(historyKey(partnerId), history);
   // A full disk costs only the offline copy.
@@ -66,7 +65,7 @@ async function openNew(partnerId, messages) {
 }
 
 async function loadPage(partnerId, cursor) {
-  const userId = getMe().id;
+  const userId = currentMember().id;
   const params = { limit: PAGE_SIZE, cursor };
   const { items } = await api.get(`/chats/${partnerId}/messages`, { params });
   return add(userId, partnerId, await openNew(partnerId, items));
@@ -77,7 +76,7 @@ export const historyQuery = (partnerId) => ({
   structuralSharing: false,
   async queryFn() {
     if (!held(partnerId)) {
-      const kept = await vaultOf(getMe().id).read(`history:${partnerId}`);
+      const kept = await vaultOf(currentMember().id).read(`history:${partnerId}`);
       if (kept) queryClient.setQueryData(historyKey(partnerId), (current) => current ?? kept);
     }
     return loadPage(partnerId);
@@ -97,7 +96,7 @@ export async function addSent(message) {
 
 /** After a recovery key has brought more keys, everything is opened afresh. */
 export async function reopenHistories() {
-  await vaultOf(getMe().id).removeAll('history:');
+  await vaultOf(currentMember().id).removeAll('history:');
   for (const kind of ['chatHistory', 'chatPreview', 'chatSummary']) {
     queryClient.resetQueries({ queryKey: [kind] });
   }

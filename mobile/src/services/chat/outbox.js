@@ -1,19 +1,23 @@
 import { randomUUID } from 'expo-crypto';
-import { useOutboxStore } from '@/stores/outbox';
-import { getMe, useSessionStore } from '@/stores/session';
+import { create } from 'zustand';
 import { api } from '../api';
 import { publishDeviceKey, sealMessage } from '../encryption';
+import { currentMember, isSignedInAs } from '../encryption/member';
 import { vaultOf } from '../encryption/vault';
 import { queryClient } from '../queryClient';
 import { onSignOut } from '../session';
 import { addSent } from './history';
 import { fetchThread, reloadThread, threadQuery, updateThread } from './threads';
 
+/**
+ * Unsent messages, oldest first. `holds` says by message id why the server would not take one:
+ * `{ code, message, rateCents? }`.
+ */
+export const useOutboxStore = create(() => ({ queued: [], holds: {} }));
+
 // Each message is stored under its own name, so two tabs of a browser never overwrite each other.
 // It is sealed only as it leaves, for the keys of that moment.
 const nameOf = ({ id }) => `outbox:${id}`;
-const isSignedInAs = (userId) =>
-  useSessionStore.getState().status === 'signedIn' && getMe().id === userId;
 
 async function readQueue(userId) {
   const queued = (await vaultOf(userId).readAll('outbox:')).sort((a, b) => a.order - b.order);
@@ -64,7 +68,7 @@ async function trySending(item) {
 }
 
 async function sendQueued() {
-  const userId = getMe().id;
+  const userId = currentMember().id;
   const stalled = new Set();
   for (const item of await readQueue(userId)) {
     if (!isSignedInAs(userId)) return;
@@ -89,7 +93,7 @@ export function flushOutbox() {
 
 /** Resolves once the message is safe on the device. Without `acceptedRateCents` it is never billed. */
 export async function enqueue({ recipientId, content, acceptedRateCents }) {
-  const senderId = getMe().id;
+  const senderId = currentMember().id;
   const order = Math.max(Date.now(), (useOutboxStore.getState().queued.at(-1)?.order ?? 0) + 1);
   const item = { id: randomUUID(), order, senderId, recipientId, content, acceptedRateCents };
   await vaultOf(senderId).write(nameOf(item), item);

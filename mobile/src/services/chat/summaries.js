@@ -1,7 +1,7 @@
 import { chatSummaryAddress } from '#common/encryption/addresses.js';
-import { getMe } from '@/stores/session';
 import { api } from '../api';
 import { openSealed, sealFor } from '../encryption';
+import { currentMember } from '../encryption/member';
 import { queryClient } from '../queryClient';
 import { summarize } from '../summary';
 import { hasEarlier, historyKey, loadEarlier } from './history';
@@ -18,7 +18,7 @@ async function storedSummary(partnerId, address) {
  * member's other devices. Null when there is no text. It also works offline, from what is here.
  */
 export async function summaryOfThread(partner) {
-  const me = getMe();
+  const me = currentMember();
   const address = chatSummaryAddress(me.id, partner.id);
   let history = queryClient.getQueryData(historyKey(partner.id)) ?? [];
   const sequence = history[0]?.sequence;

@@ -1,7 +1,7 @@
-import { getMe } from '@/stores/session';
 import { api } from '../api';
 import { publishDeviceKey } from '../encryption';
 import { noteKeys } from '../encryption/knownKeys';
+import { currentMember } from '../encryption/member';
 import { KEPT_ON_DEVICE, queryClient } from '../queryClient';
 
 export const THREAD_LIST_KEY = ['chats'];
@@ -10,7 +10,7 @@ export const UNREAD_KEY = ['chatsUnread'];
 export async function fetchThread(partnerId) {
   await publishDeviceKey();
   const thread = await api.get(`/chats/${partnerId}`);
-  await noteKeys(getMe().id, thread.keys.own);
+  await noteKeys(currentMember().id, thread.keys.own);
   await noteKeys(partnerId, thread.keys.partner);
   return thread;
 }

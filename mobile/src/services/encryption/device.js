@@ -1,8 +1,8 @@
 import { labelled } from '#common/encryption/encoding.js';
 import { claimKey, createIdentity, deriveSecret } from '#common/encryption/identity.js';
 import { lockValue, unlockValue } from '#common/encryption/secretBox.js';
-import { getMe } from '@/stores/session';
 import { api } from '../api';
+import { currentMember } from './member';
 import { rememberedUntilSignOut } from './remembered';
 import { loadSeed } from './seedStore';
 
@@ -12,12 +12,12 @@ export const identityOf = rememberedUntilSignOut(async (userId) =>
 );
 
 const publishOnce = rememberedUntilSignOut(async () => {
-  const { id } = getMe();
+  const { id } = currentMember();
   await api.put('/keys/device', claimKey(await identityOf(id), id));
 });
 
 export function publishDeviceKey({ again } = {}) {
-  const { deviceId } = getMe();
+  const { deviceId } = currentMember();
   if (again) publishOnce.forget(deviceId);
   return publishOnce(deviceId);
 }

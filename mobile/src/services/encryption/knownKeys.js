@@ -1,5 +1,5 @@
-import { getMe } from '@/stores/session';
 import { queryClient } from '../queryClient';
+import { currentMember } from './member';
 import { vaultOf } from './vault';
 
 const MAX_KNOWN_KEYS = 200;
@@ -9,7 +9,7 @@ export const fingerprintOf = ({ signingKey, encryptionKey }) => `${signingKey}.$
 const recordKey = (memberId) => ['knownKeys', memberId];
 
 async function updateRecord(memberId, change) {
-  const record = await vaultOf(getMe().id).update(`keys:${memberId}`, (before) =>
+  const record = await vaultOf(currentMember().id).update(`keys:${memberId}`, (before) =>
     change(before ?? { known: [], changed: false }),
   );
   return queryClient.setQueryData(recordKey(memberId), record);

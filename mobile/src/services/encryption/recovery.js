@@ -1,13 +1,13 @@
 import { claimKey } from '#common/encryption/identity.js';
 import { lockBackup, recoveryIdentity, unlockBackup } from '#common/encryption/recoveryKey.js';
-import { getMe } from '@/stores/session';
 import { api } from '../api';
 import { queryClient } from '../queryClient';
+import { currentMember } from './member';
 import { addReaders, readersOf } from './readers';
 
 /** From now on messages are also sealed for this key, and it unlocks what this device can read. */
 export async function adoptRecoveryKey(recoveryKey) {
-  const { id } = getMe();
+  const { id } = currentMember();
   const recovery = await recoveryIdentity(recoveryKey);
   const backup = lockBackup(recovery, id, await readersOf(id));
   await addReaders(id, [recovery.reader]);
@@ -16,7 +16,7 @@ export async function adoptRecoveryKey(recoveryKey) {
 }
 
 export async function recoverHistory(typedKey) {
-  const { id } = getMe();
+  const { id } = currentMember();
   const recovery = await recoveryIdentity(typedKey);
   const { backup } = await api.get(`/keys/recovery/${recovery.keyId}`);
   await addReaders(id, [recovery.reader, ...unlockBackup(recovery, id, backup)]);

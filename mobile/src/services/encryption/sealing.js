@@ -2,11 +2,11 @@ import { messageContent } from '#common/api/chat.js';
 import { messageAddress } from '#common/encryption/addresses.js';
 import { openEnvelope, sealEnvelope, UnreadableError } from '#common/encryption/envelope.js';
 import { keyIdOf, signStatement, verifyStatement } from '#common/encryption/identity.js';
-import { getMe } from '@/stores/session';
 import { api } from '../api';
 import { queryClient } from '../queryClient';
 import { identityOf, publishDeviceKey } from './device';
 import { fingerprintOf, noteKeys } from './knownKeys';
+import { currentMember } from './member';
 import { readersOf } from './readers';
 
 // Captions are sealed about twice a second.
@@ -25,7 +25,7 @@ const fetchKeys = (memberId, staleTime = 0) =>
 
 export async function signWithDeviceKey(text) {
   await publishDeviceKey();
-  const identity = await identityOf(getMe().id);
+  const identity = await identityOf(currentMember().id);
   return { keyId: identity.keyId, signature: signStatement(identity, 'statement', text) };
 }
 
@@ -36,7 +36,7 @@ export async function verifyDeviceSignature(memberId, text, signed) {
 }
 
 export async function sealFor(memberId, content, { purpose, id }) {
-  const senderId = getMe().id;
+  const senderId = currentMember().id;
   await publishDeviceKey();
   const keys = await Promise.all(
     [...new Set([senderId, memberId])].map((userId) => fetchKeys(userId, KEYS_REUSED_MS)),
@@ -50,7 +50,7 @@ export async function sealFor(memberId, content, { purpose, id }) {
 }
 
 export const openSealed = async (envelope, address) =>
-  openEnvelope({ readers: await readersOf(getMe().id), envelope, address });
+  openEnvelope({ readers: await readersOf(currentMember().id), envelope, address });
 
 /** `keys` are a thread's, `{ own, partner }`. */
 export const sealMessage = async ({ content, keys, ...message }) =>

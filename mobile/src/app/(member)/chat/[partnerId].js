@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
+import { MemberSafetyMenu } from '@/components/account/MemberSafetyMenu';
 import { ThreadActions } from '@/components/chat/ThreadActions';
 import { ThreadPanel } from '@/components/chat/ThreadPanel';
 import { Screen } from '@/components/ui';
@@ -12,6 +13,7 @@ export default function Chat() {
       scroll={false}
       title={thread?.partner.displayName ?? 'Chat'}
       subtitle="End-to-end encrypted"
+      actions={thread && <MemberSafetyMenu member={thread.partner} />}
     >
       {thread && <ThreadActions thread={thread} />}
       <ThreadPanel partnerId={partnerId} />

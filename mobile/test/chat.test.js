@@ -1,0 +1,239 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as SecureStore from 'expo-secure-store';
+import { TurboModuleRegistry } from 'react-native';
+import { messageAddress } from '#common/encryption/addresses.js';
+import { openEnvelope, sealEnvelope } from '#common/encryption/envelope.js';
+import { createIdentity } from '#common/encryption/identity.js';
+import Chats from '@/app/(member)/(tabs)/chats';
+import Chat from '@/app/(member)/chat/[partnerId]';
+import Encryption from '@/app/(member)/encryption';
+import ChatSync from '@/background/ChatSync';
+import { flushOutbox } from '@/services/chat/outbox';
+import { signWithDeviceKey, verifyDeviceSignature } from '@/services/encryption';
+import { endSession } from '@/services/session';
+import { summarize } from '@/services/summary';
+import { useTabBadges } from '@/stores/tabBadges';
+import {
+  act,
+  newId,
+  press,
+  refusal,
+  renderScreen,
+  router,
+  screen,
+  server,
+  setOffline,
+  socket,
+  type,
+  waitFor,
+} from './support';
+
+jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+
+const partnerId = newId();
+let partner;
+
+beforeEach(async () => {
+  partner ??= await createIdentity();
+  server.data.thread.keys.partner = [{ kind: 'device', ...partner.publicKeys }];
+});
+
+async function open(...screens) {
+  const element = [...screens, ChatSync].map((Part) => <Part key={Part.name} />);
+  await renderScreen(element, { params: { partnerId } });
+  await waitFor(() => expect(server.data.thread.keys.own).not.toEqual([]));
+}
+
+async function send(text, button = 'Send') {
+  await type('Message', text);
+  await press(button);
+}
+
+async function receive(content, identity = partner) {
+  const { me, thread, messages } = server.data;
+  const message = { id: newId(), senderId: partnerId, recipientId: me.id };
+  const envelope = await sealEnvelope({
+    identity,
+    recipients: Object.values(thread.keys).flat(),
+    address: messageAddress(message),
+    content,
+  });
+  const sequence = messages.length + 1;
+  messages.unshift({
+    ...message,
+    envelope,
+    sequence,
+    fileId: null,
+    chargeCents: 0,
+    sentAt: new Date(),
+  });
+  thread.unreadCount += 1;
+  await socket.emit('chat.message', { payload: { partnerId } });
+}
+
+const textsReadBy = ({ reader }) =>
+  Promise.all(
+    [...server.data.messages].reverse().map(async (message) => {
+      const address = messageAddress(message);
+      return (await openEnvelope({ readers: [reader], envelope: message.envelope, address })).text;
+    }),
+  );
+
+const everythingStored = async () =>
+  JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+
+test('a queued message whose price has appeared waits for a yes, and holds back the next', async () => {
+  await open(Chat);
+  await screen.findByText('10 of 10 free left');
+  await setOffline();
+  await send('First');
+  await send('Second');
+  await screen.findByText('8 of 10 free left');
+  await type('Message', 'A draft');
+  await waitFor(async () => expect(await everythingStored()).toMatch(/draft:/));
+  expect(await everythingStored()).not.toMatch(/First|Second|A draft/);
+
+  server.data.thread.terms.freeLeft = 0;
+  await setOffline(false);
+  await screen.findByText('Waiting for the message before it');
+  expect(server.data.messages).toEqual([]);
+
+  await press('Accept $2.00/min');
+  await waitFor(() => expect(server.data.messages).toHaveLength(2));
+  expect(await textsReadBy(partner)).toEqual(['First', 'Second']);
+  await screen.findByText(/\$2\.00 for one minute/);
+});
+
+test('a message whose reply was lost goes again under the same id', async () => {
+  await open(Chat);
+  const { sendMessage } = server.handlers;
+  server.on('sendMessage', (request) => {
+    sendMessage(request);
+    throw refusal(502, 'bad_gateway', 'The reply was lost.');
+  });
+  await send('Once');
+  await waitFor(() => expect(server.data.messages).toHaveLength(1));
+  server.on('sendMessage', sendMessage);
+  await act(flushOutbox);
+
+  expect(server.requestsTo('sendMessage').length).toBeGreaterThan(1);
+  expect(await textsReadBy(partner)).toEqual(['Once']);
+  expect(screen.getAllByText('Once')).toHaveLength(1);
+  await screen.findByText('9 of 10 free left');
+});
+
+test('without funds, or past the length limit, nothing is sent and the draft stays', async () => {
+  server.data.thread.terms.freeLeft = 0;
+  await open(Chat);
+  await send('Keep me', 'Send for $2.00');
+  await press('Top up');
+  expect(router.push).toHaveBeenCalledWith('/wallet');
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('Keep me');
+
+  await socket.emit('wallet.changed', { payload: { ...server.data.wallet, spendableCents: 200 } });
+  expect(screen.getByRole('button', { name: 'Send for $2.00' })).toBeEnabled();
+  await send('a'.repeat(10_001), 'Send for $2.00');
+  await screen.findByText('Remove 1 character. The limit is 10,000.');
+  expect(server.requestsTo('sendMessage')).toEqual([]);
+});
+
+test('a partner’s new device is sealed for, and announced until it is reviewed', async () => {
+  await open(Chat);
+  await screen.findByText('10 of 10 free left');
+  const laptop = await createIdentity();
+  server.data.thread.keys.partner.push({ kind: 'device', ...laptop.publicKeys });
+  await send('To both');
+  await screen.findByText(/safety number has changed/);
+  await waitFor(async () => expect(await textsReadBy(laptop)).toEqual(['To both']));
+
+  await press('Review');
+  await screen.findByText('2 devices');
+  await press('Close');
+  await waitFor(() => expect(screen.queryByText(/safety number has changed/)).toBeNull());
+});
+
+test('a message under an unlisted key, or of an unknown shape, is marked', async () => {
+  await open(Chat);
+  await receive({ text: 'Trust me' }, await createIdentity());
+  await screen.findByText(/From an unverified device/);
+  await receive({ text: { not: 'text' } });
+  await screen.findByText('This version of the app cannot show this message');
+});
+
+test('the Chats tab previews the latest message and counts the unread', async () => {
+  await open(Chats);
+  await screen.findByText('No chats yet');
+  await receive({ text: 'Are you\nthere?' });
+  await screen.findByText('Are you there?');
+  await screen.findByText('1 unread');
+  expect(useTabBadges.getState().chats).toBe(1);
+});
+
+test('signing out clears the history and keeps the keys; a new device needs the recovery key', async () => {
+  await open(Chat, Encryption);
+  await receive({ text: 'From long ago' });
+  await screen.findByText('From long ago');
+  await press('Make a recovery key');
+  const key = (await screen.findByText(/^\w{4}(-\w{4}){7}$/)).props.children;
+  await press('I saved it');
+  await screen.findByText('Your recovery key is on.');
+
+  async function signInAgain(between) {
+    screen.unmount();
+    await act(endSession);
+    expect(await everythingStored()).not.toMatch(/history:/);
+    between?.();
+    await open(Chat, Encryption);
+  }
+  await signInAgain();
+  await screen.findByText('From long ago');
+
+  await signInAgain(() => SecureStore.items.clear());
+  await screen.findByText('Encrypted for your other devices');
+  await type('Your recovery key', key.toLowerCase().replaceAll('-', ' '));
+  await press('Unlock history');
+  await screen.findByText('From long ago');
+});
+
+test('a device’s signature holds for its own text and account only', async () => {
+  await open();
+  const signed = await signWithDeviceKey('offer');
+  const { id } = server.data.me;
+  expect(await verifyDeviceSignature(id, 'offer', signed)).toBe(true);
+  expect(await verifyDeviceSignature(id, 'other', signed)).toBe(false);
+  expect(await verifyDeviceSignature(partnerId, 'offer', signed)).toBe(false);
+});
+
+describe('summaries', () => {
+  const lines = [
+    'Hi, thanks!',
+    'My bakery lease ends on 31 March and the landlord wants $4,200 a month.',
+    'We spent £20k on the ovens.\r\nI’ll send the lease by Friday.',
+    `I will not sign. ${'a'.repeat(9000)}`,
+  ].map((text) => ({ speaker: 'Maya', text }));
+
+  function withModel(generateText) {
+    const get = jest.spyOn(TurboModuleRegistry, 'get');
+    get.mockReturnValueOnce({ isAvailable: () => true, generateText });
+    return summarize(lines.slice(0, 3)).finally(() => get.mockRestore());
+  }
+
+  test('with no model, points are picked from the text', async () => {
+    expect(await summarize(lines)).toMatchObject({
+      method: 'picked',
+      keyPoints: expect.arrayContaining([lines[1]]),
+      followUps: [{ speaker: 'Maya', text: "I'll send the lease by Friday." }],
+      amounts: ['$4,200', '£20k'],
+      dates: ['31 March', 'Friday'],
+    });
+  });
+
+  test('the device’s model (here a stand-in) is used, unless it declines', async () => {
+    const echo = async ([, { content }]) => [{ type: 'text', text: content.slice(0, 17) }];
+    expect(await withModel(echo)).toMatchObject({
+      method: 'device_model',
+      text: 'Maya: Hi, thanks!',
+    });
+    expect((await withModel(() => Promise.reject(new Error('Declined')))).method).toBe('picked');
+  });
+});

@@ -1,0 +1,109 @@
+import { coverOfNextMessage, FREE_MESSAGES, PAID_WINDOW_MS } from '#common/chat.js';
+import { refusal } from '../support/fakeServer';
+
+const publicPart = (kind, { encryptionKey, signingKey }) => ({ kind, encryptionKey, signingKey });
+
+/**
+ * One thread, `data.thread`, whoever it is asked for. It stores envelopes as they come, and checks
+ * only that they are sealed for as many keys as the thread has.
+ */
+export default function chatFakes({ data }) {
+  data.messages = [];
+  data.backups = [];
+  data.thread = {
+    partner: { displayName: 'Elena Expert', photoUrl: null },
+    partnerIsListed: true,
+    closedBecause: null,
+    unreadCount: 0,
+    waiver: null,
+    keys: { own: [], partner: [] },
+    terms: {
+      freeLeft: FREE_MESSAGES,
+      rateCents: 200,
+      lastPaidRateCents: null,
+      windowEndsAt: null,
+      inLiveSession: false,
+    },
+  };
+  const { thread } = data;
+
+  const listOwnKeys = () => ({
+    items: thread.keys.own.map((key) => ({
+      ...key,
+      deviceName: key.kind === 'device' ? 'Phone' : null,
+      isThisDevice: key.kind === 'device',
+      createdAt: new Date(),
+    })),
+  });
+
+  function replaceKey(kind, claim) {
+    const others = thread.keys.own.filter((key) => key.kind !== kind);
+    thread.keys.own = [...others, publicPart(kind, claim)];
+    return listOwnKeys();
+  }
+
+  function bill({ acceptedRateCents = 0 }) {
+    const { terms } = thread;
+    const { rateCents } = terms;
+    const cover = coverOfNextMessage(terms, Date.now());
+    if (cover === 'free_message') terms.freeLeft -= 1;
+    if (cover !== 'new_window') return 0;
+    if (acceptedRateCents < rateCents) {
+      throw refusal(409, 'rate_changed', 'Messages now cost more.', { quote: { rateCents } });
+    }
+    terms.windowEndsAt = new Date(Date.now() + PAID_WINDOW_MS);
+    terms.lastPaidRateCents = rateCents;
+    return rateCents;
+  }
+
+  function storeMessage({ params, body }) {
+    if (body.envelope.recipients.length !== Object.values(thread.keys).flat().length) {
+      throw refusal(409, 'keys_changed', 'Seal it again.');
+    }
+    const chargeCents = bill(body);
+    data.messages.unshift({
+      ...{ id: body.id, envelope: body.envelope, fileId: body.fileId ?? null, chargeCents },
+      ...{ senderId: data.me.id, recipientId: params.partnerId },
+      ...{ sequence: data.messages.length + 1, sentAt: new Date() },
+    });
+    return data.messages[0];
+  }
+
+  return {
+    listOwnKeys,
+    registerDeviceKey: ({ body }) => replaceKey('device', body),
+    setRecoveryKey({ body }) {
+      data.backups.push(body.backup);
+      return replaceKey('recovery', body);
+    },
+    getKeyBackup: () => ({ backup: data.backups.at(-1) }),
+    listMemberKeys: ({ params }) => ({
+      items: thread.keys[params.id === data.me.id ? 'own' : 'partner'],
+    }),
+    countUnread: () => ({ count: thread.unreadCount }),
+    listThreads: () => ({
+      items: data.messages.slice(0, 1).map((lastMessage) => {
+        const id = [lastMessage.senderId, lastMessage.recipientId].find(
+          (one) => one !== data.me.id,
+        );
+        return { partner: { ...thread.partner, id }, unreadCount: thread.unreadCount, lastMessage };
+      }),
+      nextCursor: null,
+    }),
+    getThread: ({ params }) => ({
+      ...thread,
+      partner: { ...thread.partner, id: params.partnerId },
+    }),
+    listMessages: ({ query: { cursor = Infinity, limit } }) => ({
+      items: data.messages.filter(({ sequence }) => sequence < cursor).slice(0, limit),
+      nextCursor: null,
+    }),
+    sendMessage: (request) => ({
+      message: data.messages.find(({ id }) => id === request.body.id) ?? storeMessage(request),
+      terms: thread.terms,
+    }),
+    markRead: () => void (thread.unreadCount = 0),
+    getSummary: () => ({ summary: data.chatSummary ?? null }),
+    saveSummary: ({ body }) => void (data.chatSummary = body.summary),
+  };
+}
