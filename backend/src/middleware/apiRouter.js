@@ -2,6 +2,7 @@ import express from 'express';
 import { settings } from '../config/settings.js';
 import { loadLists } from '../platform/loadFolder.js';
 import { parseInput } from '../platform/parseInput.js';
+import { PreparedJson } from '../platform/PreparedJson.js';
 import { identifyCaller } from '../services/auth/accessTokens.js';
 import { limitAccount, limitAddress } from './rateLimits.js';
 
@@ -35,19 +36,27 @@ function toHandler(route, onReply) {
     // A route that `produces` another media type has written to the response itself.
     if (route.produces) return;
     onReply?.(route, reply ?? {});
-    response.json(reply ?? {});
+    if (!(reply instanceof PreparedJson)) return void response.json(reply ?? {});
+    response.setHeader('Content-Type', 'application/json; charset=utf-8');
+    response.end(reply.bytes);
   };
 }
 
 // `/experts/suggestions` has to be tried before `/experts/:id`.
 const parameterCount = (route) => route.path.split(':').length;
 
+const firstSegment = (path) => path.split('/', 2)[1].toLowerCase();
+
 export async function createApiRouter({ onReply }) {
-  const router = express.Router();
+  // Express tries routes one by one, so each first segment has a short list of its own.
+  const routers = new Map();
   const forMembers = [requireSignIn, limitAccount(settings.API_RATE_LIMIT)];
   const forAnyone = (route) => limitAddress(route.requestsPerMinute ?? settings.API_RATE_LIMIT);
   const routes = (await loadLists('routes')).sort((a, b) => parameterCount(a) - parameterCount(b));
   for (const route of routes) {
+    const segment = firstSegment(route.path);
+    if (!routers.has(segment)) routers.set(segment, express.Router());
+    const router = routers.get(segment);
     router[route.method](
       route.path,
       route.access === 'public' ? forAnyone(route) : forMembers,
@@ -56,5 +65,8 @@ export async function createApiRouter({ onReply }) {
       toHandler(route, onReply),
     );
   }
-  return router;
+  return (request, response, next) => {
+    const router = routers.get(firstSegment(request.path));
+    return router ? router(request, response, next) : next();
+  };
 }
