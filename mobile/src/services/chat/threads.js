@@ -10,6 +10,8 @@ export const UNREAD_KEY = ['chatsUnread'];
 export async function fetchThread(partnerId) {
   await publishDeviceKey();
   const thread = await api.get(`/chats/${partnerId}`);
+  // Before a change is announced, so that the safety number behind the notice is the new one.
+  updateThread(partnerId, { keys: thread.keys });
   await noteKeys(currentMember().id, thread.keys.own);
   await noteKeys(partnerId, thread.keys.partner);
   return thread;
