@@ -1,14 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 import { startTestServer } from '../../backend/test/support/testServer.js';
+import { addRefreshCookie } from './refreshCookie.js';
 import { watchContext } from './watchContext.js';
-
-async function addRefreshCookie(context, { url, account }) {
-  const { refreshToken } = await account.otherDevice();
-  const place = { domain: new URL(url).hostname, path: '/api/v1/auth' };
-  await context.addCookies([
-    { name: 'refresh_token', value: refreshToken, httpOnly: true, sameSite: 'Strict', ...place },
-  ]);
-}
 
 export const test = base.extend({
   /** For `startTestServer`: `test.use({ serverOptions: { env, startAt, flowing } })`. */

@@ -26,10 +26,11 @@ async function serveUntilStopped(env, startExtra) {
   });
 
   const { url, stop } = await startServer({ env });
-  stops.unshift(stop);
+  // Until both are up there is nothing to stop in order, and a signal simply exits.
+  if (startExtra) stops.push(await startExtra({ url }));
+  stops.push(stop);
   console.log(`Pay Per Minute Expert is running at ${url}`);
   if (!env.MONGODB_URI) console.log(`Its data is in ${env.DATA_DIR}. Press Ctrl-C to stop.`);
-  if (startExtra) stops.unshift(await startExtra({ url }));
 }
 
 export const serve = () => serveUntilStopped(serverEnv(process.env));

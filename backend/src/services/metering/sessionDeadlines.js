@@ -10,9 +10,11 @@ import { releaseSeats } from './seats.js';
 const POLL_MS = 500;
 const inTurn = createTurns();
 
-function endIfStillSilent({ _id, sessionId }, end) {
-  return inTransaction(async () => {
-    const silent = { _id, sessionId, lastHeartbeatAt: { $lte: clock.ago(SILENCE_CUTOFF_MS) } };
+async function endIfStillSilent({ _id, sessionId }, end) {
+  const silent = { _id, sessionId, lastHeartbeatAt: { $lte: clock.ago(SILENCE_CUTOFF_MS) } };
+  // Ending the other side has often freed this seat, and a read costs less than a transaction.
+  if (!(await Seat.exists(silent))) return;
+  await inTransaction(async () => {
     const seat = await Seat.findOne(silent).lean();
     if (!seat) return;
     await end(seat);
@@ -28,6 +30,7 @@ export const whenSilent = (kinds, end) => ({
   afterMs: SILENCE_CUTOFF_MS,
   filter: { kind: { $in: kinds } },
   everyMs: POLL_MS,
+  atOnce: 48,
   // Seats of one session that fall silent together would only conflict with each other.
   handle: (seat) => inTurn(seat.sessionId, () => endIfStillSilent(seat, end)),
 });
