@@ -93,7 +93,12 @@ export const callsApi = {
   reportMedia: step('media', 'Report that media is arriving. Billing starts once both sides have.'),
   endCall: {
     ...step('end', 'Cancel or hang up. Repeating it changes nothing.'),
-    body: z.object({ reason: z.enum(['hung_up', 'unverified', 'connection_lost']).default('hung_up').describe('With connection_lost, billing stops at your last heartbeat.') }),
+    body: z.object({
+      reason: z
+        .enum(['hung_up', 'unverified', 'connection_lost'])
+        .default('hung_up')
+        .describe('With connection_lost, billing stops at your last heartbeat.'),
+    }),
   },
   getCallNotes: {
     method: 'get',

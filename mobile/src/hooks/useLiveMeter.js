@@ -21,7 +21,9 @@ const laterOf = (meter, other) =>
 // Each payer's latest meter, kept outside any screen: one drawn later must not go back to an old copy.
 const useHeardMeters = create(() => ({}));
 onSocketEvent(CORE_EVENTS.meterChanged, ({ payload }) =>
-  useHeardMeters.setState((heard) => ({ [payload.payerId]: laterOf(payload, heard[payload.payerId]) })),
+  useHeardMeters.setState((heard) => ({
+    [payload.payerId]: laterOf(payload, heard[payload.payerId]),
+  })),
 );
 
 /** A meter's timer and price as they run. `known` is the copy that a route or an event gave. */
