@@ -6,15 +6,14 @@ import { Notice, Screen } from '@/components/ui';
 import { openDeviceSettings } from '@/services/deviceSettings';
 import { describeSeats } from '@/services/rooms/wording';
 import { useMe } from '@/stores/session';
-import { AttendanceList } from './AttendanceList';
 import { RoomControls } from './RoomControls';
-import { RoomTiles } from './RoomTiles';
+import { AttendeeStage, HostStage } from './RoomStage';
 
 export function InRoom({ room, session }) {
   const place = placeOf(room, useMe().id);
   const problem = useStore(session.localMedia, (media) => media.problem);
   if (!place) return null;
-  const isHost = place.id === room.host.id;
+  const Stage = place.id === room.host.id ? HostStage : AttendeeStage;
 
   const footer = (
     <>
@@ -31,8 +30,7 @@ export function InRoom({ room, session }) {
     >
       <ConnectionNotice place={place} host={placeOf(room, room.host.id)} />
       <DeviceNotice problem={problem} />
-      <RoomTiles room={room} session={session} />
-      {isHost && <AttendanceList room={room} />}
+      <Stage room={room} session={session} />
     </Screen>
   );
 }
