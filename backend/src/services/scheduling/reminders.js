@@ -4,6 +4,7 @@ import { clock, HOUR, MINUTE } from '../../platform/clock.js';
 import { inTransaction } from '../../platform/transaction.js';
 import { publish } from '../../realtime/events.js';
 import { queueMails } from './bookingMails.js';
+import { partnerIdOf } from './bookingViews.js';
 import { wordBookingFor } from './bookingWording.js';
 
 const REMINDERS_BEFORE_MS = [24 * HOUR, 15 * MINUTE];
@@ -19,7 +20,8 @@ async function remind(booking) {
     const { partnerName, time } = await wordBookingFor(userId, booking);
     const title = `Reminder: call with ${partnerName}`;
     const payload = { bookingId: booking._id, title, body: time };
-    await publish(userId, { type: SCHEDULING_EVENTS.reminder, payload });
+    const aboutId = partnerIdOf(booking, userId);
+    await publish(userId, { type: SCHEDULING_EVENTS.reminder, payload, aboutId });
   }
   await queueMails(booking, 'reminder');
 }

@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
-import { after, before, describe, test } from 'node:test';
-import { WEEKDAYS } from '#common/scheduling.js';
+import { after, describe, test } from 'node:test';
 import { settings } from '../src/config/settings.js';
 import { Block } from '../src/models/Block.js';
 import { Booking } from '../src/models/Booking.js';
@@ -11,67 +10,23 @@ import { onClosure } from '../src/personalData/scheduling.js';
 import { DAY, HOUR, MINUTE } from '../src/platform/clock.js';
 import { log } from '../src/platform/log.js';
 import { findBookingInProgress } from '../src/services/scheduling/findBookingInProgress.js';
-import { feedNetwork, isPublicAddress } from '../src/services/scheduling/ical/fetchFeed.js';
 import { advanceBooking } from '../src/services/scheduling/reminders.js';
-import { giveSampleHours } from '../src/services/scheduling/sampleHours.js';
 import {
-  calendarOf,
-  event,
-  minuteText,
-  realCalendars,
-  startFeedServer,
-} from './support/calendars.js';
-import { eventually } from './support/eventually.js';
-import { startTestServer } from './support/testServer.js';
+  book,
+  booked,
+  isOffered,
+  meeting,
+  nextBookable,
+  refusalOf,
+  stamp,
+  startSchedulingScene,
+  upload,
+  weeklyHours,
+} from './support/schedulingScene.js';
 
-let server;
-let feed;
-before(async () => {
-  feed = await startFeedServer();
-  server = await startTestServer({ startAt: '2027-01-04T00:00:00Z' });
-});
-after(async () => {
-  await server.stop();
-  feed.close();
-});
+const { server, at, expertWithHours, pair } = await startSchedulingScene();
+after(() => server.stop());
 
-const weeklyHours = Object.fromEntries(WEEKDAYS.map((day) => [day, [{ from: '9', to: '17' }]]));
-
-/** An hour of the UTC day that is `days` from the clock's. */
-const at = (days, hour) =>
-  new Date((Math.floor(server.clock.now() / DAY) + days) * DAY + hour * HOUR);
-const stamp = (date) => date.toISOString().replace(/[-:]|\.\d+/g, '');
-const meeting = (start, ...more) =>
-  calendarOf(event(`DTSTART:${stamp(start)}`, 'DURATION:PT1H', 'SUMMARY:Dentist', ...more));
-
-async function expertWithHours(fields) {
-  const expert = await server.earner(fields);
-  await expert.put('/calendar/hours', { weeklyHours }).expect(200);
-  return expert;
-}
-const pair = () => Promise.all([server.member(), expertWithHours()]);
-const book = (member, expert, startAt, more) =>
-  member.post('/bookings', {
-    expertId: expert.id,
-    startAt,
-    durationMin: 30,
-    rateCents: 200,
-    ...more,
-  });
-const booked = async (...request) => (await book(...request).expect(200)).body;
-const refusalOf = async (request) => (await request).body.error?.code;
-const upload = (account, text, query = '') =>
-  account.post(`/calendar/import${query}`).type('text/calendar').send(text);
-const nextBookable = async ({ id }) => (await ExpertProfile.findById(id)).nextBookableAt;
-
-async function isOffered(member, expert, start, query) {
-  const { body } = await member.get(`/experts/${expert.id}/slots`, query).expect(200);
-  return body.slots.includes(start.toISOString());
-}
-async function busyOf(account, from, to) {
-  const { body } = await account.get('/calendar/busy', { from, to }).expect(200);
-  return body.items.map(({ startAt, endAt }) => [minuteText(startAt), minuteText(endAt)]);
-}
 const mailsTo = async ({ email }, subject) =>
   (await server.mailTo(email)).filter((mail) => mail.includes(`Subject: ${subject}`));
 
@@ -227,6 +182,11 @@ describe('reminders and mail', () => {
     assert.match(payload.body, /6:00 PM GMT\+9, for 30 minutes/);
     await server.clock.advanceTo(+start + HOUR);
     await expectReminders(2);
+    // They name the expert, so the expert's deletion must be able to find them.
+    assert.deepEqual(
+      await Event.distinct('aboutId', { userId: member.id, type: 'booking.reminder' }),
+      [expert.id],
+    );
   });
 
   test('an invitation outlasts a mail failure, and its cancellation stops the reminders', async (t) => {
@@ -267,129 +227,5 @@ describe('reminders and mail', () => {
     assert.doesNotMatch((await server.anonymous.get(second).expect(200)).text, /VEVENT/);
     await expert.delete('/calendar/feed').expect(200);
     await server.anonymous.get(second).expect(404);
-  });
-});
-
-describe('connected calendars', () => {
-  test('real files give their busy times, each replacing the one before', async () => {
-    const owner = await server.member();
-    await upload(owner, meeting(new Date('2020-10-28T12:00Z'))).expect(200);
-    assert.equal((await busyOf(owner, '2020-10-28T00:00Z', '2020-10-29T00:00Z')).length, 1);
-    for (const { file, text, fromUtc, toUtc, busyUtc } of realCalendars()) {
-      await upload(owner, text).expect(200);
-      assert.deepEqual(await busyOf(owner, fromUtc, toUtc), busyUtc, file);
-    }
-  });
-
-  test('an all-day event blocks the owner’s local day, wherever they move', async () => {
-    const owner = await server.member({ timezone: 'America/Los_Angeles' });
-    await upload(owner, calendarOf(event('DTSTART;VALUE=DATE:20230105'))).expect(200);
-    const busy = () => busyOf(owner, '2023-01-01T00:00:00Z', '2023-02-01T00:00:00Z');
-    assert.deepEqual(await busy(), [['2023-01-05T08:00Z', '2023-01-06T08:00Z']]);
-    await owner.patch('/me', { timezone: 'Asia/Tokyo' }).expect(200);
-    assert.deepEqual(await busy(), [['2023-01-04T15:00Z', '2023-01-05T15:00Z']]);
-  });
-
-  test('a busy event of either side hides a slot, and a transparent one hides none', async () => {
-    const [member, expert] = await pair();
-    await upload(expert, meeting(at(1, 10), 'TRANSP:TRANSPARENT')).expect(200);
-    assert.ok(await isOffered(member, expert, at(1, 10)));
-    const { body: source } = await upload(expert, meeting(at(1, 10))).expect(200);
-    await upload(expert, meeting(at(1, 12)), '?name=home.ics').expect(200);
-    const items = [{ startAt: at(1, 14), endAt: at(1, 15) }];
-    assert.ok((await member.put('/calendar/phone', { items })).body.thisDevice);
-
-    const offered = [9.5, 10, 10.5, 11, 12, 14].map((hour) =>
-      isOffered(member, expert, at(1, hour)),
-    );
-    assert.deepEqual(await Promise.all(offered), [true, false, false, true, false, false]);
-    assert.equal(await isOffered(member, expert, at(1, 9.5), { durationMin: 60 }), false);
-    await book(member, expert, at(1, 10)).expect(409);
-    assert.doesNotMatch(JSON.stringify(await CalendarSource.find().lean()), /Dentist/);
-
-    await member.delete(`/calendar/sources/${source.id}`).expect(404);
-    await expert.delete(`/calendar/sources/${source.id}`).expect(200);
-    assert.ok(await isOffered(member, expert, at(1, 10)));
-  });
-
-  test('a file that is no calendar gets a message that says so, and the last copy stays', async () => {
-    const owner = await server.member();
-    await upload(owner, meeting(at(1, 10))).expect(200);
-    for (const text of ['name,when\nDentist,Monday', '']) {
-      assert.match((await upload(owner, text).expect(400)).body.error.message, /not a calendar/);
-    }
-    assert.equal((await busyOf(owner, at(1, 0), at(2, 0))).length, 1);
-  });
-
-  test('an address is refreshed, and its last good copy outlasts a failure', async () => {
-    const owner = await server.member();
-    const [from, to, first, second] = [at(3, 0), at(4, 0), at(3, 10), at(3, 12)];
-    const state = async () => {
-      const [{ problem, syncedAt }] = (await owner.get('/calendar')).body.sources;
-      const [[start]] = await busyOf(owner, from, to);
-      return { start, problem, age: (server.clock.now() - new Date(syncedAt)) / MINUTE };
-    };
-    feed.serve(meeting(first));
-    const address = ` ${feed.url.replace('https', 'WEBCAL')}/secret.ics\n`;
-    const { body } = await owner.post('/calendar/sources', { address }).expect(200);
-    assert.doesNotMatch(JSON.stringify(body), /secret/);
-
-    feed.answer = (request, response) => response.writeHead(404).end();
-    await server.clock.advance(30 * 60);
-    const problem = 'The calendar’s server answered 404. Copy the address again.';
-    assert.deepEqual(await state(), { start: minuteText(first), problem, age: 30 });
-
-    feed.serve(meeting(second));
-    await server.clock.advance(30 * 60);
-    assert.deepEqual(await state(), { start: minuteText(second), problem: null, age: 0 });
-    await owner.delete(`/calendar/sources/${body.id}`).expect(200);
-  });
-
-  test('an address that is not public https is refused', async (t) => {
-    t.mock.method(feedNetwork, 'isAllowed', isPublicAddress);
-    const owner = await server.member();
-    const connect = (address) => refusalOf(owner.post('/calendar/sources', { address }));
-    const { connections } = feed;
-    assert.equal(await connect(feed.url), 'address_not_public');
-    assert.equal(await connect(feed.url.replace('https', 'http')), 'invalid_input');
-    assert.equal(feed.connections, connections);
-  });
-});
-
-describe('the next bookable time', () => {
-  test('follows hours, bookings, busy times and the clock', async () => {
-    await server.clock.advanceTo(at(1, 0));
-    const [member, expert] = await pair();
-    const expectNext = (time) =>
-      eventually(async () => assert.deepEqual(await nextBookable(expert), time));
-    await expectNext(at(0, 9));
-    const { id } = await booked(member, expert, at(0, 9));
-    await expectNext(at(0, 9.5));
-    await upload(expert, meeting(at(0, 9.5))).expect(200);
-    await expectNext(at(0, 10.5));
-    await member.post(`/bookings/${id}/cancel`);
-    await expectNext(at(0, 9));
-    await server.clock.advanceTo(at(0, 16.3));
-    await expectNext(at(1, 9));
-    await expert.put('/calendar/hours', { weeklyHours: {} }).expect(200);
-    await expectNext(null);
-  });
-
-  test('follows a change of time zone', async () => {
-    await server.clock.advanceTo(at(1, 0));
-    const expert = await expertWithHours();
-    await expert.patch('/me', { timezone: 'America/New_York' }).expect(200);
-    assert.deepEqual(await nextBookable(expert), at(0, 14));
-  });
-
-  test('is the first slot on offer for sample experts', async () => {
-    const member = await server.member();
-    const zones = ['Asia/Kolkata', 'America/Denver', 'Europe/Berlin'];
-    const experts = await Promise.all(zones.map((timezone) => server.earner({ timezone })));
-    await giveSampleHours(experts.map(({ id }) => id));
-    for (const expert of experts) {
-      const { body } = await member.get(`/experts/${expert.id}/slots`);
-      assert.equal((await nextBookable(expert)).toISOString(), body.slots[0]);
-    }
   });
 });
