@@ -1,6 +1,6 @@
-import { Block } from '../../models/Block.js';
 import { Room, RoomAttendance } from '../../models/Room.js';
 import { notFound } from '../../platform/errors.js';
+import { listBlockedEitherWay } from '../members/contact.js';
 import { peopleById } from '../members/people.js';
 import { findMeter, toMeterView } from '../metering/meter.js';
 import { attendeeLimitOf } from '../plans/plans.js';
@@ -87,16 +87,7 @@ function after(cursor) {
 }
 
 async function withoutBlockedHosts(rooms, userId) {
-  const hostIds = { $in: rooms.map(({ hostId }) => hostId) };
-  const blocks = await Block.find({
-    $or: [
-      { blockerId: userId, blockedId: hostIds },
-      { blockerId: hostIds, blockedId: userId },
-    ],
-  }).lean();
-  const hidden = blocks.map(({ blockerId, blockedId }) =>
-    blockerId === userId ? blockedId : blockerId,
-  );
+  const hidden = await listBlockedEitherWay(userId);
   return rooms.filter(({ hostId }) => !hidden.includes(hostId));
 }
 
