@@ -17,9 +17,11 @@ const forwarder = createForwarder({
   logger: { warn() {}, error() {} },
 });
 
-async function connect(roomId, linkId) {
-  const device = await connectRoomDevice(2, (offer) =>
-    forwarder.connect({ roomId, linkId, offer }),
+async function connect(roomId, linkId, prepare) {
+  const device = await connectRoomDevice(
+    2,
+    (offer) => forwarder.connect({ roomId, linkId, offer }),
+    prepare,
   );
   devices.push(device);
   await keepTrying(() => up.has(linkId));
@@ -92,6 +94,19 @@ test('it announces one address as a lite agent, and ignores the candidates it is
   assert.match(answer, /^a=ice-lite/m);
   const addresses = [...answer.matchAll(/^a=candidate:(?:\S+ ){4}(\S+)/gm)].map(([, ip]) => ip);
   assert.deepEqual([...new Set(addresses)], ['127.0.0.1']);
+});
+
+test('a device that repeats its handshake, as a slow one does, still connects', async () => {
+  function sendEverythingTwice({ iceTransports: [{ connection }] }) {
+    const { send } = connection;
+    connection.send = (data) => Promise.all([send(data), send(data)]);
+  }
+  const [slow, listener] = await Promise.all([
+    connect('echoing', 'slow', sendEverythingTwice),
+    connect('echoing', 'listener'),
+  ]);
+  await route('echoing', [lanes('slow', 0), lanes('listener', 1)]);
+  await keepTrying(() => listener.heard[0].packets > 0, slow.speak);
 });
 
 test('an offer that is not for a room gets no answer, and harms nothing', async () => {

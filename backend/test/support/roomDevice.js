@@ -12,6 +12,8 @@ import { addRoomLanes } from '#common/roomLanes.js';
 
 const LOOPBACK = '127.0.0.1';
 const VP8_FRAME_START = 0x10;
+// The wait doubles from 50 ms, so the last check goes out after about 13 s.
+const CHECK_RETRIES = 8;
 
 function createLoopbackPeer() {
   return new RTCPeerConnection({
@@ -23,6 +25,15 @@ function createLoopbackPeer() {
     bundlePolicy: 'max-bundle',
     codecs: { audio: [useOPUS()], video: [useVP8()] },
   });
+}
+
+/** werift gives a path up for good after 1.5 s without an answer. A browser keeps asking. */
+function checkPathsPatiently({ connection }) {
+  for (const protocol of connection.protocols) {
+    const request = protocol.request.bind(protocol);
+    protocol.request = (message, address, key, retries, onSent) =>
+      request(message, address, key, Number.isInteger(retries) ? CHECK_RETRIES : retries, onSent);
+  }
 }
 
 function packetWriter({ sender }, clockRate) {
@@ -52,15 +63,18 @@ function countArrivals({ receiver }) {
  * A stand-in for a phone in a room: real WebRTC on loopback, carrying filler with VP8's headers in
  * place of encoded media. Like a real encoder, it makes a key frame only at first and when asked.
  * `negotiate(offer)` resolves with the answer. `heard` and `seen` count what arrives in each lane.
+ * `prepare(peer)` can tamper with the connection before it starts.
  */
-export async function connectRoomDevice(maxAttendees, negotiate) {
+export async function connectRoomDevice(maxAttendees, negotiate, prepare = () => {}) {
   const peer = createLoopbackPeer();
   const lanes = addRoomLanes(peer, maxAttendees);
   // werift falls back to a public STUN server when it is given none.
   for (const { connection } of peer.iceTransports) connection.stunServer = undefined;
+  prepare(peer);
 
   try {
     await peer.setLocalDescription(await peer.createOffer());
+    peer.iceTransports.forEach(checkPathsPatiently);
     const sdp = await negotiate(peer.localDescription.sdp);
     const connected = peer.connectionStateChange.watch((state) => state === 'connected', 20_000);
     await peer.setRemoteDescription({ type: 'answer', sdp });

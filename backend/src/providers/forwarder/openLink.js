@@ -1,11 +1,6 @@
-import {
-  PictureLossIndication,
-  RTCPeerConnection,
-  RtcpPayloadSpecificFeedback,
-  useOPUS,
-  useVP8,
-} from 'werift';
+import { PictureLossIndication, RtcpPayloadSpecificFeedback } from 'werift';
 import { MAX_ATTENDEES, VIDEO_LANES } from '#common/roomLanes.js';
+import { createLitePeer, makeAnswer, takeOffer } from './litePeer.js';
 import { createOutlet } from './outlet.js';
 
 const MAX_MEDIA_SECTIONS = 2 + VIDEO_LANES + MAX_ATTENDEES + 1;
@@ -13,41 +8,20 @@ const KEY_FRAME_EVERY_MS = 500;
 // The forwarder's cost is per packet: send none in silence, and half as many in speech.
 const OPUS_PARAMETERS = 'ptime=40;useinbandfec=1;usedtx=1';
 
-// Candidates go because werift would look up `.local` names by multicast, and a lite agent needs
-// none. The rest are features that werift would agree to and this forwarder does not provide.
-const UNWANTED_LINES =
-  /^a=(candidate:|end-of-candidates|simulcast:|rid:|rtcp-fb:\S+ (?!nack)).*\r?\n?/gm;
-
-/** A lite agent only answers the checks that reach it: it asks no STUN server and calls nobody. */
-function createPeer({ announcedIp, bindIp, ports }, acceptCheck) {
-  return new RTCPeerConnection({
-    iceLite: true,
-    iceServers: [],
-    iceUseIpv4: !announcedIp,
-    iceUseIpv6: false,
-    iceAdditionalHostAddresses: announcedIp ? [announcedIp] : undefined,
-    iceInterfaceAddresses: bindIp ? { udp4: bindIp } : undefined,
-    icePortRange: ports,
-    iceFilterStunResponse: acceptCheck,
-    bundlePolicy: 'max-bundle',
-    codecs: { audio: [useOPUS()], video: [useVP8()] },
-  });
-}
+// Features that werift would agree to and this forwarder does not provide.
+const UNWANTED_LINES = /^a=(simulcast:|rid:|rtcp-fb:\S+ (?!nack)).*\r?\n?/gm;
 
 async function answerOffer(peer, offer) {
   const sections = offer.match(/^m=.*/gm) ?? [];
   const isMedia = (section) => /^m=(audio|video) /.test(section);
   if (sections.length > MAX_MEDIA_SECTIONS || !sections.every(isMedia)) return null;
 
-  await peer.setRemoteDescription({ type: 'offer', sdp: offer.replace(UNWANTED_LINES, '') });
+  await takeOffer(peer, offer.replace(UNWANTED_LINES, ''));
   for (const transceiver of peer.getTransceivers()) {
     transceiver.setDirection(transceiver.offerDirection);
     if (transceiver.kind === 'audio') transceiver.codecs[0].parameters = OPUS_PARAMETERS;
   }
-  await peer.setLocalDescription(await peer.createAnswer());
-  const { sdp } = peer.localDescription;
-  // werift says that it is a lite agent in each section, and browsers look for it above them.
-  return sdp.replaceAll('a=ice-lite\r\n', '').replace(/^m=/m, 'a=ice-lite\r\nm=');
+  return makeAnswer(peer);
 }
 
 const isKeyFrameRequest = ({ type, feedback }) =>
@@ -58,7 +32,7 @@ export async function openLink({ id, roomId, offer, network, onUp, onClosed, onP
   let heardAt = performance.now();
   let keyFrameAskedAt = -Infinity;
 
-  const peer = createPeer(network, (check) => {
+  const peer = createLitePeer(network, (check) => {
     const { connection } = peer.iceTransports[0];
     // werift answers any check that reaches the port. Only this device knows the pair of names.
     const names = `${connection.localUsername}:${connection.remoteUsername}`;
