@@ -144,7 +144,7 @@ test('it exits when its parent is killed', async () => {
 test('spliced streams never reuse a number or take a step that breaks SRTP', () => {
   const stream = fc.record({
     start: fc.integer({ min: 0, max: 0xffff }),
-    offsets: fc.uniqueArray(fc.integer({ min: 0, max: 400 }), { minLength: 1, maxLength: 60 }),
+    offsets: fc.array(fc.integer({ min: 0, max: 400 }), { minLength: 1, maxLength: 60 }),
   });
   const property = fc.property(fc.array(stream, { maxLength: 8 }), (streams) => {
     const splicer = createSplicer(48_000);

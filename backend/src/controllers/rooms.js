@@ -1,13 +1,14 @@
 import { givePlaceUp, switchDevices, takePlace } from '../services/rooms/attending.js';
 import { finishRoom, goLive, scheduleRoom, setHostMute } from '../services/rooms/hosting.js';
 import { negotiateLink } from '../services/rooms/roomFeed.js';
+import { takeTurn } from '../services/rooms/takeTurn.js';
 import { describeRoom, listOpenRooms, showRoom } from '../services/rooms/views.js';
 
 // Each of these services takes the room, the member and the request, and returns the stored room.
 const replyWithRoom =
   (change) =>
   async ({ userId, params: { id, ...params }, body }) =>
-    describeRoom(await change(id, userId, { ...params, ...body }), userId);
+    describeRoom(await takeTurn(id, () => change(id, userId, { ...params, ...body })), userId);
 
 export const listRooms = ({ userId, query }) => listOpenRooms(userId, query);
 

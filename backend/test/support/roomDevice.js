@@ -49,11 +49,16 @@ function packetWriter({ sender }, clockRate) {
 
 function countArrivals({ receiver }) {
   const lane = { packets: 0, frames: 0, keyFrames: 0, startedOnKeyFrame: null };
+  let nextInFrame = null;
+  // Asking again would hide losses, and werift asks every 5 ms.
+  receiver.nack.close();
   receiver.track.onReceiveRtp.subscribe(({ header, payload }) => {
     const isKeyFrame = payload[0] === VP8_FRAME_START && payload[1] === 0;
     lane.startedOnKeyFrame ??= isKeyFrame;
     lane.packets += 1;
-    if (header.marker) lane.frames += 1;
+    const isWhole = payload[0] === VP8_FRAME_START || header.sequenceNumber === nextInFrame;
+    nextInFrame = isWhole ? (header.sequenceNumber + 1) & 0xffff : null;
+    if (header.marker && isWhole) lane.frames += 1;
     if (isKeyFrame) lane.keyFrames += 1;
   });
   return lane;

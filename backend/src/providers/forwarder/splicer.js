@@ -1,5 +1,6 @@
 // werift loses count of SRTP's sequence rollovers after a step of 100 packets or more.
 const MAX_STEP = 48;
+const RECENT_PACKETS = 64;
 
 /** The signed distance between two 16-bit sequence numbers. */
 const stepBetween = (from, to) => ((to - from) << 16) >> 16;
@@ -12,6 +13,7 @@ export function createSplicer(clockRate) {
   let newest = { sequenceNumber: 0, timestamp: 0, at: null };
   let shift = null;
   let packetsSinceCut = 0;
+  const recent = new Array(RECENT_PACKETS);
 
   function spliceAt(header, now) {
     const ticks = Math.max(1, Math.round(((now - (newest.at ?? now)) * clockRate) / 1000));
@@ -31,7 +33,7 @@ export function createSplicer(clockRate) {
       shift = null;
     },
 
-    /** The packet's outgoing `{ sequenceNumber, timestamp }`, or null when it comes too late. */
+    /** The packet's outgoing `{ sequenceNumber, timestamp }`, or null for a repeat or a late one. */
     place(header, now) {
       if (!shift) spliceAt(header, now);
       // A long gap shrinks to one that still tells the viewer that packets were lost.
@@ -43,6 +45,9 @@ export function createSplicer(clockRate) {
         sequenceNumber: (header.sequenceNumber + shift.sequenceNumber) & 0xffff,
         timestamp: (header.timestamp + shift.timestamp) >>> 0,
       };
+      const slot = position.sequenceNumber % RECENT_PACKETS;
+      if (step <= 0 && recent[slot] === position.sequenceNumber) return null;
+      recent[slot] = position.sequenceNumber;
       if (step > 0) {
         newest = { ...position, at: now };
         packetsSinceCut = step === MAX_STEP ? 1 : packetsSinceCut + step;

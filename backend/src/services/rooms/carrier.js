@@ -7,6 +7,7 @@ import { log } from '../../platform/log.js';
 import { createForwarder } from '../../providers/forwarder/createForwarder.js';
 import { holdCarrierLease } from './carrierLease.js';
 import { noteLinkDown, noteLinkUp } from './links.js';
+import { allTurnsTaken, takeTurn } from './takeTurn.js';
 
 const LOOPBACK = '127.0.0.1';
 
@@ -26,24 +27,18 @@ const routesOf = ({ places }) =>
       videoLane,
     }));
 
+// In turn, so that a link's end is never stored before its start.
+const report = (roomId, store) =>
+  takeTurn(roomId, store).catch((err) => log.error({ err }, "A forwarder's report was not stored"));
+
 /**
  * This process as the carrier of some rooms: its forwarder follows what is stored about them, and
  * what the forwarder reports is stored in turn. So any process can act on any room.
  */
 export function startCarrier() {
   const id = newId();
-  const reportsByRoom = new Map();
   const carried = new Set();
   const giveUpLease = holdCarrierLease(id);
-
-  // In order for each room, so that a link's end is never stored before its start.
-  function report(roomId, store) {
-    const stored = (reportsByRoom.get(roomId) ?? Promise.resolve())
-      .then(store)
-      .catch((err) => log.error({ err }, "A forwarder's report was not stored"))
-      .finally(() => reportsByRoom.get(roomId) === stored && reportsByRoom.delete(roomId));
-    reportsByRoom.set(roomId, stored);
-  }
 
   const forwarder = createForwarder({
     network: forwarderNetwork(),
@@ -83,7 +78,7 @@ export function startCarrier() {
 
     async stop() {
       await forwarder.stop();
-      await Promise.all(reportsByRoom.values());
+      await allTurnsTaken();
       await giveUpLease();
     },
   };

@@ -14,11 +14,12 @@ import { signalLocalChannel, userChannel } from '../../realtime/events.js';
 import { startCarrier } from './carrier.js';
 import { endBlockedVisit } from './endings.js';
 import { replaceLink } from './links.js';
+import { takeTurn } from './takeTurn.js';
 import { toInsideView } from './views.js';
 
 const ANSWER_TIMEOUT_MS = 12 * SECOND;
 
-const answers = new EventEmitter();
+const answers = new EventEmitter().setMaxListeners(0);
 let carrier = null;
 
 export const forwarderUsage = () => carrier.usage();
@@ -78,11 +79,12 @@ export async function negotiateLink(roomId, userId, offer) {
   const signal = AbortSignal.timeout(ANSWER_TIMEOUT_MS);
   const replied = once(answers, linkId, { signal }).catch(() => [{ outcome: 'failed' }]);
 
-  const { revision } = await inTransaction(async () => {
+  const storeOffer = async () => {
     const room = await replaceLink({ roomId, userId, linkId, carrierId: carrier.id });
     await RoomOffer.create([{ _id: linkId, roomId, carrierId: room.carrierId, offer }]);
     return room;
-  });
+  };
+  const { revision } = await takeTurn(roomId, () => inTransaction(storeOffer));
   const [{ outcome, answer }] = await replied;
   await RoomOffer.deleteOne({ _id: linkId });
 
