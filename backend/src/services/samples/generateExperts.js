@@ -1,10 +1,14 @@
 import { allLocales, Faker, generateMersenne53Randomizer } from '@faker-js/faker';
 import { LANGUAGE_LABELS, LANGUAGES } from '#common/languages.js';
 import { MAX_RATE_CENTS, MIN_RATE_CENTS } from '#common/money.js';
+import { DAY } from '../../platform/clock.js';
 import { ORIGINS } from './origins.js';
 import { SPECIALITIES } from './specialities.js';
 
 const NEWCOMER_SHARE = 0.15;
+// At least the gap between the demo's reviews, so that nobody joins after their first one.
+const DAYS_A_REVIEW = 3;
+const LOADED_AT = Date.now();
 const COMPANY_ENDINGS =
   `ly io ify wise works field bridge point line stone gate well wood house base
   craft path view light smith ford haven mark spring crest side port land way hill brook ridge dale
@@ -96,6 +100,7 @@ function trackRecord(dice) {
   return {
     ratingCounts,
     reviewCount: reviews,
+    createdAt: new Date(LOADED_AT - (reviews + 2) * DAYS_A_REVIEW * DAY),
     avgRating: reviews && Math.round((starSum / reviews) * 100) / 100,
     callsAnswered,
     callsRung: Math.round(callsAnswered / (1 - dice.next() ** 2 * 0.4)),
@@ -139,7 +144,7 @@ function makeExpert(dice, speciality, number) {
 /**
  * Yields `count` made-up experts, the same ones for the same seed. Each has `email` and the fields
  * of a profile: displayName, headline, bio, skills, industries, languages, rateCents, country,
- * timezone, avgRating, reviewCount, ratingCounts, callsRung and callsAnswered.
+ * timezone, avgRating, reviewCount, ratingCounts, callsRung, callsAnswered and createdAt.
  */
 export function* generateExperts({ count, seed = 1 }) {
   const dice = createDice(seed);
