@@ -177,7 +177,7 @@ describe('Profile View', () => {
     Object.assign(server.data.wallet, { freeMinutesLeft: 0, spendableCents: 199 });
     await open(ExpertProfile, { id: elena.id });
     await press('Top up');
-    expect(router.push).toHaveBeenCalledWith('/wallet');
+    expect(router.push).toHaveBeenCalledWith('/wallet?topUp=1');
     expect(button('Call')).toBeDisabled();
 
     const payload = { ...server.data.wallet, revision: 2, spendableCents: 200 };
@@ -232,6 +232,6 @@ describe('the quote', () => {
     });
     await press(/^Start call/);
     await press('Top up');
-    expect(router.push).toHaveBeenCalledWith('/wallet');
+    expect(router.push).toHaveBeenCalledWith('/wallet?topUp=1');
   });
 });

@@ -99,7 +99,7 @@ test('counts, lengths, times and initials read well', () => {
   expect(['Dr. ada de Byron', 'Cher', '𠮷田 花', null].map(initialsOf)).toEqual([
     'AB',
     'C',
-    '𠮷花',
+    '𠮷',
     '',
   ]);
 });

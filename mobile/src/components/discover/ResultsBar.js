@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { RECOMMENDED_EXPLANATION, SORTS } from '#common/discover.js';
 import {
   Icon,
@@ -26,6 +26,8 @@ const SORT_WORDS = {
   soonest: { title: 'Soonest', line: 'Available now, then by next bookable time' },
 };
 
+const NARROWEST_WITH_LINE = 360;
+
 const VIEWS = [
   { value: 'list', label: 'List', icon: 'list' },
   { value: 'deck', label: 'Swipe deck', icon: 'albums-outline' },
@@ -34,6 +36,7 @@ const VIEWS = [
 /** How many experts match and in what order, with the controls for order and view. */
 export function ResultsBar({ total, note, sort, onSort, view, onView }) {
   const [choosing, setChoosing] = useState(false);
+  const { width } = useWindowDimensions();
   const { title, line } = SORT_WORDS[sort];
 
   function choose(value) {
@@ -56,7 +59,7 @@ export function ResultsBar({ total, note, sort, onSort, view, onView }) {
           </Touchable>
         </Row>
         <Text variant="caption" tone="muted" style={styles.note}>
-          {note ?? line}
+          {note ?? (width >= NARROWEST_WITH_LINE ? line : ' ')}
         </Text>
       </Stack>
       <SegmentedControl iconsOnly label="View" options={VIEWS} value={view} onChange={onView} />

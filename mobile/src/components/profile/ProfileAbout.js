@@ -10,7 +10,7 @@ export function ProfileAbout({ profile }) {
       <Card title="About">
         {Boolean(profile.bio) && (
           <>
-            <Text selectable tone="secondary">
+            <Text written selectable tone="secondary">
               {profile.bio}
             </Text>
             <Divider />

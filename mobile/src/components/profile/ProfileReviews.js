@@ -134,7 +134,11 @@ function Review({ review: { author, stars, text, createdAt } }) {
           </Stack>
           <Stars count={stars} />
         </Row>
-        {Boolean(text) && <Text tone="secondary">{text}</Text>}
+        {Boolean(text) && (
+          <Text written tone="secondary">
+            {text}
+          </Text>
+        )}
       </Stack>
     </>
   );

@@ -16,7 +16,7 @@ export function useCallObstacle(expert, { beforeLeaving } = {}) {
 
   function topUp() {
     beforeLeaving?.();
-    router.push('/wallet');
+    router.push('/wallet?topUp=1');
   }
 
   function away(state) {

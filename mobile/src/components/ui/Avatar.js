@@ -7,7 +7,10 @@ import { Text } from './Text';
 export function initialsOf(name) {
   const words = (name ?? '').split(/\s+/).filter((word) => word && !word.endsWith('.'));
   const ends = words.length > 1 ? [words[0], words.at(-1)] : words;
-  return ends.map(([letter]) => letter.toUpperCase()).join('');
+  const initials = ends.map(([letter]) => letter.toUpperCase());
+  // In a script with no capitals, two letters would join or read as a word.
+  const hasCapitals = initials.every((letter) => letter !== letter.toLowerCase());
+  return hasCapitals ? initials.join('') : initials[0];
 }
 
 /** A `{ displayName, photoUrl }`'s photo, or their initials. It is decorative: show the name too. */

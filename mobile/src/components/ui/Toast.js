@@ -8,6 +8,7 @@ import { Touchable } from './Touchable';
 
 export { toast } from '@/services/toast';
 
+const BELOW_HEADER = 68;
 const SHOWN_MS = 4000;
 const SHOWN_WITH_ACTION_MS = 10_000;
 
@@ -28,7 +29,7 @@ export function ToastHost() {
   }
 
   return (
-    <View role="status" style={[styles.host, { top: top + space.sm }]}>
+    <View role="status" style={[styles.host, { top: top + BELOW_HEADER }]}>
       {current && (
         <View style={[styles.toast, !current.action && styles.inert]}>
           <Text style={styles.message}>{current.message}</Text>
