@@ -1,4 +1,3 @@
-import cors from 'cors';
 import express from 'express';
 import helmet from 'helmet';
 import { settings } from './config/settings.js';
@@ -6,9 +5,6 @@ import { createApiRouter } from './middleware/apiRouter.js';
 import { replyWithError } from './middleware/replyWithError.js';
 import { createWebApp } from './middleware/webApp.js';
 import { notFound } from './platform/errors.js';
-
-// The app's development server runs on another port of the same machine.
-const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
 
 const PAGE_POLICY = {
   'default-src': ["'self'"],
@@ -29,7 +25,6 @@ export async function createApp({ onReply }) {
   app.set('x-powered-by', false);
   app.set('trust proxy', settings.PROXY_HOPS);
 
-  if (!settings.production) app.use('/api', cors({ origin: LOOPBACK_ORIGIN, credentials: true }));
   app.use('/api/v1', await createApiRouter({ onReply }));
 
   app.use(helmet({ contentSecurityPolicy: { useDefaults: false, directives: PAGE_POLICY } }));

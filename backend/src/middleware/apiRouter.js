@@ -7,6 +7,8 @@ import { identifyCaller } from '../services/auth/accessTokens.js';
 import { limitAccount, limitAddress } from './rateLimits.js';
 
 const DEFAULT_MAX_BODY_BYTES = 64 * 1024;
+const PRIVATE = { 'Cache-Control': 'no-store', 'X-Content-Type-Options': 'nosniff' };
+const JSON_HEADERS = { ...PRIVATE, 'Content-Type': 'application/json; charset=utf-8' };
 const INPUT_PARTS = ['params', 'query', 'headers', 'body'];
 
 async function requireSignIn(request, response, next) {
@@ -23,22 +25,27 @@ function bodyParsers({ body, consumes, maxBodyBytes: limit = DEFAULT_MAX_BODY_BY
   return body ? [express.json({ limit })] : [];
 }
 
+// One write, since Express's own `json` spends longer on headers than a search does on its page.
+function sendJson(response, reply) {
+  const bytes = reply instanceof PreparedJson ? reply.bytes : Buffer.from(JSON.stringify(reply));
+  response.writeHead(200, { ...JSON_HEADERS, 'Content-Length': bytes.length }).end(bytes);
+}
+
 function toHandler(route, onReply) {
   const checkedParts = INPUT_PARTS.filter((part) => route[part]);
   return async (request, response) => {
-    const input = { ...request.caller, request, response };
+    const input = { request, response, ...request.caller };
     if (route.consumes) input.body = request.body ?? Buffer.alloc(0);
     for (const part of checkedParts) input[part] = parseInput(route[part], request[part] ?? {});
 
-    response.setHeader('Cache-Control', 'no-store');
-    response.setHeader('X-Content-Type-Options', 'nosniff');
-    const reply = await route.handle(input);
-    // A route that `produces` another media type has written to the response itself.
-    if (route.produces) return;
-    onReply?.(route, reply ?? {});
-    if (!(reply instanceof PreparedJson)) return void response.json(reply ?? {});
-    response.setHeader('Content-Type', 'application/json; charset=utf-8');
-    response.end(reply.bytes);
+    // A route that `produces` another media type writes to the response itself.
+    if (route.produces) {
+      response.set(PRIVATE);
+      return void (await route.handle(input));
+    }
+    const reply = (await route.handle(input)) ?? {};
+    onReply?.(route, reply);
+    sendJson(response, reply);
   };
 }
 

@@ -9,6 +9,7 @@ import { CardStore } from './CardStore.js';
 import { Order } from './Order.js';
 import { fingerprintOf, newcomerLift, shownRating, soonnessOf, sortKeysOf } from './scores.js';
 import { SlotSpace } from './SlotSpace.js';
+import { Tally } from './Tally.js';
 import { TextStore } from './TextStore.js';
 import { Threshold } from './Threshold.js';
 
@@ -43,6 +44,8 @@ export class ExpertIndex {
     this.vocabulary = new Vocabulary(space);
     this.suggestions = new SkillSuggestions();
     this.listed = space.bitset();
+    // Of everyone listed, so that the first screen, which has no filter, counts nothing.
+    this.tally = new Tally();
     this.toggledOn = space.bitset();
     this.available = space.bitset();
     this.busy = space.bitset();
@@ -97,6 +100,7 @@ export class ExpertIndex {
       slot = this.space.take(cell);
       this.#slots.set(profile._id, slot);
       this.listed.add(slot);
+      this.tally.count(cell, false, 1);
       this.bios.write(slot, profile.bio);
       this.vocabulary.add(slot, profile);
       this.suggestions.count(profile.skills, 1);
@@ -113,7 +117,9 @@ export class ExpertIndex {
     this.suggestions.count(text.skills, -1);
     for (const name of ORDERS) this.orders[name].set(slot, 0);
     this.#forgetLanguages(slot);
+    this.tally.count(this.space.cellOf(slot), this.available.has(slot), -1);
     this.listed.remove(slot);
+    this.available.remove(slot);
     this.newcomers.remove(slot);
     this.#slots.delete(id);
     this.space.release(slot);
@@ -123,6 +129,7 @@ export class ExpertIndex {
     const slot = this.#slots.get(id);
     if (slot === undefined) return;
     const status = statusOf({ available: this.toggledOn.has(slot), connected, seated });
+    this.tally.available += Number(status === 'available') - Number(this.available.has(slot));
     setBit(this.available, slot, status === 'available');
     setBit(this.busy, slot, status === 'busy');
   }

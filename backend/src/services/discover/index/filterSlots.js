@@ -1,13 +1,7 @@
-import { RATE_BAR_STARTS } from '#common/discover.js';
-import { INDUSTRIES } from '#common/industries.js';
 import { MAX_RATE_CENTS } from '#common/money.js';
 import { countBits, industrySetOf, lowestSlot } from './bits.js';
 import { soonnessOf } from './scores.js';
-
-const BARS = RATE_BAR_STARTS.map((fromCents, bar) => ({
-  fromCents,
-  toCents: (RATE_BAR_STARTS[bar + 1] ?? MAX_RATE_CENTS + 1) - 1,
-}));
+import { BARS, Tally } from './Tally.js';
 
 /** Applies the filters that no facet leaves out. */
 function narrow(index, filters, textSlots) {
@@ -60,38 +54,52 @@ function trimToRates(words, { blocks }, rates, min, max) {
   return count;
 }
 
+const isUnfiltered = (filters) =>
+  !(filters.industry || filters.language || filters.availableNow || filters.bookableBefore) &&
+  !(filters.minRating || filters.minRateCents) &&
+  filters.maxRateCents === undefined;
+
+function everyoneVisible(index, { hiddenIds }, slots) {
+  const tally = new Tally(index.tally);
+  let total = index.size;
+  for (const id of new Set(hiddenIds)) {
+    const slot = index.slotOf(id);
+    if (slot === undefined) continue;
+    tally.count(index.space.cellOf(slot), index.available.has(slot), -1);
+    total -= 1;
+  }
+  return { slots, total, facets: tally.toFacets() };
+}
+
 /** The `slots` that pass every filter, among `textSlots` if given, with their `total` and `facets`. */
 export function filterSlots(index, filters, textSlots) {
   const { industry, minRateCents: min = 0, maxRateCents: max = MAX_RATE_CENTS } = filters;
   const { space } = index;
   const slots = narrow(index, filters, textSlots);
+  if (!textSlots && isUnfiltered(filters)) return everyoneVisible(index, filters, slots);
+
   const wanted = industry ? industrySetOf(industry) : 0;
   const counts = countByCell(space, slots);
-  const rates = BARS.map(({ fromCents, toCents }) => ({ fromCents, toCents, count: 0 }));
-  const byIndustry = INDUSTRIES.map(() => 0);
+  const tally = new Tally();
   let total = 0;
 
   for (let at = 0; at < counts.length; at += 1) {
     let count = counts[at];
     if (count === 0) continue;
     const cell = space.cells[at];
-    const bar = rates[cell.bar];
+    const bar = BARS[cell.bar];
     const inIndustry = wanted === 0 || (cell.industrySet & wanted) !== 0;
-    if (inIndustry) bar.count += count;
+    if (inIndustry) tally.byBar[cell.bar] += count;
 
     if (bar.toCents < min || bar.fromCents > max) count = 0;
     else if (bar.fromCents < min || bar.toCents > max) {
       count = trimToRates(slots.words, cell, index.rates.values, min, max);
     }
-    for (let rest = cell.industrySet; rest !== 0; rest &= rest - 1) {
-      byIndustry[lowestSlot(0, rest)] += count;
-    }
+    tally.addToIndustries(cell.industrySet, count);
     if (inIndustry && count > 0) total += count;
     else for (const block of cell.blocks) slots.words[block] = 0;
   }
 
-  const industries = {};
-  INDUSTRIES.forEach((name, at) => (industries[name] = byIndustry[at]));
-  const availableNow = filters.availableNow ? total : slots.intersection_size(index.available);
-  return { slots, total, facets: { industries, availableNow, rates } };
+  tally.available = filters.availableNow ? total : slots.intersection_size(index.available);
+  return { slots, total, facets: tally.toFacets() };
 }
