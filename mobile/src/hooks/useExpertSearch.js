@@ -41,7 +41,7 @@ function searchQuery(filters) {
     queryKey: [Object.keys(params).length > 0 ? 'search' : 'discover', params],
     path: '/experts',
     params,
-    get: fetchExperts,
+    fetchPage: fetchExperts,
     staleTime,
     retry: (failures, error) =>
       error.code === 'search_starting' && failures < RETRIES_WHILE_STARTING,

@@ -6,7 +6,7 @@ export const pagedQuery = ({
   path,
   params,
   queryKey = [path, params],
-  get = api.get,
+  fetchPage = api.get,
   ...options
 }) => ({
   queryKey,
