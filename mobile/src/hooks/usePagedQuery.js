@@ -11,7 +11,7 @@ export const pagedQuery = ({
 }) => ({
   queryKey,
   queryFn: ({ pageParam, signal }) =>
-    get(path, { params: { ...params, cursor: pageParam }, signal }),
+    fetchPage(path, { params: { ...params, cursor: pageParam }, signal }),
   initialPageParam: null,
   getNextPageParam: (page) => page.nextCursor,
   ...options,
