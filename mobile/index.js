@@ -1,2 +1,3 @@
+import './src/services/zodWithoutEval';
 import 'expo-router/entry';
 import './src/firstPage';
