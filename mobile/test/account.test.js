@@ -12,6 +12,7 @@ import { ledgerRow } from './fakes/wallet';
 import {
   newId,
   press,
+  router,
   refusal,
   renderScreen,
   screen,
@@ -49,6 +50,12 @@ describe('Wallet', () => {
     const keys = server.requestsTo('topUp').map(({ headers }) => headers['idempotency-key']);
     expect([keys[0] === keys[1], keys[1] === keys[2]]).toEqual([false, true]);
     expect(screen.getByTestId('balance')).toHaveTextContent('$14.99');
+  });
+
+  test('someone who came to top up is taken back once it is paid', async () => {
+    await renderScreen(<Wallet />, { params: { topUp: '1' } });
+    await press('Add $25.00');
+    await waitFor(() => expect(router.back).toHaveBeenCalledTimes(1));
   });
 
   test('a charge opens its arithmetic, and a failed recharge is told', async () => {

@@ -127,7 +127,7 @@ test('without funds, or past the length limit, nothing is sent and the draft sta
   await open(Chat);
   await send('Keep me', 'Send for $2.00');
   await press('Top up');
-  expect(router.push).toHaveBeenCalledWith('/wallet');
+  expect(router.push).toHaveBeenCalledWith('/wallet?topUp=1');
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('Keep me');
 
   await socket.emit('wallet.changed', { payload: { ...server.data.wallet, spendableCents: 200 } });

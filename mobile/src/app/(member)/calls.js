@@ -14,7 +14,7 @@ const EMPTY = {
 export default function CallHistoryScreen() {
   const query = usePagedQuery({ path: '/calls', queryKey: HISTORY_KEY });
   return (
-    <Screen title="Calls" scroll={false}>
+    <Screen title="Call history" scroll={false}>
       <PagedList
         query={query}
         gap="sm"

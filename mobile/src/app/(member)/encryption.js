@@ -36,7 +36,7 @@ export default function Encryption() {
                   />
                 ))}
                 <Text variant="small" tone="muted">
-                  Sign out a device that you do not know in Settings.
+                  If one is not yours, sign it out in Settings, under Signed-in devices.
                 </Text>
               </Card>
             </>

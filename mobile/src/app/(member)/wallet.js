@@ -1,5 +1,6 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { Button, Screen, Section, SkeletonList } from '@/components/ui';
+import { Button, goBack, Screen, Section, SkeletonList } from '@/components/ui';
 import { BalanceCard } from '@/components/wallet/BalanceCard';
 import { PaymentOptions } from '@/components/wallet/PaymentOptions';
 import { TopUpSheet } from '@/components/wallet/TopUpSheet';
@@ -16,7 +17,8 @@ const EMPTY = {
 export default function Wallet() {
   const wallet = useWallet();
   const transactions = useTransactions('wallet');
-  const [toppingUp, setToppingUp] = useState(false);
+  const cameToTopUp = Boolean(useLocalSearchParams().topUp);
+  const [toppingUp, setToppingUp] = useState(cameToTopUp);
   return (
     <Screen
       title="Wallet"
@@ -34,7 +36,12 @@ export default function Wallet() {
           </>
         }
       />
-      {toppingUp && <TopUpSheet onClose={() => setToppingUp(false)} />}
+      {toppingUp && (
+        <TopUpSheet
+          onToppedUp={cameToTopUp ? goBack : undefined}
+          onClose={() => setToppingUp(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { MemberSafetyMenu } from '@/components/account/MemberSafetyMenu';
 import { ReviewButton } from '@/components/reviews/ReviewButton';
 import { Avatar, Button, Card, ListRow, Notice, Screen, goBack } from '@/components/ui';
 import { ReceiptLines } from '@/components/wallet/ReceiptLines';
+import { TOP_UP } from '@/components/wallet/topUpAction';
 import { useFormat } from '@/hooks/useFormat';
 import { sideOf } from '@/services/calls/sides';
 import { describeEnding, kindLabel } from '@/services/calls/wording';
@@ -21,9 +22,6 @@ export function FinishedCall({ call }) {
   // The review opens by itself once, and not on each later visit.
   useEffect(() => () => useCallStore.setState({ finishedCallId: null }), []);
 
-  const topUp = isCaller &&
-    call.reason === 'out_of_funds' && { title: 'Top up', onPress: () => router.push('/wallet') };
-
   return (
     <Screen
       title={call.receipt ? 'Call ended' : label}
@@ -34,7 +32,7 @@ export function FinishedCall({ call }) {
         <Notice
           tone={call.state === 'ended' ? 'warning' : undefined}
           message={notice}
-          action={topUp || undefined}
+          action={isCaller && call.reason === 'out_of_funds' ? TOP_UP : undefined}
         />
       )}
       <Card gap="none">

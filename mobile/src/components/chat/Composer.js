@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import { Platform } from 'react-native';
 import { freeCounterText, MAX_MESSAGE_CHARACTERS } from '#common/chat.js';
 import { Button, ErrorNotice, Field, IconButton, Notice, Row, Stack, Text } from '@/components/ui';
+import { TOP_UP } from '@/components/wallet/topUpAction';
 import { useFormat } from '@/hooks/useFormat';
 import { pickFile } from '@/services/files';
 import { plural } from '@/services/format';
@@ -9,8 +9,6 @@ import { makeStyles, space, useIsDesktop } from '@/theme';
 
 const MOST_ROWS = 5;
 const CHARACTERS_A_ROW = 28;
-
-export const TOP_UP = { title: 'Top up', onPress: () => router.push('/wallet') };
 
 // A browser's text area does not grow by itself.
 const rowsFor = (text) =>
@@ -93,8 +91,8 @@ function PriceLine({ composer: { cover, terms, windowSecondsLeft } }) {
   const rate = terms.rateCents && format.rate(terms.rateCents);
   const price = {
     session: 'Free during this session',
-    free_message: rate ? `Then ${rate}` : 'No charge after that either',
-    no_rate: 'No charge for more',
+    free_message: rate ? `Then ${rate}` : 'The rest are free too',
+    no_rate: 'More are free too',
     open_window: `Paid for ${windowSecondsLeft} s more`,
     new_window: `${rate} covers 60 s of messages`,
   }[cover];

@@ -1,25 +1,29 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { View } from 'react-native';
 import { Button, ErrorNotice, Icon, Row, Stack, Text, Touchable } from '@/components/ui';
+import { TOP_UP } from '@/components/wallet/topUpAction';
 import { useFormat } from '@/hooks/useFormat';
 import { saveAttachment } from '@/services/chat/attachments';
 import { acceptRate, discard, useOutboxStore } from '@/services/chat/outbox';
 import { knownKeysQuery } from '@/services/encryption/knownKeys';
 import { useIsOnline } from '@/services/network';
 import { makeStyles, radius, space, TOUCH_TARGET } from '@/theme';
-import { TOP_UP } from './Composer';
 import { UNREADABLE_TEXT } from './unreadable';
 
-export function SentMessage({ message, thread }) {
+/** A run of messages from one sender in one minute is signed once, under the last of them. */
+export function SentMessage({ message, next, thread }) {
   const format = useFormat();
   const { content, unreadable, signedBy, sentAt, chargeCents } = message;
   const isOwn = message.senderId !== thread.partner.id;
   // The safety number vouches only for keys that this device has seen listed.
   const { data: keys } = useQuery(knownKeysQuery(message.senderId));
   const isUnvouched = signedBy && keys && !keys.known.includes(signedBy);
+  const time = format.when(sentAt);
+  const runGoesOn =
+    next?.sequence && next.senderId === message.senderId && format.when(next.sentAt) === time;
+  const [partnerName] = thread.partner.displayName.split(' ');
   const notes = [
-    isOwn ? 'You' : thread.partner.displayName,
-    format.when(sentAt),
+    !runGoesOn && `${isOwn ? 'You' : partnerName} · ${time}`,
     isOwn && chargeCents > 0 && `${format.money(chargeCents)} for one minute`,
     isUnvouched && 'From an unverified device',
   ];
@@ -70,9 +74,16 @@ function Bubble({ isOwn, content, unreadable, note, children }) {
           </Text>
         )}
       </View>
-      <Text variant="caption" tone="muted" align={isOwn ? 'right' : undefined}>
-        {note}
-      </Text>
+      {Boolean(note) && (
+        <Text
+          variant="caption"
+          tone="muted"
+          align={isOwn ? 'right' : undefined}
+          style={styles.note}
+        >
+          {note}
+        </Text>
+      )}
       {children}
     </Stack>
   );
@@ -108,7 +119,8 @@ function Attachment({ file }) {
 }
 
 const useStyles = makeStyles((colors) => ({
-  row: { paddingVertical: space.xs },
+  row: { paddingVertical: 2 },
+  note: { marginBottom: space.xs },
   bubble: {
     maxWidth: '85%',
     paddingHorizontal: space.md,

@@ -48,9 +48,9 @@ export function MessageList({ thread, history }) {
       tabIndex={0}
       data={rows}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) =>
+      renderItem={({ item, index }) =>
         item.sequence ? (
-          <SentMessage message={item} thread={thread} />
+          <SentMessage message={item} next={rows[index - 1]} thread={thread} />
         ) : (
           <QueuedMessage item={item} />
         )

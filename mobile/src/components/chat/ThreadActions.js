@@ -2,12 +2,14 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { QuoteSheet } from '@/components/quote/QuoteSheet';
 import { Button, IconButton, Row } from '@/components/ui';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { space } from '@/theme';
 import { SummarySheet } from './SummarySheet';
 import { ThreadDetailsSheet } from './ThreadDetailsSheet';
 
 export function ThreadActions({ thread }) {
   const [sheet, setSheet] = useState(null);
+  const isNarrow = useIsNarrow();
   const close = () => setSheet(null);
   return (
     <Row wrap style={styles.row}>
@@ -15,7 +17,7 @@ export function ThreadActions({ thread }) {
         <Button
           small
           variant="secondary"
-          icon="call-outline"
+          icon={isNarrow ? undefined : 'call-outline'}
           title="Switch to call"
           onPress={() => setSheet('call')}
         />
@@ -23,7 +25,7 @@ export function ThreadActions({ thread }) {
       <Button
         small
         variant="secondary"
-        icon="sparkles-outline"
+        icon={isNarrow ? undefined : 'list-outline'}
         title="Summary"
         onPress={() => setSheet('summary')}
       />

@@ -43,7 +43,8 @@ export function PayoutCard({ earner, countries }) {
       )}
       <ErrorNotice error={move.error ?? payouts.error} />
       <Text variant="small" tone="muted">
-        Payouts go out on Mondays, seven days or more after you earn.
+        {!country && 'Choose your country first. '}
+        Payouts are weekly, seven days or more after you earn.
       </Text>
     </Card>
   );

@@ -35,9 +35,9 @@ export function EarningsCard({ earnings }) {
       {payoutObstacle && <Notice tone="warning" message={payoutObstacle} />}
       <Divider />
       <Text variant="small" tone="muted">
-        Next payout run: {when(earnings.nextPayoutAt)}. It pays all that is available, from{' '}
-        {money(MIN_PAYOUT_CENTS)}. Earnings from members’ free minutes above{' '}
-        {money(earnings.platformFundedCapCents)} a month wait for review.
+        Next payout: {when(earnings.nextPayoutAt)}, if at least {money(MIN_PAYOUT_CENTS)} is
+        available. Above {money(earnings.platformFundedCapCents)} a month, we review what you earn
+        from members’ free minutes before paying it.
       </Text>
     </Card>
   );

@@ -3,6 +3,7 @@ import { Avatar, Button, Card, ListRow, PagedList, Text } from '@/components/ui'
 import { StepError } from '@/components/work/StepError';
 import { useFormat } from '@/hooks/useFormat';
 import { useJobList, useJobStep } from '@/hooks/useJobs';
+import { itemsOf } from '@/hooks/usePagedQuery';
 import { formatDuration } from '@/services/format';
 
 const NO_SESSIONS = {
@@ -11,17 +12,18 @@ const NO_SESSIONS = {
   message: 'Either of you asks to start, and the timer runs once the other confirms.',
 };
 
+const UNBILLED = { proposed: 'Waiting to start', ended: 'Not started' };
+
 const openSession = ({ id }) => router.push(`/work/${id}`);
 
 function SessionRow({ session, isPoster }) {
   const format = useFormat();
   const { receipt, state, createdAt } = session;
-  const unbilled = state === 'ended' ? 'Not started' : 'In progress';
   return (
     <Card gap="none">
       <ListRow
         title={format.when(createdAt)}
-        subtitle={receipt ? formatDuration(receipt.seconds) : unbilled}
+        subtitle={receipt ? formatDuration(receipt.seconds) : (UNBILLED[state] ?? 'In progress')}
         value={
           receipt ? format.money(isPoster ? receipt.chargeCents : receipt.earningCents) : undefined
         }
@@ -31,7 +33,7 @@ function SessionRow({ session, isPoster }) {
   );
 }
 
-function StartCard({ job, isPoster }) {
+function StartCard({ job, isPoster, current }) {
   const format = useFormat();
   const partner = isPoster ? job.worker : job.poster;
   const propose = useJobStep(`/jobs/${job.id}/sessions`, { onSuccess: openSession });
@@ -40,11 +42,12 @@ function StartCard({ job, isPoster }) {
       <ListRow
         leading={<Avatar person={partner} />}
         title={partner.displayName}
-        subtitle={`${isPoster ? 'Your worker' : 'The poster'} · open the chat`}
+        subtitle={`Chat with ${isPoster ? 'your worker' : 'the poster'}`}
         onPress={() => router.push(`/chat/${partner.id}`)}
       />
       <StepError error={propose.error} />
-      {job.state === 'filled' && (
+      {current && <Button title="Open the session" onPress={() => openSession(current)} />}
+      {job.state === 'filled' && !current && (
         <Button
           icon="play"
           title={`Start a session · ${format.rate(job.rateCents)}`}
@@ -58,13 +61,15 @@ function StartCard({ job, isPoster }) {
 
 /** A job as its poster and its worker see it, under `header`. */
 export function JobSessions({ job, isPoster, header }) {
+  const sessions = useJobList(`/jobs/${job.id}/sessions`);
+  const current = itemsOf(sessions.data).find(({ state }) => state !== 'ended');
   return (
     <PagedList
-      query={useJobList(`/jobs/${job.id}/sessions`)}
+      query={sessions}
       header={
         <>
           {header}
-          <StartCard job={job} isPoster={isPoster} />
+          <StartCard job={job} isPoster={isPoster} current={current} />
           <Text variant="subheading" level={2}>
             Work sessions
           </Text>

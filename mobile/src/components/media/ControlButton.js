@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { IconButton, Stack, Text } from '@/components/ui';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { space } from '@/theme';
 
 /**
@@ -7,11 +8,12 @@ import { space } from '@/theme';
  * `turned` lays a handset down. Six fit across a phone.
  */
 export function ControlButton({ label, active, tone, large, turned, ...props }) {
+  const size = useIsNarrow() ? 44 : 48;
   return (
-    <Stack gap="xs" align="center" style={!large && styles.slot}>
+    <Stack gap="xs" align="center" style={!large && [styles.slot, { flexBasis: size + 4 }]}>
       <IconButton
         label={label}
-        size={large ? 72 : 48}
+        size={large ? 72 : size}
         variant={tone ?? (active ? 'selected' : 'soft')}
         style={turned && styles.turned}
         {...props}
@@ -24,6 +26,6 @@ export function ControlButton({ label, active, tone, large, turned, ...props }) 
 }
 
 const styles = StyleSheet.create({
-  slot: { flexBasis: 54, flexGrow: 1, maxWidth: 88, paddingBottom: space.xs },
+  slot: { flexGrow: 1, maxWidth: 88, paddingBottom: space.xs },
   turned: { transform: [{ rotate: '135deg' }] },
 });

@@ -14,11 +14,13 @@ export function ReceiptLines({ receipt, earner }) {
         <DetailRow label="Of that, billed earlier" value={formatDuration(earlierSeconds)} />
       )}
       {METER_POLICIES[kind].includedMinutes > 0 && <DetailRow label="First minute" value="Free" />}
-      <DetailRow
-        label={`${plural(billableMinutes, 'billed minute')} × ${money(receipt.rateCents)}`}
-        value={money(grossCents)}
-      />
-      {earner && (
+      {billableMinutes > 0 && (
+        <DetailRow
+          label={`${plural(billableMinutes, 'billed minute')} × ${money(receipt.rateCents)}`}
+          value={money(grossCents)}
+        />
+      )}
+      {earner && billableMinutes > 0 && (
         <DetailRow
           label={`Platform fee (${100 - EARNER_SHARE_PERCENT}%)`}
           value={`−${money(receipt.feeCents)}`}

@@ -1,5 +1,6 @@
 import { EARNER_SHARE_PERCENT } from '#common/price.js';
-import { Avatar, Button, Card, Row, Screen, Text } from '@/components/ui';
+import { CallerCard } from '@/components/calls/CallerCard';
+import { Button, Row, Screen } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useJobStep } from '@/hooks/useJobs';
 import { StepError } from './StepError';
@@ -8,7 +9,7 @@ export function ProposedWork({ session, side: { partner, isPoster, isAsked } }) 
   const rate = useFormat().rate(session.rateCents);
   const confirm = useJobStep(`/work-sessions/${session.id}/confirm`);
   const end = useJobStep(`/work-sessions/${session.id}/end`);
-  const { displayName } = partner;
+  const pay = isPoster ? `You pay ${rate}` : `You earn ${EARNER_SHARE_PERCENT}% of ${rate}`;
 
   const footer = (
     <>
@@ -34,17 +35,11 @@ export function ProposedWork({ session, side: { partner, isPoster, isAsked } }) 
   );
   return (
     <Screen title="Work session" footer={footer}>
-      <Card align="center">
-        <Avatar person={partner} size={88} />
-        <Text variant="heading" align="center">
-          {isAsked ? `${displayName} is ready to start` : `Waiting for ${displayName} to confirm`}
-        </Text>
-        <Text tone="secondary" align="center">
-          {isPoster ? `You pay ${rate}` : `You earn ${EARNER_SHARE_PERCENT}% of ${rate}`} for each
-          started minute of active work. Pauses and chat are free. Either of you can pause or end
-          it.
-        </Text>
-      </Card>
+      <CallerCard
+        person={partner}
+        status={isAsked ? 'Ready to start' : 'Waiting for them to confirm…'}
+        detail={`${pay} for each started minute of active work. Pauses and chat are free. Either of you can pause or end it.`}
+      />
     </Screen>
   );
 }

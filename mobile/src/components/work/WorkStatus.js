@@ -7,8 +7,12 @@ function statusOf({ state, activity }) {
   return { title: 'Active', icon: 'pulse', tone: 'success' };
 }
 
-function explain({ state, activity, pausedBy, worker }, { isPoster, partner }) {
-  if (state === 'active') return isPoster ? worker.displayName : 'Tap or type here now and then.';
+function explain({ state, activity, pausedBy }, { isPoster, partner }) {
+  if (state === 'active') {
+    return isPoster
+      ? 'Pauses after five idle minutes.'
+      : 'Tap or type now and then to stay active.';
+  }
   if (activity === 'idle') return 'Paused after five minutes without activity.';
   return pausedBy === partner.id ? `${partner.displayName} paused and can resume.` : 'You paused.';
 }
