@@ -66,7 +66,11 @@ function Bubble({ isOwn, content, unreadable, note, children }) {
   return (
     <Stack gap={2} align={isOwn ? 'end' : 'start'} style={styles.row}>
       <View style={[styles.bubble, isOwn && styles.own]}>
-        {Boolean(content?.text) && <Text selectable>{content.text}</Text>}
+        {Boolean(content?.text) && (
+          <Text written selectable>
+            {content.text}
+          </Text>
+        )}
         {content?.file && <Attachment file={content.file} />}
         {unreadable && (
           <Text variant="small" tone={unreadable === 'tampered' ? 'danger' : 'secondary'}>

@@ -11,7 +11,7 @@ export function ApplicationCard({ application, onAccept }) {
           {applicant.displayName}
         </Text>
       </Row>
-      <Text>{note}</Text>
+      <Text written>{note}</Text>
       <Row justify="end">
         {applicantIsListed && (
           <Button

@@ -39,7 +39,7 @@ export function ApplyCard({ job }) {
 export function OwnApplication({ application }) {
   return (
     <Card title="Your cover note">
-      <Text>{application.note}</Text>
+      <Text written>{application.note}</Text>
     </Card>
   );
 }

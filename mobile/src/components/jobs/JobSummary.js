@@ -26,7 +26,7 @@ export function JobSummary({ job, brief }) {
           {format.rate(job.rateCents)}
         </Text>
       </Row>
-      <Text numberOfLines={brief ? 2 : undefined} selectable={!brief}>
+      <Text written numberOfLines={brief ? 2 : undefined} selectable={!brief}>
         {job.scope}
       </Text>
       <Row wrap>

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { TOP_UP } from '@/components/wallet/topUpAction';
 import { useAvailabilityAlert } from '@/hooks/useExpert';
 import { useFormat } from '@/hooks/useFormat';
 import { OFFLINE_MESSAGE } from '@/services/api';
@@ -16,7 +16,7 @@ export function useCallObstacle(expert, { beforeLeaving } = {}) {
 
   function topUp() {
     beforeLeaving?.();
-    router.push('/wallet?topUp=1');
+    TOP_UP.onPress();
   }
 
   function away(state) {
@@ -43,7 +43,7 @@ export function useCallObstacle(expert, { beforeLeaving } = {}) {
         tone: 'warning',
         icon: 'wallet',
         message: `A call needs one free minute, or ${format.money(expert.rateCents)} in your wallet.`,
-        action: { title: 'Top up', onPress: topUp },
+        action: { ...TOP_UP, onPress: topUp },
       };
     default:
       return null;
