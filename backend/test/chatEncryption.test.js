@@ -12,6 +12,7 @@ import {
   recoveryIdentity,
   unlockBackup,
 } from '#common/encryption/recoveryKey.js';
+import { ChatFile } from '../src/models/ChatFile.js';
 import { Device } from '../src/models/Device.js';
 import { Message } from '../src/models/Message.js';
 import { StoredFile } from '../src/models/StoredFile.js';
@@ -227,6 +228,16 @@ describe('files', () => {
     await upload(MAX_ENCRYPTED_FILE_BYTES).expect(200);
     await upload(MAX_ENCRYPTED_FILE_BYTES + 1).expect(413);
     await upload(0).expect(400);
+  });
+
+  test('uploads sent at once do not pass the daily limit', async () => {
+    const [member, expert] = await pair();
+    const size = 500 * 2 ** 20 - 2000;
+    await ChatFile.create({ senderId: member.id, recipientId: expert.id, size });
+    const upload = () =>
+      member.post(`/chats/${expert.id}/files`, Buffer.alloc(1000)).type('application/octet-stream');
+    const replies = await Promise.all(Array.from({ length: 6 }, upload));
+    assert.deepEqual(replies.map(({ status }) => status).sort(), [200, 200, 429, 429, 429, 429]);
   });
 
   test('a file that no message carried is dropped after a week', async () => {

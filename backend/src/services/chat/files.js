@@ -1,12 +1,15 @@
 import { ChatFile } from '../../models/ChatFile.js';
 import { clock, DAY } from '../../platform/clock.js';
 import { conflict, invalid, notFound, Refusal } from '../../platform/errors.js';
+import { createTurns } from '../../platform/turns.js';
 import { deleteFiles, findFile, readFile, saveFile } from '../../providers/files.js';
 import { assertCanContact } from '../members/contact.js';
 
 const DAILY_MEGABYTES = 500;
 const DAILY_FILES = 200;
 const UNSENT_LIFETIME_MS = 7 * DAY;
+
+const inTurn = createTurns();
 
 async function assertWithinDailyLimit(senderId, size) {
   const recent = await ChatFile.find({ senderId, createdAt: { $gt: clock.ago(DAY) } })
@@ -18,9 +21,7 @@ async function assertWithinDailyLimit(senderId, size) {
   throw new Refusal(429, 'file_limit', message);
 }
 
-export async function storeFile({ userId, partnerId }, bytes) {
-  if (bytes.length === 0) throw invalid({ body: 'Send the encrypted file as the body.' });
-  await assertCanContact(userId, partnerId);
+async function saveWithinLimit({ userId, partnerId }, bytes) {
   await assertWithinDailyLimit(userId, bytes.length);
   const id = await saveFile(bytes, { ownerId: userId, purpose: 'chat' });
   await ChatFile.create({
@@ -31,6 +32,13 @@ export async function storeFile({ userId, partnerId }, bytes) {
     expiresAt: clock.after(UNSENT_LIFETIME_MS),
   });
   return { id };
+}
+
+export async function storeFile(side, bytes) {
+  if (bytes.length === 0) throw invalid({ body: 'Send the encrypted file as the body.' });
+  await assertCanContact(side.userId, side.partnerId);
+  // In turn, since uploads that ran side by side would each be counted without the others.
+  return inTurn(side.userId, () => saveWithinLimit(side, bytes));
 }
 
 /** Gives the file to the message that is being stored, in its transaction. */
