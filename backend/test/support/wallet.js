@@ -1,0 +1,19 @@
+import assert from 'node:assert/strict';
+import { mock } from 'node:test';
+import { TestPayment } from '../../src/models/TestPayment.js';
+import { auditLedger } from '../../src/services/wallet/audit.js';
+
+export const read = async (account, path, query) =>
+  (await account.get(path, query).expect(200)).body;
+export const balanceOf = async (account) => (await read(account, '/wallet')).balanceCents;
+export const setCard = (account, behaviour) =>
+  account.put('/wallet/test-card', { behaviour }).expect(200);
+
+/** The amounts that the provider itself has on its books. */
+export const sentToProvider = async ({ id: userId }, operation) =>
+  (await TestPayment.find({ userId, operation }).sort('_id').lean()).map((p) => p.amountCents);
+
+export async function restoreMocksAndAudit() {
+  mock.restoreAll();
+  assert.deepEqual(await auditLedger(), []);
+}
