@@ -1,7 +1,7 @@
 export const FREE_MESSAGES = 10;
 export const PAID_WINDOW_MS = 60_000;
 export const MAX_MESSAGE_CHARACTERS = 10_000;
-export const MAX_FILE_MEGABYTES = 25;
+const MAX_FILE_MEGABYTES = 25;
 export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
 /** Encryption adds a nonce and a tag. */
 export const MAX_ENCRYPTED_FILE_BYTES = MAX_FILE_BYTES + 28;

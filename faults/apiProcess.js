@@ -1,4 +1,4 @@
-import { freePort } from '../backend/src/providers/database/mongod.js';
+import { freePort } from '../backend/src/platform/freePort.js';
 import { spawnServer } from '../backend/test/support/spawnServer.js';
 
 const entry = new URL('./serverProcess.js', import.meta.url);

@@ -117,7 +117,7 @@ function* busy({ seats }, { shownBusy }) {
   for (const id of shownBusy) yield `Discover still shows ${id} as Busy.`;
 }
 
-export const INVARIANTS = {
+const INVARIANTS = {
   'no cent lost or made': money,
   'no negative balance': balances,
   'one right charge a session': charges,

@@ -3,7 +3,8 @@ import { once } from 'node:events';
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import { findMongod } from '../backend/src/providers/database/findMongod.js';
-import { freePort, withAdmin } from '../backend/src/providers/database/mongod.js';
+import { freePort } from '../backend/src/platform/freePort.js';
+import { withAdmin } from '../backend/src/providers/database/mongod.js';
 import { eventually } from '../backend/test/support/eventually.js';
 
 const NAME = 'faults';

@@ -20,7 +20,7 @@ const partnerParams = z.object({ partnerId: id.toLowerCase() });
 const SEQUENCE_MESSAGE = 'Use the sequence number of a message.';
 const sequence = z.int(SEQUENCE_MESSAGE).min(0, SEQUENCE_MESSAGE);
 
-export const messageText = paragraphs({ min: 1, max: MAX_MESSAGE_CHARACTERS, label: 'a message' });
+const messageText = paragraphs({ min: 1, max: MAX_MESSAGE_CHARACTERS, label: 'a message' });
 
 /** What a message's envelope holds. The server never sees it, so each reader checks it. */
 export const messageContent = z.union([

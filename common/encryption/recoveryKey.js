@@ -9,7 +9,7 @@ const SEED_BYTES = 18;
 const CHECK_BYTES = 2;
 const KEY_LENGTH = 32;
 
-export class RecoveryKeyError extends Error {}
+class RecoveryKeyError extends Error {}
 
 const checkOf = (seed) => deriveSecret(seed, 'recovery-check').slice(0, CHECK_BYTES);
 

@@ -2,23 +2,16 @@ import { spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
-import { connect, createServer } from 'node:net';
+import { connect } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { freePort } from '../../backend/src/platform/freePort.js';
 import { eventually } from '../../backend/test/support/eventually.js';
 import { findOnPath } from '../../scripts/setup/commands.js';
 
 const LOOPBACK = '127.0.0.1';
 
 export const coturnPath = findOnPath('turnserver');
-
-async function freePort() {
-  const probe = createServer().listen(0, LOOPBACK);
-  await once(probe, 'listening');
-  const { port } = probe.address();
-  await once(probe.close(), 'close');
-  return port;
-}
 
 /** The real coturn on loopback. `env` points the server at it and forbids every other route. */
 export async function startCoturn() {

@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { findOnPath, run, tool, withProgress } from './commands.js';
 
 /** The Chromium to drive, or undefined for Playwright's own. */
-export const findChromium = () =>
+const findChromium = () =>
   process.env.CHROMIUM_PATH || findOnPath('chromium', 'chromium-browser', 'google-chrome');
 
 export const chromiumLaunchOptions = () => ({

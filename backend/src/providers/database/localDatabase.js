@@ -1,14 +1,15 @@
 import { mkdir, readFile, realpath, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { freePort } from '../../platform/freePort.js';
 import { findMongod } from './findMongod.js';
-import { freePort, launchMongod, servesFolder, withAdmin } from './mongod.js';
+import { launchMongod, servesFolder, withAdmin } from './mongod.js';
 import { tryLock } from './processLock.js';
 
 const PORT_FILE = 'port';
 const WAIT_MS = 30_000;
 
-export class DatabaseInUseError extends Error {
+class DatabaseInUseError extends Error {
   constructor(directory) {
     super(`Another server is using the data in ${directory}. Stop it, or set another DATA_DIR.`);
   }

@@ -1,6 +1,5 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import net from 'node:net';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import mongoose from 'mongoose';
@@ -8,14 +7,6 @@ import mongoose from 'mongoose';
 const REPLICA_SET = 'local-set';
 const START_TIMEOUT_MS = 120_000;
 const NOT_YET_INITIALIZED = 94;
-
-export async function freePort() {
-  const server = net.createServer();
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  const { port } = server.address();
-  await once(server.close(), 'close');
-  return port;
-}
 
 /** Runs `work(command)` on a connection of its own to the mongod on a loopback port. */
 export async function withAdmin(port, work) {

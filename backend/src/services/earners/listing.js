@@ -20,7 +20,7 @@ export async function describeCountries() {
   })).sort((a, b) => a.name.localeCompare(b.name, 'en'));
 }
 
-export const countryNotAllowedMessage = (country) =>
+const countryNotAllowedMessage = (country) =>
   `Earning is not available in ${countryNames.of(country)} yet, because we cannot pay out there. You can still call and message experts.`;
 
 /** Production waits for the operator. */

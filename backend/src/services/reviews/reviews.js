@@ -13,7 +13,7 @@ import { assertAllowedWording } from '../members/wording.js';
 const REVIEWED_KINDS = ['call', 'video', 'work'];
 
 /** A profile's rating fields, from how many reviewers gave one star, two, and so on. */
-export function ratingFields(ratingCounts) {
+function ratingFields(ratingCounts) {
   const reviewCount = ratingCounts.reduce((sum, count) => sum + count);
   const stars = ratingCounts.reduce((sum, count, index) => sum + count * (index + 1), 0);
   return { ratingCounts, reviewCount, avgRating: reviewCount ? stars / reviewCount : null };

@@ -17,7 +17,7 @@ export const insufficientFunds = () =>
 
 export const findWallet = (userId) => Wallet.findById(userId).lean();
 
-export function toWalletView(wallet) {
+function toWalletView(wallet) {
   const now = clock.now();
   return {
     revision: wallet.revision,
