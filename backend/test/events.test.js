@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { Connection, ProcessLease } from '../src/models/Connection.js';
+import { Device } from '../src/models/Device.js';
 import { inTransaction } from '../src/platform/transaction.js';
 import { publish, signal } from '../src/realtime/events.js';
 import { eventually } from './support/eventually.js';
+import { connectSocket } from './support/socketClient.js';
 import { startTestServer } from './support/testServer.js';
 
 let server;
@@ -57,6 +59,25 @@ test('a device resumes from its last event, and reloads after a long gap', async
   await eventually(() => assert.deepEqual(resumed(), [false, true, false]));
   await note(member.id, 4);
   await hears(client, upTo(4));
+});
+
+test('a device that another process has just signed out keeps no new socket', async () => {
+  const member = await server.member();
+  const token = member.token();
+  const client = await connectSocket(server.url, () => token);
+  client.socket.disconnect();
+  // All that this process sees of that sign-out, while it still remembers the token as checked.
+  await Device.deleteOne({ _id: member.deviceId });
+
+  const outcome = await new Promise((resolve) => {
+    client.socket.once('ready', () => resolve('served'));
+    for (const name of ['disconnect', 'connect_error']) {
+      client.socket.once(name, () => resolve('turned away'));
+    }
+    client.socket.connect();
+  });
+  client.close();
+  assert.equal(outcome, 'turned away');
 });
 
 test('events cross between processes, and a dead process leaves nobody connected', async () => {

@@ -1,6 +1,7 @@
 import { createAdapter } from '@socket.io/mongo-adapter';
 import mongoose from 'mongoose';
 import { Server } from 'socket.io';
+import { Device } from '../models/Device.js';
 import { Event } from '../models/Event.js';
 import { RelayedPacket } from '../models/RelayedPacket.js';
 import { clock, SECOND } from '../platform/clock.js';
@@ -47,6 +48,8 @@ async function welcome(socket, presence) {
   const { userId, deviceId } = socket.data;
   socket.join([userChannel(userId), deviceChannel(deviceId)]);
   try {
+    // A sign-out closes only the sockets that had joined, and `admit` may not know of it yet.
+    if (!(await Device.exists({ _id: deviceId }))) return void socket.disconnect(true);
     await presence.add(socket);
     const catchUp = await findMissedEvents(userId, socket.handshake.auth.lastEventId);
     socket.emit('ready', { ...catchUp, serverTime: clock.now() });
