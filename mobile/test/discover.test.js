@@ -130,6 +130,7 @@ describe('Discover', () => {
     first.unmount();
     queryClient.clear();
     await setOffline();
+    await socket.drop();
     await restoreQueries();
 
     await open(Discover);
