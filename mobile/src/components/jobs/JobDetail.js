@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { MemberSafetyMenu } from '@/components/account/MemberSafetyMenu';
-import { Button, Card, ConfirmDialog, Screen } from '@/components/ui';
+import { Button, Card, ConfirmDialog, Screen, Text } from '@/components/ui';
 import { useJobStep } from '@/hooks/useJobs';
 import { useMe } from '@/stores/session';
 import { Applicants } from './Applicants';
-import { ApplyCard, OwnApplication } from './ApplyCard';
+import { ApplyScreen } from './ApplyScreen';
 import { JobSessions } from './JobSessions';
 import { JobSummary } from './JobSummary';
 
@@ -51,11 +51,21 @@ export function JobDetail({ job }) {
       </Screen>
     );
   }
+  if (!job.ownApplication && job.state === 'open') {
+    return (
+      <ApplyScreen job={job} actions={actions}>
+        {summary}
+      </ApplyScreen>
+    );
+  }
   return (
     <Screen title="Job" actions={actions}>
       {summary}
-      {job.ownApplication && <OwnApplication application={job.ownApplication} />}
-      {!job.ownApplication && job.state === 'open' && <ApplyCard job={job} />}
+      {job.ownApplication && (
+        <Card title="Your cover note">
+          <Text written>{job.ownApplication.note}</Text>
+        </Card>
+      )}
     </Screen>
   );
 }

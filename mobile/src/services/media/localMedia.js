@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { closeStream, mediaDevices } from './webrtc';
 
 const VOICE = { echoCancellation: true, noiseSuppression: true, autoGainControl: true };
-export const HD_VIDEO = {
+const HD_VIDEO = {
   width: { ideal: 1280 },
   height: { ideal: 720 },
   frameRate: { ideal: 30 },
