@@ -6,8 +6,8 @@ test('one person can try a billed call with a sample expert', async ({ server, o
   const stopDemo = await startDemo({ url: server.url, count: 20, print: () => {} });
   try {
     const member = await server.member();
-    const page = await openAs(member, { path: '/?availableNow=true' });
-    await expect(page.getByText(/Sample · /).first()).toBeVisible();
+    const page = await openAs(member, { path: '/?available=now' });
+    await expect(page.getByText(/\bSample\b/).first()).toBeVisible();
     await page
       .getByRole('button', { name: /^Call / })
       .first()

@@ -94,7 +94,7 @@ test('check 6: a third user sees "Room full" in a free-plan room, and gets in on
     await expect(page.getByTestId('running-cost')).toHaveText('$2.00');
     await button(page, 'Leave').click();
     await expect(page.getByText('You left the room.')).toBeVisible();
-    await expect(page.getByText('Charged').locator('..')).toContainText('$2.00');
+    await expect(page.getByText('You paid', { exact: true }).locator('..')).toContainText('$2.00');
   } finally {
     await Promise.all([host, first, second].map((each) => each.close()));
   }

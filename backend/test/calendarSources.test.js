@@ -97,7 +97,9 @@ describe('connected calendars', () => {
     feed.serve(meeting(first));
     const address = ` ${feed.url.replace('https', 'WEBCAL')}/secret.ics\n`;
     const { body } = await owner.post('/calendar/sources', { address }).expect(200);
-    assert.doesNotMatch(JSON.stringify(body), /secret/);
+    const again = await owner.post('/calendar/sources', { address }).expect(200);
+    assert.equal(again.body.id, body.id);
+    assert.doesNotMatch(JSON.stringify([body, await CalendarSource.findById(body.id)]), /secret/);
 
     feed.answer = (request, response) => response.writeHead(404).end();
     await server.clock.advance(30 * 60);
@@ -145,6 +147,25 @@ describe('the next bookable time', () => {
     const expert = await expertWithHours();
     await expert.patch('/me', { timezone: 'America/New_York' }).expect(200);
     assert.deepEqual(await nextBookable(expert), at(0, 14));
+  });
+
+  test('reaches Discover’s cards, its day and week filters and its soonest order', async () => {
+    await server.clock.advanceTo(at(1, 0));
+    const member = await server.member();
+    const industries = ['workshops'];
+    const [later, sooner] = await Promise.all([1, 2].map(() => expertWithHours({ industries })));
+    const daysOff = [at(0, 0).toISOString().slice(0, 10)];
+    await later.put('/calendar/hours', { weeklyHours, daysOff }).expect(200);
+    const cards = async (bookable) => {
+      const query = { industry: 'workshops', sort: 'soonest', bookable };
+      const { body } = await member.get('/experts', query).expect(200);
+      return body.items.map(({ id, nextBookableAt }) => [id, new Date(nextBookableAt)]);
+    };
+    const today = [sooner.id, at(0, 9)];
+    await eventually(async () =>
+      assert.deepEqual(await cards('week'), [today, [later.id, at(1, 9)]]),
+    );
+    assert.deepEqual(await cards('today'), [today]);
   });
 
   test('is the first slot on offer for sample experts', async () => {

@@ -61,7 +61,7 @@ test("a start time is typed freely, and days are counted in the member's zone", 
 
   await renderScreen(<CreateRoomScreen />);
   await type('Title', 'Pitch practice');
-  await type('Rate', '1,50');
+  await type('Rate per minute', '1,50');
   await press('Later', 'radio');
   await type('Time', 'teatime');
   await press('Create room');

@@ -14,7 +14,7 @@ export default [
     model: CalendarSource,
     field: 'refreshAt',
     everyMs: 30 * SECOND,
-    select: 'userId origin refreshAt',
+    select: 'userId lockedAddress refreshAt',
     atOnce: 8,
     handle: refreshSource,
   },

@@ -6,8 +6,9 @@ export const CalendarSource = defineModel(
   {
     userId: required(String),
     kind: oneOf(['address', 'file', 'phone']),
-    // What a later copy must share to replace this one: the address or the file's name.
+    // What a later copy must share to replace this one: the address's hash or the file's name.
     origin: required(String),
+    lockedAddress: String,
     label: required(String),
     deviceId: String,
     // Lists of `{ start, end }`: instants, and wall times that fall in the owner's zone.

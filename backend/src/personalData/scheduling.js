@@ -9,6 +9,11 @@ export default [
   // A booking holds only ids, and is the other side's history too.
   { model: Booking, owned: (userId) => ({ partyIds: userId }), erase: 'keep' },
   { model: BookingMail, owned: (userId) => ({ userId }), erase: 'delete' },
-  { model: CalendarSource, owned: (userId) => ({ userId }), hide: ['origin'], erase: 'delete' },
+  {
+    model: CalendarSource,
+    owned: (userId) => ({ userId }),
+    hide: ['origin', 'lockedAddress'],
+    erase: 'delete',
+  },
   { model: Schedule, owned: (_id) => ({ _id }), hide: ['feedTokenHash'], erase: 'delete' },
 ];

@@ -1,4 +1,7 @@
-const lastTurns = new Map();
+import { createTurns } from '../../platform/turns.js';
+
+const inTurn = createTurns();
+const unfinished = new Set();
 
 /**
  * Runs one room's changes in order within this process. They would be as right without it, but 20
@@ -6,14 +9,9 @@ const lastTurns = new Map();
  * transaction, which the turn ahead might be waiting for.
  */
 export function takeTurn(roomId, work) {
-  const turn = (lastTurns.get(roomId) ?? Promise.resolve()).then(work);
-  const over = turn
-    .catch(() => {})
-    .then(() => {
-      if (lastTurns.get(roomId) === over) lastTurns.delete(roomId);
-    });
-  lastTurns.set(roomId, over);
-  return turn;
+  const turn = inTurn(roomId, () => work());
+  unfinished.add(turn);
+  return turn.finally(() => unfinished.delete(turn));
 }
 
-export const allTurnsTaken = () => Promise.all(lastTurns.values());
+export const allTurnsTaken = () => Promise.allSettled(unfinished);

@@ -1,6 +1,9 @@
+import { labelled } from '#common/encryption/encoding.js';
+import { lockValue, unlockValue } from '#common/encryption/secretBox.js';
 import { CalendarSource } from '../../models/CalendarSource.js';
 import { clock, MINUTE } from '../../platform/clock.js';
 import { conflict, notFound, Refusal } from '../../platform/errors.js';
+import { keyedHash, keyFor } from '../../platform/secrets.js';
 import { CalendarProblem } from './ical/CalendarProblem.js';
 import { fetchFeed } from './ical/fetchFeed.js';
 import { readCalendar } from './ical/readCalendar.js';
@@ -11,6 +14,10 @@ const MAX_SOURCES = 10;
 const REFRESH_EVERY_MS = 30 * MINUTE;
 const WITHOUT_TIMES = '-fixed -floating';
 const STATUS_BY_PROBLEM = { calendar_too_large: 413, calendar_reader_busy: 503 };
+
+// A private address opens the whole calendar, titles included, so it is never stored as given.
+const addressKey = () => keyFor('calendar address').export();
+const boundTo = (userId) => labelled('calendar address', userId);
 
 const toSource = (source, deviceId) => ({
   id: source._id,
@@ -65,11 +72,16 @@ export async function importFile(userId, { name, bytes }) {
   return saveSource(userId, { kind: 'file', origin: name, label: name }, busyTimes);
 }
 
-export async function subscribeToAddress(userId, origin) {
-  const busyTimes = await readFor(userId, () => fetchFeed(origin));
-  const label = new URL(origin).hostname;
-  const refreshAt = clock.after(REFRESH_EVERY_MS);
-  return saveSource(userId, { kind: 'address', origin, label, refreshAt }, busyTimes);
+export async function subscribeToAddress(userId, address) {
+  const busyTimes = await readFor(userId, () => fetchFeed(address));
+  const source = {
+    kind: 'address',
+    origin: keyedHash('calendar origin', `${userId} ${address}`),
+    lockedAddress: lockValue(addressKey(), address, boundTo(userId)),
+    label: new URL(address).hostname,
+    refreshAt: clock.after(REFRESH_EVERY_MS),
+  };
+  return saveSource(userId, source, busyTimes);
 }
 
 export function replacePhoneTimes({ userId, deviceId }, periods) {
@@ -88,14 +100,15 @@ export function disconnectSource(userId, _id) {
 }
 
 /** Reads an address again. After a failure the last good copy stays, with the reason beside it. */
-export async function refreshSource({ _id, userId, origin, refreshAt }) {
+export async function refreshSource({ _id, userId, lockedAddress, refreshAt }) {
   const claim = await CalendarSource.updateOne(
     { _id, refreshAt },
     { refreshAt: clock.after(REFRESH_EVERY_MS) },
   );
   if (claim.matchedCount === 0) return;
   try {
-    const copy = freshCopy(await readCalendar(await fetchFeed(origin), clock.now()));
+    const address = unlockValue(addressKey(), lockedAddress, boundTo(userId));
+    const copy = freshCopy(await readCalendar(await fetchFeed(address), clock.now()));
     await changeFreeTime([userId], () => CalendarSource.updateOne({ _id }, copy));
   } catch (error) {
     if (!(error instanceof CalendarProblem)) throw error;

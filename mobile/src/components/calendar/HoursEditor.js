@@ -1,7 +1,7 @@
-import { useState } from 'react';
 import { z } from 'zod';
 import { hoursOfDay } from '#common/api/scheduling.js';
-import { Button, Card, ConfirmDialog, ErrorNotice, goBack, Screen, toast } from '@/components/ui';
+import { Card, goBack, toast } from '@/components/ui';
+import { FormScreen } from '@/components/ui/FormScreen';
 import { reloadCalendar } from '@/hooks/useCalendar';
 import { useForm } from '@/hooks/useForm';
 import { api } from '@/services/api';
@@ -15,7 +15,6 @@ const byDay = (valueOf) => Object.fromEntries(WEEK.map((day) => [day, valueOf(da
 const schema = z.looseObject(byDay(() => hoursOfDay));
 
 export function HoursEditor({ calendar }) {
-  const [leaving, setLeaving] = useState(false);
   const form = useForm({
     schema,
     initialValues: {
@@ -30,17 +29,13 @@ export function HoursEditor({ calendar }) {
     },
   });
   const hasDayError = WEEK.some((day) => form.errors[day]);
+  const error = hasDayError ? { message: 'Check the marked days.' } : form.error;
   return (
-    <Screen
+    <FormScreen
       title="Weekly hours"
       subtitle={`Local times in ${zoneName(calendar.timezone)}`}
-      onBack={() => (form.isDirty ? setLeaving(true) : goBack())}
-      footer={
-        <>
-          <ErrorNotice error={hasDayError ? { message: 'Check the marked days.' } : form.error} />
-          <Button title="Save hours" busy={form.busy} onPress={form.submit} />
-        </>
-      }
+      form={{ ...form, error }}
+      submitTitle="Save hours"
     >
       <Card>
         {WEEK.map((day) => (
@@ -50,19 +45,6 @@ export function HoursEditor({ calendar }) {
       <Card>
         <DaysOffPicker timezone={calendar.timezone} {...form.choice('daysOff')} />
       </Card>
-      <ConfirmDialog
-        open={leaving}
-        destructive
-        title="Discard your changes?"
-        message="Your hours are not saved yet."
-        confirmTitle="Discard"
-        cancelTitle="Keep editing"
-        onConfirm={() => {
-          setLeaving(false);
-          goBack();
-        }}
-        onClose={() => setLeaving(false)}
-      />
-    </Screen>
+    </FormScreen>
   );
 }

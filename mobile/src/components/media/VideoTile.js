@@ -8,16 +8,25 @@ import { StreamView } from './StreamView';
  * One person's picture, or their avatar while `stream` is null. Size it with `style`. The other
  * props are StreamView's: `fit` is cover or contain, and `mirrored` suits one's own camera.
  */
-export function VideoTile({ name, photoUrl, stream, muted, avatarSize = 72, style, ...view }) {
+export function VideoTile({
+  name,
+  caption = name,
+  photoUrl,
+  stream,
+  muted,
+  avatarSize = 72,
+  style,
+  ...view
+}) {
   return (
-    <View role="group" aria-label={name} style={[styles.tile, style]}>
+    <View role="group" aria-label={caption} style={[styles.tile, style]}>
       {stream ? (
-        <StreamView stream={stream} label={`Video of ${name}`} {...view} />
+        <StreamView stream={stream} label={`Video of ${caption}`} {...view} />
       ) : (
         <Avatar person={{ displayName: name, photoUrl }} size={avatarSize} />
       )}
       <View style={styles.tags}>
-        <Badge title={name} style={styles.name} />
+        <Badge title={caption} style={styles.name} />
         {muted && <Badge title="Muted" icon="mic-off" tone="danger" />}
       </View>
     </View>

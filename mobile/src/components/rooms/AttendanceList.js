@@ -23,7 +23,17 @@ export function AttendanceList({ room }) {
       .join(' · ');
 
   return (
-    <Card title="Attendance" gap="sm">
+    <Card
+      title="Attendance"
+      gap="sm"
+      action={
+        attendees.length > 0 && (
+          <Text variant="small" tone="muted">
+            Mute
+          </Text>
+        )
+      }
+    >
       <ErrorNotice error={mute.error} />
       {attendees.length === 0 && (
         <Text tone="muted">Nobody has joined yet. Your room is on the Rooms tab.</Text>
@@ -31,7 +41,8 @@ export function AttendanceList({ room }) {
       {attendees.map((person) => (
         <SwitchRow
           key={person.id}
-          label={`Mute ${person.displayName}`}
+          label={person.displayName}
+          switchLabel={`Mute ${person.displayName}`}
           description={describe(person)}
           value={person.mutedByHost}
           onChange={(muted) => mute.mutate({ id: person.id, muted })}

@@ -4,18 +4,18 @@ import { roomsApi } from '#common/api/rooms.js';
 import { parseRate } from '#common/money.js';
 import { EARNER_SHARE_PERCENT } from '#common/price.js';
 import {
-  Button,
   Card,
-  ErrorNotice,
   Field,
   Labelled,
+  Notice,
   Picker,
-  Screen,
   SegmentedControl,
   optionsFrom,
 } from '@/components/ui';
+import { FormScreen } from '@/components/ui/FormScreen';
+import { AmountField } from '@/components/wallet/AmountField';
+import { useEarner } from '@/hooks/useEarner';
 import { useForm } from '@/hooks/useForm';
-import { useFormat } from '@/hooks/useFormat';
 import { localStart, startDays } from '@/services/rooms/startTime';
 import { serverNow } from '@/services/socket';
 import { createRoom } from '@/stores/room';
@@ -31,7 +31,7 @@ const toBody = ({ title, rateCents, starts, day, startAt }) => ({
 });
 
 export function CreateRoomForm() {
-  const format = useFormat();
+  const { data: earner } = useEarner();
   const { timezone } = useMe();
   const [days] = useState(() => startDays(serverNow(), timezone));
   const form = useForm({
@@ -41,25 +41,24 @@ export function CreateRoomForm() {
     onSubmit: createRoom,
     onSuccess: ({ id }) => router.replace(`/room/${id}`),
   });
-  const { error } = form;
+  const error =
+    form.error?.status === 403
+      ? { message: form.error.message, action: EARN_SETTINGS }
+      : form.error;
 
-  const footer = (
-    <>
-      <ErrorNotice
-        error={error?.status === 403 ? { message: error.message, action: EARN_SETTINGS } : error}
-      />
-      <Button title="Create room" busy={form.busy} onPress={form.submit} />
-    </>
-  );
   return (
-    <Screen title="Create room" footer={footer}>
+    <FormScreen title="Create room" form={{ ...form, error }} submitTitle="Create room">
+      {earner && !earner.hasPayoutAccount && (
+        <Notice
+          message="To host a room, you need a country and a payout account."
+          action={EARN_SETTINGS}
+        />
+      )}
       <Card gap="lg">
         <Field label="Title" placeholder="What is the room about?" {...form.field('title')} />
-        <Field
-          label="Rate"
-          prefix={format.currencySign}
-          suffix="a minute"
-          inputMode="decimal"
+        <AmountField
+          label="Rate per minute"
+          suffix="/min"
           hint={`Each attendee pays this for their own time. You keep ${EARNER_SHARE_PERCENT}%.`}
           {...form.field('rateCents')}
         />
@@ -80,6 +79,6 @@ export function CreateRoomForm() {
           </>
         )}
       </Card>
-    </Screen>
+    </FormScreen>
   );
 }

@@ -17,11 +17,11 @@ export function RoomSummary({ room }) {
   const format = useFormat();
   return (
     <>
-      <Row gap="md" align="start">
+      <Text variant="subheading">{room.title}</Text>
+      <Row gap="md">
         <Avatar person={room.host} />
-        <Stack gap={2} grow>
-          <Text variant="subheading">{room.title}</Text>
-          <Text variant="small" tone="secondary" numberOfLines={1}>
+        <Stack grow>
+          <Text variant="small" tone="secondary" numberOfLines={2}>
             Hosted by {room.host.displayName}
           </Text>
         </Stack>

@@ -27,21 +27,21 @@ export function RoomControls({ room, place, session }) {
       <Row justify="center" align="start">
         <ControlButton
           label={muted ? 'Unmute' : 'Mute'}
-          icon={place.mutedByHost ? 'lock-closed' : muted ? 'mic-off' : 'mic'}
+          icon={place.mutedByHost ? 'lock-closed' : muted ? 'mic-off' : 'mic-outline'}
           active={muted}
           disabled={place.mutedByHost}
           onPress={() => attempt(() => session.setMicrophone(muted))}
         />
         <ControlButton
           label={cameraOn ? 'Stop video' : 'Start video'}
-          icon={cameraOn ? 'videocam' : 'videocam-off'}
+          icon={cameraOn ? 'videocam' : 'videocam-off-outline'}
           active={cameraOn}
           onPress={() => attempt(() => session.setCamera(!cameraOn))}
         />
         {!isHost && (
           <ControlButton
             label="Chat with host"
-            icon="chatbubble"
+            icon="chatbubble-outline"
             onPress={() => router.push(`/chat/${room.host.id}`)}
           />
         )}

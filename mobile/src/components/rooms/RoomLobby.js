@@ -1,4 +1,4 @@
-import { Card, DetailRow, Notice, Screen } from '@/components/ui';
+import { Button, Card, DetailRow, goBack, Notice, Screen } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { formatDuration } from '@/services/format';
 import { ENCRYPTION_NOTE, ENDINGS, HOST_ENDINGS } from '@/services/rooms/wording';
@@ -15,7 +15,10 @@ export function RoomLobby({ room }) {
   const reason = room.attendance?.leaveReason ?? room.endReason;
 
   return (
-    <Screen title="Room" footer={isOpen && <Actions room={room} />}>
+    <Screen
+      title="Room"
+      footer={isOpen ? <Actions room={room} /> : <Button title="Done" onPress={goBack} />}
+    >
       {reason && (
         <Notice
           tone={reason === 'out_of_funds' ? 'warning' : undefined}
@@ -37,7 +40,7 @@ function Outcome({ room: { attendance, earningCents } }) {
   if (earningCents) {
     return (
       <Card title="Your earnings">
-        <DetailRow strong tone="success" label="Earned" value={format.money(earningCents)} />
+        <DetailRow strong tone="success" label="You earned" value={format.money(earningCents)} />
       </Card>
     );
   }
@@ -48,7 +51,7 @@ function Outcome({ room: { attendance, earningCents } }) {
       <DetailRow
         strong
         tone="accent"
-        label="Charged"
+        label="You paid"
         value={format.money(attendance.chargeCents)}
       />
     </Card>

@@ -58,7 +58,8 @@ function Tiles({ people, columns, session }) {
       {people.map((person) => (
         <View key={person.id} style={[styles.cell, { width: `${100 / columns}%` }]}>
           <VideoTile
-            name={person.id === me.id ? 'You' : person.displayName}
+            name={person.displayName}
+            caption={person.id === me.id ? 'You' : undefined}
             photoUrl={person.photoUrl}
             stream={streamOf(person)}
             muted={!person.microphoneOn}

@@ -3,7 +3,7 @@ import { TOUCH_TARGET, useColors } from '@/theme';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 
-export function SwitchRow({ label, description, value, onChange, disabled }) {
+export function SwitchRow({ label, switchLabel = label, description, value, onChange, disabled }) {
   const colors = useColors();
   return (
     <Row gap="md" style={styles.row}>
@@ -16,7 +16,7 @@ export function SwitchRow({ label, description, value, onChange, disabled }) {
         )}
       </Stack>
       <Switch
-        aria-label={label}
+        aria-label={switchLabel}
         value={value}
         onValueChange={onChange}
         disabled={disabled}
