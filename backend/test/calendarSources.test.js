@@ -21,6 +21,7 @@ import {
   refusalOf,
   startSchedulingScene,
   upload,
+  weeklyHours,
 } from './support/schedulingScene.js';
 
 const feed = await startFeedServer();
