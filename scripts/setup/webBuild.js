@@ -14,9 +14,6 @@ const STAGING = inRoot('mobile/.expo/web-build');
 const STAMP = '.sources';
 const NOT_SOURCE = /^(\..*|node_modules|dist|ios|android|test|__tests__|.*\.test\.js)$/;
 const COMPRESSIBLE = /\.(js|css|html|json|svg|ttf|otf|ico|wasm)$/;
-const TREE_SHAKING = { EXPO_UNSTABLE_TREE_SHAKING: '1', EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1' };
-// Tree shaking trims the first page, but Metro caches none of that work.
-const BUILD_ENV = process.env.QUICK_BUILD ? {} : TREE_SHAKING;
 
 function fingerprintSources() {
   const hash = createHash('sha256');
@@ -26,7 +23,7 @@ function fingerprintSources() {
     hash.update(path.relative(ROOT, file)).update(readFileSync(file));
   }
   const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
-  return hash.update(JSON.stringify([settings.sort(), BUILD_ENV])).digest('hex');
+  return hash.update(JSON.stringify(settings.sort())).digest('hex');
 }
 
 async function compress(file) {
@@ -38,7 +35,7 @@ async function compress(file) {
 
 // Built aside and then moved, so that a failed build leaves the last good one in place.
 async function build({ fingerprint, output }) {
-  await expoExport({ platforms: ['web'], folder: STAGING, env: BUILD_ENV, output });
+  await expoExport({ platforms: ['web'], folder: STAGING, output });
   // Loaded here because it needs packages, which a fresh clone has only just installed.
   const { trimWebBuild } = await import('./trimWebBuild.js');
   await trimWebBuild(STAGING);
