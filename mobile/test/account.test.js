@@ -9,19 +9,8 @@ import { MemberSafetyMenu } from '@/components/account/MemberSafetyMenu';
 import { useSessionStore } from '@/stores/session';
 import { AUTHENTICATOR_CODE } from './fakes/account';
 import { ledgerRow } from './fakes/wallet';
-import {
-  newId,
-  press,
-  router,
-  refusal,
-  renderScreen,
-  screen,
-  server,
-  setOffline,
-  socket,
-  type,
-  waitFor,
-} from './support';
+import { press, renderScreen, screen, type, waitFor } from './support';
+import { newId, refusal, router, server, setOffline, socket } from './support/standIns';
 
 const elena = { id: newId(), displayName: 'Elena', photoUrl: null };
 const terms = { kind: 'call', rateCents: 200, seconds: 190, earlierSeconds: 0 };

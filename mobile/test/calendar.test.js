@@ -9,17 +9,8 @@ import PhoneCalendarSync from '@/background/PhoneCalendarSync';
 import { QuoteSheet } from '@/components/quote/QuoteSheet';
 import { showNotification } from '@/services/push/notifications';
 import { fakeBooking } from './fakes/scheduling';
-import {
-  press,
-  renderScreen,
-  router,
-  screen,
-  server,
-  setOffline,
-  socket,
-  type,
-  waitFor,
-} from './support';
+import { press, renderScreen, screen, type, waitFor } from './support';
+import { router, server, setOffline, socket } from './support/standIns';
 
 jest.mock('@/services/push/notifications', () => ({ showNotification: jest.fn() }));
 jest.mock('@/components/quote/QuoteSheet', () => ({ QuoteSheet: jest.fn(() => null) }));

@@ -9,17 +9,8 @@ import { NotificationsBanner } from '@/components/calls/NotificationsBanner';
 import { mergeLines } from '@/services/calls/notes';
 import { startDictation } from '@/services/speech/dictation';
 import { fakeCall } from './fakes/calls';
-import {
-  act,
-  press,
-  renderScreen,
-  router,
-  screen,
-  server,
-  setOffline,
-  socket,
-  waitFor,
-} from './support';
+import { act, press, renderScreen, screen, waitFor } from './support';
+import { router, server, setOffline, socket } from './support/standIns';
 
 // Stand-ins for the phone's modules, shaped after their sources. Browser tests carry real media.
 jest.mock('@livekit/react-native-webrtc', () => ({ RTCView: 'RTCView', mediaDevices: {} }));

@@ -13,20 +13,8 @@ import { signWithDeviceKey, verifyDeviceSignature } from '@/services/encryption'
 import { endSession } from '@/services/session';
 import { summarize } from '@/services/summary';
 import { useTabBadges } from '@/stores/tabBadges';
-import {
-  act,
-  newId,
-  press,
-  refusal,
-  renderScreen,
-  router,
-  screen,
-  server,
-  setOffline,
-  socket,
-  type,
-  waitFor,
-} from './support';
+import { act, press, renderScreen, screen, type, waitFor } from './support';
+import { newId, refusal, router, server, setOffline, socket } from './support/standIns';
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 

@@ -5,19 +5,8 @@ import ExpertUpdates from '@/background/ExpertUpdates';
 import OpenQuote from '@/background/OpenQuote';
 import { queryClient, restoreQueries } from '@/services/queryClient';
 import { fakeExpert } from './fakes/experts';
-import {
-  fireEvent,
-  press,
-  refusal,
-  renderScreen,
-  router,
-  screen,
-  server,
-  setOffline,
-  socket,
-  type,
-  waitFor,
-} from './support';
+import { fireEvent, press, renderScreen, screen, type, waitFor } from './support';
+import { refusal, router, server, setOffline, socket } from './support/standIns';
 
 // Stands in for the microphone and the ringing, and makes the same request.
 jest.mock('@/hooks/useStartCall', () => ({

@@ -1,6 +1,7 @@
 import Earn from '@/app/(member)/earn';
 import { ReviewButton } from '@/components/reviews/ReviewButton';
-import { newId, press, renderScreen, screen, server, setOffline, type } from './support';
+import { press, renderScreen, screen, type } from './support';
+import { newId, server, setOffline } from './support/standIns';
 
 const saveButton = () => screen.getByRole('button', { name: 'Save' });
 

@@ -1,7 +1,8 @@
 import Jobs from '@/app/(member)/(tabs)/jobs';
 import Job from '@/app/(member)/job/[id]';
 import PostJob from '@/app/(member)/job/new';
-import { press, renderScreen, screen, server, type } from './support';
+import { press, renderScreen, screen, type } from './support';
+import { server } from './support/standIns';
 
 test('the board shows rates, and says when a filter leaves nothing', async () => {
   server.data.addJob();

@@ -5,19 +5,8 @@ import CreateRoomScreen from '@/app/(member)/room/new';
 import Rooms from '@/background/Rooms';
 import { startDays } from '@/services/rooms/startTime';
 import { devices } from './support/roomMedia';
-import {
-  newId,
-  press,
-  refusal,
-  renderScreen,
-  router,
-  screen,
-  server,
-  setOffline,
-  socket,
-  type,
-  waitFor,
-} from './support';
+import { press, renderScreen, screen, type, waitFor } from './support';
+import { newId, refusal, router, server, setOffline, socket } from './support/standIns';
 
 jest.mock('@/services/media/webrtc', () => require('./support/roomMedia'));
 jest.mock('@/services/media/systemCall', () => require('./support/roomMedia'));

@@ -7,18 +7,8 @@ import { saveTokens } from '@/services/api/tokens';
 import { onSignOut, startSession } from '@/services/session';
 import { isConnected } from '@/services/socket';
 import { MAILED_CODE } from './fakes/core';
-import {
-  act,
-  press,
-  refusal,
-  renderScreen,
-  screen,
-  server,
-  setOffline,
-  socket,
-  type,
-  waitFor,
-} from './support';
+import { act, press, renderScreen, screen, type, waitFor } from './support';
+import { refusal, server, setOffline, socket } from './support/standIns';
 
 const app = (
   <MembersOnly>

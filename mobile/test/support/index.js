@@ -1,4 +1,4 @@
-import { onlineManager, QueryClientProvider } from '@tanstack/react-query';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import AccountSync from '@/background/AccountSync';
 import { ToastHost } from '@/components/ui/Toast';
@@ -10,10 +10,6 @@ import { useRoute } from './fakeRouter';
 import { server } from './fakeServer';
 
 export { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-export { router } from './fakeRouter';
-export { refusal, server } from './fakeServer';
-export { newId } from './newId';
-export { socket } from './scriptedSocket';
 
 /**
  * Draws a screen for `server.data.me`, who holds `server.data.wallet`. `params` are the route's.
@@ -35,11 +31,6 @@ export async function renderScreen(element, { params = {}, signedIn = true } = {
   );
   await act(async () => {});
   return view;
-}
-
-export function setOffline(offline = true) {
-  server.offline = offline;
-  return act(async () => onlineManager.setOnline(!offline));
 }
 
 export async function press(name, role = 'button') {
