@@ -137,7 +137,7 @@ async function openSeated() {
   }
   async function hangUp(actorId) {
     const { receipt } = await meters.settleMeter(meter.id, { actorId });
-    await seats.releaseSeats(meter.sessionId);
+    await inTransaction(() => seats.releaseSeats(meter.sessionId, [meter.payerId, payee.id]));
     return receipt.seconds;
   }
   return { payerId: meter.payerId, beat, hangUp };
@@ -166,6 +166,14 @@ test('a late heartbeat or hang-up revives nothing', async () => {
   assert.equal(await beat(payerId), false);
   await beat(payee.id);
   assert.equal(await hangUp(payerId), 60);
+});
+
+test('heartbeats that arrive together each get their own answer', async () => {
+  const { payerId, beat, hangUp } = await openSeated();
+  const elsewhere = seats.noteHeartbeat({ userId: payerId, sessionId: newId() });
+  const answers = await Promise.all([elsewhere, beat(payerId), beat(newId()), beat(payee.id)]);
+  assert.deepEqual(answers, [false, true, false, true]);
+  await hangUp(payerId);
 });
 
 test('each minute draws on the allowance of the month in which it starts', async () => {

@@ -5,6 +5,6 @@ import { whenFundsRunOut, whenSilent } from '../services/metering/sessionDeadlin
 
 export default [
   { name: 'Ring and connect timeout', model: Call, field: 'givesUpAt', handle: giveUpIfOverdue },
-  whenSilent(CALL_KINDS, endForSilence),
+  whenSilent(CALL_KINDS, endForSilence, Call),
   whenFundsRunOut(CALL_KINDS, endForLackOfFunds),
 ];

@@ -3,6 +3,9 @@ import { MongoDBStorage, Umzug } from 'umzug';
 import { StartupError } from './errors.js';
 import { loadFolder } from './loadFolder.js';
 
+// The first that writes to several collections in one command.
+const MONGODB_8_WIRE_VERSION = 25;
+
 async function migrate() {
   const { db } = mongoose.connection;
   const migrations = await loadFolder('migrations');
@@ -35,9 +38,12 @@ export async function connectDatabase(uri) {
   } catch (error) {
     throw new StartupError(`Cannot reach the database at MONGODB_URI: ${error.message}`);
   }
-  const { setName, msg } = await mongoose.connection.db.command({ hello: 1 });
+  const { setName, msg, maxWireVersion } = await mongoose.connection.db.command({ hello: 1 });
   if (!setName && msg !== 'isdbgrid') {
     throw new StartupError('MONGODB_URI must name a replica set, which transactions need.');
+  }
+  if (maxWireVersion < MONGODB_8_WIRE_VERSION) {
+    throw new StartupError('The database at MONGODB_URI must be MongoDB 8.0 or later.');
   }
   await migrate();
   await createCollections();

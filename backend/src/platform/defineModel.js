@@ -1,6 +1,15 @@
 import mongoose from 'mongoose';
 import { v7 as uuidV7 } from 'uuid';
 import { clock } from './clock.js';
+import { yieldToQuery } from './transaction.js';
+
+// A pattern matches only Mongoose's query and document hooks, so the others are named.
+const QUERIES = [
+  /^(count|delete|distinct|find|replace|save|update)/,
+  'aggregate',
+  'bulkWrite',
+  'insertMany',
+];
 
 /** A UUID that rises with time, so that lists can page by id. */
 export const newId = () => uuidV7();
@@ -17,5 +26,6 @@ export function defineModel(name, fields, { indexes = [], ...options } = {}) {
     { versionKey: false, minimize: false, autoCreate: false, autoIndex: false, ...options },
   );
   for (const [keys, indexOptions] of indexes) schema.index(keys, indexOptions);
+  schema.pre(QUERIES, () => yieldToQuery(mongoose.model(name)));
   return mongoose.model(name, schema);
 }

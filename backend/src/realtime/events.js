@@ -1,6 +1,14 @@
 import { Event, EventSequence } from '../models/Event.js';
+import { batched } from '../platform/batched.js';
 import { newId } from '../platform/defineModel.js';
-import { afterCommit, batchUntilCommit, inTransaction } from '../platform/transaction.js';
+import {
+  afterCommit,
+  batchUntilCommit,
+  inTransaction,
+  queueInsert,
+  queueReplace,
+  readByIds,
+} from '../platform/transaction.js';
 
 const MAX_REPLAYED = 200;
 
@@ -9,33 +17,23 @@ let io = null;
 
 export function attachSocketServer(server) {
   io = server;
+  io?.on('signals', (signals) => signals.forEach(signalHere));
 }
 
 export const userChannel = (userId) => `user:${userId}`;
 export const deviceChannel = (deviceId) => `device:${deviceId}`;
 
+// Writing the sequence in the transaction makes ids commit in order and without gaps.
 async function storeEvents(events) {
-  const remaining = new Map();
-  for (const { userId } of events) remaining.set(userId, (remaining.get(userId) ?? 0) + 1);
-
-  // Writing the sequence in the transaction makes ids commit in order and without gaps.
-  const lastIds = new Map();
-  for (const [userId, count] of remaining) {
-    const options = { upsert: true, returnDocument: 'after', lean: true };
-    const raised = await EventSequence.findByIdAndUpdate(
-      userId,
-      { $inc: { last: count } },
-      options,
-    );
-    lastIds.set(userId, raised.last - count);
-  }
-
-  const stored = events.map((event) => {
+  const userIds = [...new Set(events.map(({ userId }) => userId))];
+  const sequences = await readByIds(EventSequence, userIds);
+  const lastIds = new Map(userIds.map((userId, at) => [userId, sequences[at]?.last ?? 0]));
+  for (const event of events) {
     const sequence = lastIds.get(event.userId) + 1;
     lastIds.set(event.userId, sequence);
-    return { _id: newId(), ...event, sequence, storedAt: new Date() };
-  });
-  await Event.insertMany(stored, { lean: true });
+    queueInsert(Event, { _id: newId(), ...event, sequence, storedAt: new Date() });
+  }
+  for (const [_id, last] of lastIds) queueReplace(EventSequence, { _id, last });
 }
 
 /**
@@ -57,12 +55,19 @@ export function publish(userIds, { type, sessionId = null, payload = {}, aboutId
   });
 }
 
+function signalHere({ userIds, event }) {
+  for (const userId of userIds) signalLocalChannel(userChannel(userId), event);
+}
+
+const signalElsewhere = batched((signals) => void io?.serverSideEmit('signals', signals));
+
 /** Sends an event that is not stored to whichever of these accounts' devices are connected. */
-export function signal(userIds, { type, sessionId = null, payload = {} }) {
-  const channels = [userIds].flat().map(userChannel);
-  // To Socket.IO an empty list means everyone.
-  if (channels.length === 0) return;
-  afterCommit(() => io?.to(channels).emit('event', { type, sessionId, payload }));
+export function signal(userIds, event) {
+  const addressed = { userIds: [userIds].flat(), event };
+  afterCommit(() => {
+    signalHere(addressed);
+    return signalElsewhere(addressed);
+  });
 }
 
 /** Sends an event that is not stored to this process's sockets in a channel that they joined. */

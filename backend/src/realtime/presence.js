@@ -1,4 +1,5 @@
 import { Connection, ProcessLease } from '../models/Connection.js';
+import { batched } from '../platform/batched.js';
 import { SECOND } from '../platform/clock.js';
 import { newId } from '../platform/defineModel.js';
 import { repeat } from '../platform/repeat.js';
@@ -38,15 +39,17 @@ export async function startPresence({ onLeaseLost }) {
     for (const { _id } of dead) await removeProcess(_id);
   });
 
+  const insertSoon = batched(async (connections) => {
+    await Connection.insertMany(connections, { lean: true });
+  });
+  const removeSoon = batched(removeClosed);
+
   return {
     add: (socket) =>
-      Connection.insertMany(
-        [{ _id: connectionId(socket), userId: socket.data.userId, processId }],
-        { lean: true },
-      ),
+      insertSoon({ _id: connectionId(socket), userId: socket.data.userId, processId }),
     remove(socket) {
       closedIds.add(connectionId(socket));
-      return removeClosed([connectionId(socket)]);
+      return removeSoon(connectionId(socket));
     },
     async stop() {
       await stopRenewing();

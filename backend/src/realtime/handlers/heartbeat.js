@@ -1,6 +1,6 @@
 import { CORE_EVENTS } from '#common/events/core.js';
 import { clock } from '../../platform/clock.js';
-import { noteHeartbeat } from '../../services/metering/seats.js';
+import { noteDropped, noteHeartbeat } from '../../services/metering/seats.js';
 import { expectHeartbeats } from '../heartbeatPrompts.js';
 
 export default [
@@ -10,6 +10,8 @@ export default [
     async handle({ userId, sessionId, socket }) {
       const live = await noteHeartbeat({ userId, sessionId, socketId: socket.id });
       if (live && socket.connected) expectHeartbeats(socket);
+      // The socket closed meanwhile, and this heartbeat may have overwritten the note of that.
+      else if (live) await noteDropped({ userId, socketId: socket.id });
       return { live, serverTime: clock.now() };
     },
   },

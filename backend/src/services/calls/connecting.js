@@ -16,8 +16,8 @@ async function requireRungCall(userId, id) {
 }
 
 /** The first device to answer gets the call. The event stops the others ringing. */
-export function acceptCall({ userId, deviceId, id }) {
-  return changeCall(async () => {
+export async function acceptCall({ userId, deviceId, id }) {
+  const accepted = await changeCall(async () => {
     const call = await requireRungCall(userId, id);
     if (call.expertDeviceId === deviceId) return call;
     if (call.expertDeviceId)
@@ -25,12 +25,13 @@ export function acceptCall({ userId, deviceId, id }) {
     if (call.state !== 'ringing' || isOverdue(call)) {
       throw conflict('call_over', 'That call has stopped ringing.');
     }
-    await noteHeartbeat({ userId, sessionId: id });
     await countRing(call, { answered: true });
     const givesUpAt = clock.after(CONNECT_TIMEOUT_MS);
     Object.assign(call, { state: 'connecting', expertDeviceId: deviceId, givesUpAt });
     return storeAndAnnounce(call, CALL_EVENTS.accepted);
   });
+  await noteHeartbeat({ userId, sessionId: id });
+  return accepted;
 }
 
 /** Leaves alone a call that another of the expert's devices has just answered. */

@@ -5,7 +5,7 @@ import { inTransaction } from '../../platform/transaction.js';
 import { settleMeter } from '../metering/meter.js';
 import { billableUntil, findSeat, releaseSeats } from '../metering/seats.js';
 import { countRing } from './acceptanceRate.js';
-import { changeCall, findCall, requireOwnCall, storeAndAnnounce } from './callRecords.js';
+import { changeCall, findCall, requireOwnCall, sidesOf, storeAndAnnounce } from './callRecords.js';
 
 export const isOverdue = (call) => call.givesUpAt <= clock.now();
 
@@ -13,7 +13,7 @@ export const isOverdue = (call) => call.givesUpAt <= clock.now();
 export async function finishCall(call, { reason, ...ending }) {
   if (call.state === 'active') call.receipt = (await settleMeter(call._id, ending)).receipt;
   if (['declined', 'unanswered'].includes(reason)) await countRing(call, { answered: false });
-  await releaseSeats(call._id);
+  await releaseSeats(call._id, sidesOf(call));
   const state = call.state === 'ringing' ? 'missed' : 'ended';
   Object.assign(call, { state, reason, endedAt: clock.now() });
   delete call.givesUpAt;

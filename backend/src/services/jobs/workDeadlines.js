@@ -13,7 +13,7 @@ const later = (time, milliseconds) => new Date(+time + milliseconds);
 /** Every work session ends here, inside a transaction. */
 export async function finishSession(session, { reason, actorId }) {
   const meter = await settleMeter(session._id, { actorId });
-  await releaseSeats(session._id);
+  await releaseSeats(session._id, [session.posterId, session.workerId]);
   await changeSession(session, {
     state: 'ended',
     reason,

@@ -3,7 +3,7 @@ import { wholeSeconds } from '#common/price.js';
 import { Meter } from '../../models/Meter.js';
 import { clock, MINUTE } from '../../platform/clock.js';
 import { newId } from '../../platform/defineModel.js';
-import { inTransaction } from '../../platform/transaction.js';
+import { inTransaction, queueReplace, readById } from '../../platform/transaction.js';
 import { signal } from '../../realtime/events.js';
 import { rechargeIfLow } from '../wallet/autoRecharge.js';
 import { postEntry } from '../wallet/ledger.js';
@@ -21,7 +21,7 @@ import {
 import { billableUntil } from './seats.js';
 import { settlementRows } from './settlementRows.js';
 
-export const findMeter = (id) => Meter.findById(id).lean();
+export const findMeter = (id) => readById(Meter, id);
 
 /** A meter as both sides see it. */
 export function toMeterView(meter) {
@@ -38,16 +38,16 @@ export function toMeterView(meter) {
   };
 }
 
-async function store(meter) {
+function store(meter) {
   meter.revision += 1;
   if (meter.state === 'running') meter.nextMinuteAt = timeAtReading(meter, coveredSeconds(meter));
   else delete meter.nextMinuteAt;
-  await Meter.replaceOne({ _id: meter._id }, meter, { upsert: true });
+  queueReplace(Meter, meter);
   return toMeterView(meter);
 }
 
-async function storeAndTell(meter) {
-  const view = await store(meter);
+function storeAndTell(meter) {
+  const view = store(meter);
   const event = { type: CORE_EVENTS.meterChanged, sessionId: meter.sessionId, payload: view };
   signal([meter.payerId, meter.payeeId], event);
   return view;
@@ -154,10 +154,10 @@ export function chargeOneMinute(terms) {
 /** Reserves the minute that has just started. When funds have run out, calls `end(meter)`. */
 export function reserveDueMinute(id, end) {
   return inTransaction(async () => {
-    const meter = await Meter.findOne({ _id: id, nextMinuteAt: { $lte: clock.now() } }).lean();
-    if (!meter) return;
+    const meter = await findMeter(id);
+    if (!(meter?.nextMinuteAt <= clock.now())) return;
     const funded = await reserveCurrentMinute(meter);
-    await storeAndTell(meter);
+    storeAndTell(meter);
     if (!funded) await end(meter);
   });
 }

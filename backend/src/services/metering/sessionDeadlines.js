@@ -1,38 +1,49 @@
 import { SILENCE_CUTOFF_MS } from '#common/liveSession.js';
 import { Meter } from '../../models/Meter.js';
 import { Seat } from '../../models/Seat.js';
-import { clock } from '../../platform/clock.js';
-import { inTransaction } from '../../platform/transaction.js';
-import { createTurns } from '../../platform/turns.js';
+import { Wallet } from '../../models/Wallet.js';
+import { inTransaction, readByIds } from '../../platform/transaction.js';
 import { reserveDueMinute } from './meter.js';
-import { releaseSeats } from './seats.js';
+import { findSeat, isSilent, releaseSeats } from './seats.js';
 
 const POLL_MS = 500;
-const inTurn = createTurns();
 
-async function endIfStillSilent({ _id, sessionId }, end) {
-  const silent = { _id, sessionId, lastHeartbeatAt: { $lte: clock.ago(SILENCE_CUTOFF_MS) } };
-  // Ending the other side has often freed this seat, and a read costs less than a transaction.
-  if (!(await Seat.exists(silent))) return;
-  await inTransaction(async () => {
-    const seat = await Seat.findOne(silent).lean();
-    if (!seat) return;
+const pluck = (documents, field) => documents.map((document) => document[field]);
+
+async function readMetersAndWallets(meterIds) {
+  const meters = (await readByIds(Meter, meterIds)).filter(Boolean);
+  await readByIds(Wallet, pluck(meters, 'payerId'));
+  return meters;
+}
+
+function endIfStillSilent({ _id, sessionId }, end) {
+  return inTransaction(async () => {
+    const seat = await findSeat(_id);
+    if (seat?.sessionId !== sessionId || !isSilent(seat)) return;
     await end(seat);
     await releaseSeats(sessionId, _id);
   });
 }
 
-/** A deadline that calls `end(seat)`, in a transaction, when a seat has been silent for 45 s. */
-export const whenSilent = (kinds, end) => ({
+/**
+ * A deadline that calls `end(seat)`, in a transaction, when a seat has been silent for 45 s. If
+ * `end` reads the session by id, `sessionModel` has it read ahead.
+ */
+export const whenSilent = (kinds, end, sessionModel) => ({
   name: `Heartbeat cutoff (${kinds})`,
   model: Seat,
   field: 'lastHeartbeatAt',
   afterMs: SILENCE_CUTOFF_MS,
   filter: { kind: { $in: kinds } },
   everyMs: POLL_MS,
-  atOnce: 48,
-  // Seats of one session that fall silent together would only conflict with each other.
-  handle: (seat) => inTurn(seat.sessionId, () => endIfStillSilent(seat, end)),
+  async readAhead(seats) {
+    const sessionIds = pluck(seats, 'sessionId');
+    if (sessionModel) await readByIds(sessionModel, sessionIds);
+    const meters = await readMetersAndWallets(sessionIds);
+    const partnerIds = meters.flatMap(({ payerId, payeeId }) => [payerId, payeeId]);
+    await readByIds(Seat, [...pluck(seats, '_id'), ...partnerIds]);
+  },
+  handle: (seat) => endIfStillSilent(seat, end),
 });
 
 /** A deadline that reserves each minute, and calls `end(meter)`, in a transaction, when it cannot. */
@@ -41,6 +52,8 @@ export const whenFundsRunOut = (kinds, end) => ({
   model: Meter,
   field: 'nextMinuteAt',
   filter: { kind: { $in: kinds } },
+  select: '_id',
   everyMs: POLL_MS,
+  readAhead: (meters) => readMetersAndWallets(pluck(meters, '_id')),
   handle: ({ _id }) => reserveDueMinute(_id, end),
 });

@@ -1,7 +1,7 @@
 import { Transaction } from '../../models/Transaction.js';
 import { clock } from '../../platform/clock.js';
 import { newId } from '../../platform/defineModel.js';
-import { inTransaction } from '../../platform/transaction.js';
+import { inTransaction, queueInsert } from '../../platform/transaction.js';
 import { adjustWallet } from './wallets.js';
 
 /**
@@ -15,10 +15,9 @@ export function postEntry({ key, sessionId = null, rows, release }) {
   }
   return inTransaction(async () => {
     const createdAt = clock.now();
-    await Transaction.insertMany(
-      rows.map((row, line) => ({ _id: newId(), key, line, sessionId, createdAt, ...row })),
-      { lean: true },
-    );
+    for (const [line, row] of rows.entries()) {
+      queueInsert(Transaction, { _id: newId(), key, line, sessionId, createdAt, ...row });
+    }
     for (const { account, userId, amountCents } of rows) {
       if (account === 'wallet')
         await adjustWallet(userId, { ...release, balanceCents: amountCents });

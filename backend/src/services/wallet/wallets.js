@@ -3,6 +3,7 @@ import { MONTHLY_FREE_MINUTES } from '#common/price.js';
 import { Wallet } from '../../models/Wallet.js';
 import { clock } from '../../platform/clock.js';
 import { Refusal } from '../../platform/errors.js';
+import { queueReplace, readById } from '../../platform/transaction.js';
 import { signal } from '../../realtime/events.js';
 
 export const monthOf = (date) => date.toISOString().slice(0, 7);
@@ -15,7 +16,7 @@ export const spendableCentsOf = (wallet) => wallet.balanceCents - wallet.reserve
 export const insufficientFunds = () =>
   new Refusal(402, 'insufficient_funds', 'Your balance does not cover a minute. Top up to go on.');
 
-export const findWallet = (userId) => Wallet.findById(userId).lean();
+export const findWallet = (userId) => readById(Wallet, userId);
 
 function toWalletView(wallet) {
   const now = clock.now();
@@ -36,14 +37,16 @@ export const describeWallet = async (userId) => toWalletView(await findWallet(us
  */
 export async function adjustWallet(userId, changes) {
   const { balanceCents = 0, reservedCents = 0, freeMinutesUsed = {} } = changes;
-  const $inc = { revision: 1, balanceCents, reservedCents };
+  const wallet = await findWallet(userId);
+  wallet.revision += 1;
+  wallet.balanceCents += balanceCents;
+  wallet.reservedCents += reservedCents;
   for (const [month, minutes] of Object.entries(freeMinutesUsed)) {
-    $inc[`freeMinutesUsed.${month}`] = minutes;
+    wallet.freeMinutesUsed[month] = (wallet.freeMinutesUsed[month] ?? 0) + minutes;
   }
-  const options = { returnDocument: 'after', lean: true };
-  const wallet = await Wallet.findByIdAndUpdate(userId, { $inc }, options);
-  // Throwing undoes the transaction, so no path can leave a balance below its reservations.
+  // So no path can leave a balance below its reservations.
   if (spendableCentsOf(wallet) < 0) throw insufficientFunds();
+  queueReplace(Wallet, wallet);
   signal(userId, { type: CORE_EVENTS.walletChanged, payload: toWalletView(wallet) });
   return wallet;
 }
