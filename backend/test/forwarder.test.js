@@ -3,40 +3,13 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { after, test } from 'node:test';
 import fc from 'fast-check';
-import { createForwarder } from '../src/providers/forwarder/createForwarder.js';
+import { MAX_ATTENDEES, VIDEO_LANES } from '#common/roomLanes.js';
 import { createSplicer } from '../src/providers/forwarder/splicer.js';
-import { connectRoomDevice, keepTrying } from './support/roomDevice.js';
+import { lanes, startTestForwarder } from './support/forwarder.js';
+import { keepTrying } from './support/roomDevice.js';
 
-const network = { announcedIp: '127.0.0.1', bindIp: '127.0.0.1' };
-const up = new Set();
-const devices = [];
-const forwarder = createForwarder({
-  network,
-  onLinkUp: ({ linkId }) => up.add(linkId),
-  onLinkDown: ({ linkId }) => up.delete(linkId),
-  logger: { warn() {}, error() {} },
-});
-
-async function connect(roomId, linkId, prepare) {
-  const device = await connectRoomDevice(
-    2,
-    (offer) => forwarder.connect({ roomId, linkId, offer }),
-    prepare,
-  );
-  devices.push(device);
-  await keepTrying(() => up.has(linkId));
-  return device;
-}
-
-const lanes = (linkId, audioLane, videoLane = null) => ({ linkId, audioLane, videoLane });
-
-async function route(roomId, routes) {
-  forwarder.route(roomId, routes);
-  // Commands run in order, so the route holds once the next one is answered.
-  await forwarder.usage();
-}
-
-after(() => Promise.all([forwarder.stop(), ...devices.map((device) => device.close())]));
+const { forwarder, up, connect, route, stop } = startTestForwarder();
+after(stop);
 
 test('no process runs until a room needs one', async () => {
   forwarder.route('empty', []);
@@ -83,14 +56,41 @@ test('video starts on a key frame for a late joiner, a new speaker and on reques
   await keepTrying(() => lane.keyFrames === 3 && first.seen[1].frames > 0, film);
 });
 
+test('a lost video packet is sent again, but not without end', async () => {
+  const [source, viewer] = await Promise.all([connect('lossy', 'source'), connect('lossy', 'eye')]);
+  await route('lossy', [lanes('source', 0, 0), lanes('eye', 1)]);
+  const [lane] = viewer.seen;
+  source.showFrame(2);
+  await keepTrying(() => lane.packets === 2);
+
+  const lost = lane.lastNumber - 1;
+  for (let asked = 0; asked < 5; asked += 1) await viewer.askAgain(0, [lost]);
+  await viewer.askAgain(0, [lost + 1, lost + 2]);
+  await keepTrying(() => lane.packets > 2 && lane.lastNumber === lost + 1);
+  assert.equal(lane.packets, 2 + 3 + 1);
+});
+
+test('in a full room where everyone talks, every packet reaches everyone else', async () => {
+  const ids = Array.from({ length: MAX_ATTENDEES + 1 }, (_, lane) => `full-${lane}`);
+  const people = await Promise.all(ids.map((id) => connect('full', id, { seats: MAX_ATTENDEES })));
+  await route(
+    'full',
+    ids.map((id, lane) => lanes(id, lane, lane < VIDEO_LANES ? lane : null)),
+  );
+  const hasAll = (rounds) => (person, own) =>
+    person.heard.every(({ packets }, lane) => packets === (lane === own ? 0 : rounds)) &&
+    person.seen.every(({ frames }, lane) => frames === (lane === own ? 0 : rounds));
+
+  for (let rounds = 1; rounds <= 5; rounds += 1) {
+    for (const person of people) person.speak();
+    for (const person of people.slice(0, VIDEO_LANES)) person.showFrame(3);
+    await keepTrying(() => people.every(hasAll(rounds)));
+  }
+});
+
 test('it announces one address as a lite agent, and ignores the candidates it is given', async () => {
-  let answer;
-  const device = await connectRoomDevice(2, async (offer) => {
-    const withBadCandidate = offer.replace(/a=candidate:.*/g, 'a=candidate:not a candidate');
-    answer = await forwarder.connect({ roomId: 'lite', linkId: 'lite', offer: withBadCandidate });
-    return answer;
-  });
-  devices.push(device);
+  const beforeOffer = (offer) => offer.replace(/a=candidate:.*/g, 'a=candidate:not a candidate');
+  const { answer } = await connect('lite', 'lite', { beforeOffer });
   assert.match(answer, /^a=ice-lite/m);
   const addresses = [...answer.matchAll(/^a=candidate:(?:\S+ ){4}(\S+)/gm)].map(([, ip]) => ip);
   assert.deepEqual([...new Set(addresses)], ['127.0.0.1']);
@@ -102,7 +102,7 @@ test('a device that repeats its handshake, as a slow one does, still connects', 
     connection.send = (data) => Promise.all([send(data), send(data)]);
   }
   const [slow, listener] = await Promise.all([
-    connect('echoing', 'slow', sendEverythingTwice),
+    connect('echoing', 'slow', { prepare: sendEverythingTwice }),
     connect('echoing', 'listener'),
   ]);
   await route('echoing', [lanes('slow', 0), lanes('listener', 1)]);

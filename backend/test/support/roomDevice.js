@@ -1,8 +1,12 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import {
+  GenericNack,
+  isMedia,
+  isRtcp,
   PictureLossIndication,
   RTCPeerConnection,
   RtcpPayloadSpecificFeedback,
+  RtcpTransportLayerFeedback,
   RtpHeader,
   RtpPacket,
   useOPUS,
@@ -12,6 +16,7 @@ import { addRoomLanes } from '#common/roomLanes.js';
 
 const LOOPBACK = '127.0.0.1';
 const VP8_FRAME_START = 0x10;
+const RTP_MARKER = 0x80;
 // The wait doubles from 50 ms, so the last check goes out after about 13 s.
 const CHECK_RETRIES = 8;
 
@@ -56,12 +61,31 @@ function countArrivals({ receiver }) {
     const isKeyFrame = payload[0] === VP8_FRAME_START && payload[1] === 0;
     lane.startedOnKeyFrame ??= isKeyFrame;
     lane.packets += 1;
+    lane.lastNumber = header.sequenceNumber;
     const isWhole = payload[0] === VP8_FRAME_START || header.sequenceNumber === nextInFrame;
     nextInFrame = isWhole ? (header.sequenceNumber + 1) & 0xffff : null;
     if (header.marker && isWhole) lane.frames += 1;
     if (isKeyFrame) lane.keyFrames += 1;
   });
   return lane;
+}
+
+/** Counts packets and whole frames from their clear headers, and keeps them from werift. */
+function countAtSocket({ connection }, laneOfSsrc) {
+  const { transport } = connection.nominated.protocol;
+  const deliver = transport.onData;
+  transport.onData = (packet, address) => {
+    if (!isMedia(packet) || isRtcp(packet)) return deliver(packet, address);
+    const lane = laneOfSsrc.get(packet.readUInt32BE(8));
+    const number = packet.readUInt16BE(2);
+    lane.hasGap ||= lane.packets > 0 && number !== ((lane.lastNumber + 1) & 0xffff);
+    lane.packets += 1;
+    lane.lastNumber = number;
+    if (packet[1] & RTP_MARKER) {
+      if (!lane.hasGap) lane.frames += 1;
+      lane.hasGap = false;
+    }
+  };
 }
 
 /**
@@ -97,9 +121,12 @@ export async function connectRoomDevice(maxAttendees, negotiate, prepare = () =>
     if (type === RtcpPayloadSpecificFeedback.type) keyFrameDue = true;
   });
 
+  const [heard, seen] = [lanes.audio, lanes.video].map((each) => each.map(countArrivals));
+  const ssrcOf = ({ receiver }) => receiver.track.ssrc;
+
   return {
-    heard: lanes.audio.map(countArrivals),
-    seen: lanes.video.map(countArrivals),
+    heard,
+    seen,
     speak: () => writeAudio(Buffer.alloc(160), false),
 
     showFrame(packets = 1) {
@@ -116,9 +143,21 @@ export async function connectRoomDevice(maxAttendees, negotiate, prepare = () =>
     askForKeyFrame(lane) {
       const feedback = new PictureLossIndication({
         senderSsrc: lanes.camera.sender.ssrc,
-        mediaSsrc: lanes.video[lane].receiver.track.ssrc,
+        mediaSsrc: ssrcOf(lanes.video[lane]),
       });
       return transport.sendRtcp([new RtcpPayloadSpecificFeedback({ feedback })]);
+    },
+
+    askAgain(lane, lost) {
+      const feedback = new GenericNack({ mediaSourceSsrc: ssrcOf(lanes.video[lane]), lost });
+      return transport.sendRtcp([new RtcpTransportLayerFeedback({ feedback })]);
+    },
+
+    /** One process cannot decrypt a full room for all of its 21 devices. */
+    stopDecrypting() {
+      const counts = [...heard, ...seen];
+      const ssrcs = [...lanes.audio, ...lanes.video].map(ssrcOf);
+      countAtSocket(transport.iceTransport, new Map(ssrcs.map((ssrc, at) => [ssrc, counts[at]])));
     },
 
     close: () => peer.close(),

@@ -1,4 +1,4 @@
-import { PictureLossIndication, RtcpPayloadSpecificFeedback } from 'werift';
+import { GenericNack, PictureLossIndication } from 'werift';
 import { MAX_ATTENDEES, VIDEO_LANES } from '#common/roomLanes.js';
 import { createLitePeer, makeAnswer, takeOffer } from './litePeer.js';
 import { createOutlet } from './outlet.js';
@@ -24,8 +24,15 @@ async function answerOffer(peer, offer) {
   return makeAnswer(peer);
 }
 
-const isKeyFrameRequest = ({ type, feedback }) =>
-  type === RtcpPayloadSpecificFeedback.type && feedback.count === PictureLossIndication.count;
+/** A viewer asks for a key frame, or for the packets that it has lost. */
+function answerFeedback(outlets, feedback) {
+  const outletOf = (wanted) => outlets.find(({ ssrc }) => ssrc === wanted);
+  if (feedback instanceof PictureLossIndication) outletOf(feedback.mediaSsrc)?.wantKeyFrame();
+  if (feedback instanceof GenericNack) {
+    const outlet = outletOf(feedback.mediaSourceSsrc);
+    for (const sequenceNumber of feedback.lost) outlet?.resend(sequenceNumber);
+  }
+}
 
 /** One device's WebRTC connection, or null when its offer cannot be answered. */
 export async function openLink({ id, roomId, offer, network, onUp, onClosed, onPacket }) {
@@ -34,13 +41,9 @@ export async function openLink({ id, roomId, offer, network, onUp, onClosed, onP
 
   const peer = createLitePeer(network, (check) => {
     const { connection } = peer.iceTransports[0];
-    // werift answers any check that reaches the port. Only this device knows the pair of names.
-    const names = `${connection.localUsername}:${connection.remoteUsername}`;
-    if (check.getAttributeValue('USERNAME') !== names) return false;
-    // It also keeps the first path for good, and a phone that leaves Wi-Fi chooses another.
+    // werift keeps the first path for good, and a phone that leaves Wi-Fi chooses another.
     if (check.attributesKeys.includes('USE-CANDIDATE')) connection.resetNominatedPair();
     heardAt = performance.now();
-    return true;
   });
 
   const answer = await answerOffer(peer, offer).catch(() => null);
@@ -85,12 +88,9 @@ export async function openLink({ id, roomId, offer, network, onUp, onClosed, onP
     if (link.isUp) onUp();
     if (state === 'closed' || state === 'failed') onClosed(link);
   });
-  // werift routes a key-frame request by who sent it, so those of a viewer who also sends video
-  // never reach `onPictureLossIndication`. They are read from the transport instead.
-  transport.onRtcp.subscribe((packet) => {
+  transport.onRtcp.subscribe(({ feedback }) => {
     heardAt = performance.now();
-    if (!isKeyFrameRequest(packet)) return;
-    link.outlets.video.find(({ ssrc }) => ssrc === packet.feedback.mediaSsrc)?.wantKeyFrame();
+    answerFeedback(link.outlets.video, feedback);
   });
 
   return link;

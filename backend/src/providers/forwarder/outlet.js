@@ -1,21 +1,36 @@
-import { RtpHeader, RtpPacket } from 'werift';
-import { createSplicer } from './splicer.js';
+import { RtpHeader } from 'werift';
+import { createSplicer, RECENT_PACKETS } from './splicer.js';
 
-/** One lane of one viewer. It carries one feed after another, as a single unbroken stream. */
-export function createOutlet(sender) {
-  const splicer = createSplicer(sender.codec.clockRate);
+const MAX_RESENDS = 3;
+
+/**
+ * One lane of one viewer. It carries one feed after another, as a single unbroken stream. Packets
+ * go straight to the transport, because werift's sender spends a third of the time on statistics.
+ */
+export function createOutlet({ kind, ssrc, codec, transport }) {
+  const splicer = createSplicer(codec.clockRate);
+  const recent = new Array(RECENT_PACKETS);
   let currentFeed = null;
   let needsKeyFrame = false;
 
   return {
-    ssrc: sender.ssrc,
+    ssrc,
 
     wantKeyFrame() {
       needsKeyFrame = true;
     },
 
+    /** Repeats a video packet that the viewer has lost. */
+    resend(sequenceNumber) {
+      const packet = recent[sequenceNumber % RECENT_PACKETS];
+      if (packet?.header.sequenceNumber !== sequenceNumber || packet.resends === MAX_RESENDS)
+        return;
+      packet.resends += 1;
+      transport.sendRtp(packet.payload, packet.header);
+    },
+
     /** `canStartHere` is true for audio, and for the first packet of a key frame. */
-    send(feed, { header, payload }, canStartHere) {
+    send(feed, { header: incoming, payload }, canStartHere, now) {
       if (canStartHere) needsKeyFrame = false;
       // Asked again until one comes, since a request or its answer can be lost.
       else if (needsKeyFrame || feed !== currentFeed) feed.link.askForKeyFrame();
@@ -25,9 +40,19 @@ export function createOutlet(sender) {
         currentFeed = feed;
         splicer.cut();
       }
-      const position = splicer.place(header, performance.now());
+      const position = splicer.place(incoming, now);
       if (!position) return;
-      sender.sendRtp(new RtpPacket(new RtpHeader({ ...position, marker: header.marker }), payload));
+
+      const header = new RtpHeader();
+      header.ssrc = ssrc;
+      header.payloadType = codec.payloadType;
+      header.marker = incoming.marker;
+      header.sequenceNumber = position.sequenceNumber;
+      header.timestamp = position.timestamp;
+      if (kind === 'video') {
+        recent[header.sequenceNumber % RECENT_PACKETS] = { header, payload, resends: 0 };
+      }
+      transport.sendRtp(payload, header);
     },
   };
 }

@@ -1,6 +1,6 @@
 // werift loses count of SRTP's sequence rollovers after a step of 100 packets or more.
 const MAX_STEP = 48;
-const RECENT_PACKETS = 64;
+export const RECENT_PACKETS = 64;
 
 /** The signed distance between two 16-bit sequence numbers. */
 const stepBetween = (from, to) => ((to - from) << 16) >> 16;
@@ -10,7 +10,7 @@ const stepBetween = (from, to) => ((to - from) << 16) >> 16;
  * speaker. Between cuts it keeps the gaps and the order, so that lost packets can be asked for.
  */
 export function createSplicer(clockRate) {
-  let newest = { sequenceNumber: 0, timestamp: 0, at: null };
+  const newest = { sequenceNumber: 0, timestamp: 0, at: null };
   let shift = null;
   let packetsSinceCut = 0;
   const recent = new Array(RECENT_PACKETS);
@@ -49,7 +49,9 @@ export function createSplicer(clockRate) {
       if (step <= 0 && recent[slot] === position.sequenceNumber) return null;
       recent[slot] = position.sequenceNumber;
       if (step > 0) {
-        newest = { ...position, at: now };
+        newest.sequenceNumber = position.sequenceNumber;
+        newest.timestamp = position.timestamp;
+        newest.at = now;
         packetsSinceCut = step === MAX_STEP ? 1 : packetsSinceCut + step;
       }
       return position;

@@ -11,8 +11,8 @@ function startsKeyFrame({ payload }) {
   return frame.payloadHeaderExist && frame.isKeyframe;
 }
 
-function isWithinRate(feed, kind) {
-  const second = Math.floor(performance.now() / 1000);
+function isWithinRate(feed, kind, now) {
+  const second = Math.floor(now / 1000);
   if (feed.second !== second) Object.assign(feed, { second, packets: 0 });
   feed.packets += 1;
   return feed.packets <= MAX_PACKETS_A_SECOND[kind];
@@ -57,11 +57,12 @@ export function createSwitchboard() {
     forward(source, kind, packet) {
       const room = rooms.get(source.roomId);
       const feed = room?.get(source)?.[kind];
-      if (!feed || !isWithinRate(feed, kind)) return;
+      const now = performance.now();
+      if (!feed || !isWithinRate(feed, kind, now)) return;
       const canStartHere = kind === 'audio' || startsKeyFrame(packet);
       for (const [viewer, { routed }] of room) {
         if (viewer === source || !viewer.isUp || !routed) continue;
-        viewer.outlets[kind][feed.lane]?.send(feed, packet, canStartHere);
+        viewer.outlets[kind][feed.lane]?.send(feed, packet, canStartHere, now);
       }
     },
   };
