@@ -32,7 +32,7 @@ function indexOf(list) {
 const DEFAULTS = { sort: 'recommended', limit: 50, interests: [], hiddenIds: [] };
 function search(index, request, position) {
   const { found, ...rest } = searchIndex(index, { ...DEFAULTS, ...request }, position);
-  return JSON.parse(pageJson(index, found, rest));
+  return pageJson(index, found, rest).toJSON();
 }
 const headlinesFor = (index, q, more) =>
   search(index, { q, ...more }).items.map(({ headline }) => headline);

@@ -1,8 +1,9 @@
 import express from 'express';
+import { z } from 'zod';
 import { settings } from '../config/settings.js';
 import { loadLists } from '../platform/loadFolder.js';
 import { parseInput } from '../platform/parseInput.js';
-import { PreparedJson } from '../platform/PreparedJson.js';
+import { jsonBytes, PreparedJson } from '../platform/PreparedJson.js';
 import { identifyCaller } from '../services/auth/accessTokens.js';
 import { limitAccount, limitAddress } from './rateLimits.js';
 
@@ -27,16 +28,19 @@ function bodyParsers({ body, consumes, maxBodyBytes: limit = DEFAULT_MAX_BODY_BY
 
 // One write, since Express's own `json` spends longer on headers than a search does on its page.
 function sendJson(response, reply) {
-  const bytes = reply instanceof PreparedJson ? reply.bytes : Buffer.from(JSON.stringify(reply));
-  response.writeHead(200, { ...JSON_HEADERS, 'Content-Length': bytes.length }).end(bytes);
+  const bytes = reply instanceof PreparedJson ? reply.bytes : jsonBytes(reply);
+  response.writeHead(200, { ...JSON_HEADERS, 'Content-Length': bytes.length }).end(bytes, 'latin1');
 }
 
 function toHandler(route, onReply) {
-  const checkedParts = INPUT_PARTS.filter((part) => route[part]);
+  const checks = INPUT_PARTS.filter((part) => route[part]).map((part) => ({
+    part,
+    schema: z.compile(route[part]),
+  }));
   return async (request, response) => {
     const input = { request, response, ...request.caller };
     if (route.consumes) input.body = request.body ?? Buffer.alloc(0);
-    for (const part of checkedParts) input[part] = parseInput(route[part], request[part] ?? {});
+    for (const { part, schema } of checks) input[part] = parseInput(schema, request[part] ?? {});
 
     // A route that `produces` another media type writes to the response itself.
     if (route.produces) {

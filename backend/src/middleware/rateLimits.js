@@ -1,19 +1,20 @@
-import { rateLimit } from 'express-rate-limit';
+import { ipKeyGenerator, MemoryStore } from 'express-rate-limit';
 import { MINUTE } from '../platform/clock.js';
 import { tooManyRequests } from '../platform/errors.js';
 
-/** At most `limit` requests a minute from one address, counted in each process. */
-export const limitAddress = (limit, options) =>
-  rateLimit({
-    windowMs: MINUTE,
-    limit,
-    legacyHeaders: false,
-    validate: false,
-    handler: (request, response, next) =>
-      next(tooManyRequests(request.rateLimit.resetTime - Date.now())),
-    ...options,
-  });
+// The library's own middleware takes several times as long as its counter, on every request.
+function limitBy(keyOf, limit) {
+  const counts = new MemoryStore();
+  counts.init({ windowMs: MINUTE });
+  return (request, response, next) =>
+    counts.increment(keyOf(request)).then(({ totalHits, resetTime }) => {
+      const allowed = totalHits <= (typeof limit === 'function' ? limit() : limit);
+      next(allowed ? undefined : tooManyRequests(resetTime - Date.now()));
+    });
+}
+
+/** At most `limit` requests a minute from one address or IPv6 subnet, counted in each process. */
+export const limitAddress = (limit) => limitBy(({ ip }) => ipKeyGenerator(ip), limit);
 
 /** The same for one signed-in account. */
-export const limitAccount = (limit) =>
-  limitAddress(limit, { keyGenerator: (request) => request.caller.userId });
+export const limitAccount = (limit) => limitBy(({ caller }) => caller.userId, limit);

@@ -1,10 +1,10 @@
-import { clock, DAY } from '../../platform/clock.js';
+import { clock } from '../../platform/clock.js';
 import { invalid } from '../../platform/errors.js';
-import { PreparedJson } from '../../platform/PreparedJson.js';
 import { bookableBefore } from './bookableBefore.js';
 import { readCursor, writeCursor } from './cursor.js';
 import { expertIndex } from './feed/indexFeed.js';
 import { pageJson } from './index/pageJson.js';
+import { dayOf } from './index/scores.js';
 import { findSimilar, rateQuartiles, searchIndex } from './index/searchIndex.js';
 import { requireVisibleProfile } from './profiles.js';
 import { viewerOf } from './viewers.js';
@@ -21,7 +21,7 @@ export async function searchExperts(userId, query) {
   const { interests, timezone, hiddenIds } = await viewerOf(userId);
   const index = await expertIndex();
   const now = clock.now().getTime();
-  index.setDay(Math.floor(now / DAY));
+  index.setDay(dayOf(now));
 
   const before = query.bookable && bookableBefore(query.bookable, timezone, now);
   const request = { bookableBefore: before, interests, hiddenIds, ...query };
@@ -31,9 +31,7 @@ export async function searchExperts(userId, query) {
     position,
   );
   const nextCursor = next && writeCursor(next, query);
-  return new PreparedJson(
-    pageJson(index, found, { total, nextCursor, facets, partialMatch, dropFilter }),
-  );
+  return pageJson(index, found, { total, nextCursor, facets, partialMatch, dropFilter });
 }
 
 export async function suggestSearches(typed) {
@@ -45,7 +43,7 @@ export async function listSimilar(userId, expertId) {
   const profile = await requireVisibleProfile(userId, expertId);
   const { hiddenIds } = await viewerOf(userId);
   const index = await expertIndex();
-  return new PreparedJson(pageJson(index, findSimilar(index, profile, hiddenIds)));
+  return pageJson(index, findSimilar(index, profile, hiddenIds));
 }
 
 export async function describeIndustryRates(userId, industry) {

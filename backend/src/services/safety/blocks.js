@@ -2,6 +2,7 @@ import { Block } from '../../models/Block.js';
 import { User } from '../../models/User.js';
 import { forbidden, notFound } from '../../platform/errors.js';
 import { findPage } from '../../platform/paging.js';
+import { forgetViewers } from '../discover/viewers.js';
 import { peopleById } from '../members/people.js';
 
 export async function assertOtherMember(userId, otherId) {
@@ -24,10 +25,12 @@ export const describeBlock = async (blockerId, blockedId) => ({
 export async function addBlock(blockerId, blockedId) {
   await assertOtherMember(blockerId, blockedId);
   await Block.updateOne({ blockerId, blockedId }, { blockedId }, { upsert: true });
+  forgetViewers([blockerId, blockedId]);
   return { blocked: true };
 }
 
 export async function removeBlock(blockerId, blockedId) {
   await Block.deleteOne({ blockerId, blockedId });
+  forgetViewers([blockerId, blockedId]);
   return { blocked: false };
 }

@@ -1,21 +1,22 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { isDeepStrictEqual } from 'node:util';
 import mongoose from 'mongoose';
 import { Block } from '../../../models/Block.js';
 import { Connection } from '../../../models/Connection.js';
 import { ExpertProfile } from '../../../models/ExpertProfile.js';
 import { Seat } from '../../../models/Seat.js';
 import { User } from '../../../models/User.js';
-import { SECOND } from '../../../platform/clock.js';
+import { clock, SECOND } from '../../../platform/clock.js';
 import { Refusal } from '../../../platform/errors.js';
 import { followChanges } from '../../../platform/followChanges.js';
 import { repeat } from '../../../platform/repeat.js';
 import { ExpertIndex } from '../index/ExpertIndex.js';
+import { dayOf } from '../index/scores.js';
 import { forgetViewers } from '../viewers.js';
 import { loadProfiles, UNUSED_FIELDS } from './loadProfiles.js';
 import { Presence } from './Presence.js';
 
 const LONGEST_WAIT_MS = 20 * SECOND;
+const GATHER_MS = 50;
 
 let builtIndex = null;
 let building = null;
@@ -27,17 +28,22 @@ export async function expertIndex() {
   throw new Refusal(503, 'search_starting', 'Search is starting up. Try again in a moment.');
 }
 
-const pipelineFor = (followers) => [
-  {
-    $match: {
-      $or: followers.map(({ model, operations }) => ({
-        'ns.coll': model.collection.name,
-        operationType: { $in: operations },
-      })),
-    },
-  },
-  { $unset: ['updateDescription', ...UNUSED_FIELDS.map((field) => `fullDocument.${field}`)] },
-];
+/** Cuts each change down to what its follower reads, since decoding it is most of its cost. */
+function pipelineFor(followers) {
+  const nameOf = ({ model }) => model.collection.name;
+  const wanted = followers.map((each) => ({
+    'ns.coll': nameOf(each),
+    operationType: { $in: each.operations },
+  }));
+  const isRead = { $in: ['$ns.coll', followers.filter((each) => each.reads).map(nameOf)] };
+  const exists = { $ne: ['$operationType', 'delete'] };
+  const document = { $cond: [isRead, '$fullDocument', exists] };
+  return [
+    { $match: { $or: wanted } },
+    { $unset: UNUSED_FIELDS.map((field) => `fullDocument.${field}`) },
+    { $project: { collection: '$ns.coll', id: '$documentKey._id', document } },
+  ];
+}
 
 /**
  * Keeps an index in step with the database, through one change stream. The server does not wait
@@ -45,28 +51,30 @@ const pipelineFor = (followers) => [
  */
 export async function startIndexFeed({ onStateChange }) {
   const index = new ExpertIndex(await ExpertProfile.estimatedDocumentCount());
+  index.setDay(dayOf(clock.now()));
   let presence;
   // Set while a load is due or running: the ids that the stream has changed since.
   let followed = null;
   let markBuilt;
   building = new Promise((resolve) => (markBuilt = resolve));
 
-  function announcing(id, change) {
+  function setProfile(id, profile) {
     const before = index.liveStateOf(id);
-    change();
+    if (profile?.listed) index.put(profile, presence.of(id));
+    else index.remove(id);
     const after = index.liveStateOf(id);
-    if (!isDeepStrictEqual(before, after)) onStateChange(after);
+    if (Object.keys(after).some((key) => after[key] !== before[key])) onStateChange(after);
   }
 
-  const setProfile = (id, profile) =>
-    announcing(id, () =>
-      profile?.listed ? index.put(profile, presence.of(id)) : index.remove(id),
-    );
-  const refreshPresence = (id) => announcing(id, () => index.setPresence(id, presence.of(id)));
+  function refreshPresence(id) {
+    if (index.setPresence(id, presence.of(id))) onStateChange(index.liveStateOf(id));
+  }
 
+  // One that `reads` is given the document. The others are told whether it exists.
   const followers = [
     {
       model: ExpertProfile,
+      reads: true,
       operations: ['insert', 'update', 'replace', 'delete'],
       apply(id, profile) {
         followed?.add(id);
@@ -76,16 +84,17 @@ export async function startIndexFeed({ onStateChange }) {
     {
       model: Connection,
       operations: ['insert', 'delete'],
-      apply: (id, connection) => refreshPresence(presence.noteConnection(id, Boolean(connection))),
+      apply: (id, open) => refreshPresence(presence.noteConnection(id, open)),
     },
     {
       model: Seat,
       operations: ['insert', 'delete'],
-      apply: (id, seat) => refreshPresence(presence.noteSeat(id, Boolean(seat))),
+      apply: (id, taken) => refreshPresence(presence.noteSeat(id, taken)),
     },
     { model: User, operations: ['update', 'replace'], apply: (id) => forgetViewers([id]) },
     {
       model: Block,
+      reads: true,
       operations: ['insert', 'delete'],
       // A deletion does not say whose block it was.
       apply: (id, block) => forgetViewers(block && [block.blockerId, block.blockedId]),
@@ -98,13 +107,13 @@ export async function startIndexFeed({ onStateChange }) {
     source: mongoose.connection.db,
     pipeline: pipelineFor(followers),
     options: { fullDocument: 'updateLookup', comment: 'Discover feed' },
+    gatherMs: GATHER_MS,
     async onOpen() {
       presence = await Presence.load();
       forgetViewers();
       followed = new Set();
     },
-    onChange: ({ ns, documentKey, fullDocument }) =>
-      byCollection.get(ns.coll).apply(documentKey._id, fullDocument),
+    onChange: ({ collection, id, document }) => byCollection.get(collection).apply(id, document),
   });
 
   const stopLoading = repeat('Discover index build', SECOND, async (signal) => {

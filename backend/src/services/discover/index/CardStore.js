@@ -1,39 +1,107 @@
-import { STATUSES } from '#common/discover.js';
+import { jsonBytes } from '../../../platform/PreparedJson.js';
+import { addSpan, spelledIn } from '../text/spans.js';
 import { TextStore } from './TextStore.js';
 
 export const SKILLS_ON_A_CARD = 3;
 
-const ENDINGS = Object.fromEntries(
-  STATUSES.map((status) => [status, Buffer.from(`],"status":"${status}","match":null}`)]),
-);
+// A mark is a term's number (three bytes), and the start (two) and length (one) of its spelling in
+// the card's JSON. A mark with the number 0 covers a skill, and that skill's terms follow it.
+const MARK_BYTES = 6;
+const LONGEST_SPELLING = 255;
+const NAME_START = '{"displayName":'.length;
+const HEADLINE_GAP = ',"headline":'.length;
+
+const twoBytesAt = (bytes, at) => bytes.charCodeAt(at) | (bytes.charCodeAt(at + 1) << 8);
+
+const markOf = (number, start, length) =>
+  String.fromCharCode(
+    number & 255,
+    (number >> 8) & 255,
+    number >> 16,
+    start & 255,
+    start >> 8,
+    length,
+  );
+
+/** The marks of a text's terms, and where its JSON ends, given where it starts. */
+function marksIn(text, terms, start) {
+  const { length } = jsonBytes(text);
+  const isPlain = length === text.length + 2;
+  const offsetOf = (at) => (isPlain ? at + 1 : jsonBytes(text.slice(0, at)).length - 1);
+  let marks = '';
+  for (const term of terms) {
+    const [from, to] = [offsetOf(term.start), offsetOf(term.end)];
+    if (to - from <= LONGEST_SPELLING) marks += markOf(term.entry.number, start + from, to - from);
+  }
+  return { marks, end: start + length };
+}
 
 /**
- * Each card as JSON with its skills last, so that cutting the bytes after the third skill gives
- * most of a reply's item. Parsing and writing twenty cards would cost more than finding them.
+ * Each card as the bytes of its JSON, with the skills last, and then marks that say where its terms
+ * are. A reply is cut from these: parsing, splitting into words and writing twenty cards would cost
+ * more than finding them.
  */
 export class CardStore {
-  #json;
+  #records;
+  #jsonLengths;
   #cuts;
 
   constructor(space) {
-    this.#json = new TextStore(space);
+    this.#records = new TextStore(space, 'latin1');
+    this.#jsonLengths = space.column(Uint16Array);
     this.#cuts = space.column(Uint16Array);
   }
 
-  write(slot, { skills, ...fields }) {
-    const start = `${JSON.stringify(fields).slice(0, -1)},"skills":`;
-    const shown = JSON.stringify(skills.slice(0, SKILLS_ON_A_CARD));
-    this.#json.write(slot, `${start}${JSON.stringify(skills)}}`);
-    this.#cuts.values[slot] = Buffer.byteLength(start + shown) - 1;
+  /** `terms` has a list for the name, the headline and each skill. */
+  write(slot, { displayName, headline, skills, ...figures }, terms) {
+    const head = jsonBytes({ displayName, headline, ...figures, skills: [] }).slice(0, -2);
+    const inName = marksIn(displayName, terms[0], NAME_START);
+    let marks = inName.marks + marksIn(headline, terms[1], inName.end + HEADLINE_GAP).marks;
+    let start = head.length;
+    this.#cuts.values[slot] = start;
+    skills.forEach((skill, at) => {
+      const inSkill = marksIn(skill, terms[at + 2], start);
+      marks += markOf(0, start, inSkill.end - start) + inSkill.marks;
+      if (at < SKILLS_ON_A_CARD) this.#cuts.values[slot] = inSkill.end;
+      start = inSkill.end + 1;
+    });
+    const json = `${head}${jsonBytes(skills).slice(1)}}`;
+    this.#jsonLengths.values[slot] = json.length;
+    this.#records.write(slot, json + marks);
   }
 
   /** A card with all of its skills. */
   read(slot) {
-    return JSON.parse(this.#json.read(slot));
+    return JSON.parse(this.#records.read(slot, this.#jsonLengths.values[slot], 'utf8'));
   }
 
-  /** The JSON of an item with no match, in two parts. */
-  itemBytes(slot, status) {
-    return [this.#json.firstBytes(slot, this.#cuts.values[slot]), ENDINGS[status]];
+  /** A card's JSON bytes, up to the end of its third skill. */
+  start(slot) {
+    return this.#records.read(slot, this.#cuts.values[slot]);
+  }
+
+  /**
+   * Takes a card apart: its JSON bytes up to the skills (`head`), its `skills` as `{ bytes, found }`,
+   * and the `spellings` of the terms for which `test(number)` gives bits. Those of the name and the
+   * headline are `inTitle`.
+   */
+  findTerms(slot, test) {
+    const record = this.#records.read(slot);
+    const jsonLength = this.#jsonLengths.values[slot];
+    const title = { found: 0 };
+    const skills = [];
+    const spans = [];
+    let text = title;
+    for (let at = jsonLength; at < record.length; at += MARK_BYTES) {
+      const number = twoBytesAt(record, at) | (record.charCodeAt(at + 2) << 16);
+      const start = twoBytesAt(record, at + 3);
+      const end = start + record.charCodeAt(at + 5);
+      const found = number && test(number);
+      if (!number) skills.push((text = { start, bytes: record.slice(start, end), found: 0 }));
+      else if (found) addSpan(spans, start, end);
+      text.found |= found;
+    }
+    const head = record.slice(0, skills[0]?.start ?? jsonLength - ']}'.length);
+    return { head, skills, spellings: spelledIn(record, spans), inTitle: title.found };
   }
 }

@@ -7,7 +7,8 @@ import { Vocabulary } from '../text/Vocabulary.js';
 import { industrySetOf, setBit } from './bits.js';
 import { CardStore } from './CardStore.js';
 import { Order } from './Order.js';
-import { fingerprintOf, newcomerLift, shownRating, soonnessOf, sortKeysOf } from './scores.js';
+import { Rates } from './Rates.js';
+import { fingerprintOf, newcomerLift, shownRating, sortKeysOf } from './scores.js';
 import { SlotSpace } from './SlotSpace.js';
 import { Tally } from './Tally.js';
 import { TextStore } from './TextStore.js';
@@ -51,13 +52,14 @@ export class ExpertIndex {
     this.busy = space.bitset();
     this.newcomers = space.bitset();
     this.speakers = new Map(LANGUAGES.map((language) => [language, space.bitset()]));
-    this.rates = space.column(Uint16Array);
+    this.rates = new Rates(space);
     this.fingerprints = space.column(Float64Array);
     this.ratings = new Threshold(space);
-    this.soonness = new Threshold(space);
+    // The next bookable time with a minus sign, so that sooner is more.
+    this.earliness = new Threshold(space);
     this.orders = Object.fromEntries(ORDERS.map((name) => [name, new Order(space)]));
     this.cards = new CardStore(space);
-    this.bios = new TextStore(space);
+    this.bios = new TextStore(space, 'utf8');
   }
 
   get size() {
@@ -81,14 +83,16 @@ export class ExpertIndex {
   liveStateOf(id) {
     const slot = this.#slots.get(id);
     if (slot === undefined) return unlistedState(id);
-    const { rateCents, nextBookableAt } = this.cards.read(slot);
-    return { id, status: this.statusAt(slot), rateCents, nextBookableAt };
+    const earliness = this.earliness.at(slot);
+    const nextBookableAt = earliness === -Infinity ? null : new Date(-earliness).toISOString();
+    return { id, status: this.statusAt(slot), rateCents: this.rates.at(slot), nextBookableAt };
   }
 
   /** Adds an ExpertProfile, or replaces the one with its id. */
   put(profile, presence) {
     const bar = RATE_BAR_STARTS.findLastIndex((start) => start <= profile.rateCents);
     const cell = this.space.cellFor(industrySetOf(profile.industries), bar);
+    const cardTerms = this.vocabulary.cardTermsOf(profile);
     let slot = this.#slots.get(profile._id);
     const staysPut =
       slot !== undefined &&
@@ -102,9 +106,10 @@ export class ExpertIndex {
       this.listed.add(slot);
       this.tally.count(cell, false, 1);
       this.bios.write(slot, profile.bio);
-      this.vocabulary.add(slot, profile);
+      this.vocabulary.add(slot, profile, cardTerms);
       this.suggestions.count(profile.skills, 1);
     }
+    this.cards.write(slot, cardOf(profile), cardTerms);
     this.#writeFigures(slot, profile);
     this.setPresence(profile._id, presence);
   }
@@ -125,13 +130,16 @@ export class ExpertIndex {
     this.space.release(slot);
   }
 
+  /** Returns whether the status changed. */
   setPresence(id, { connected, seated }) {
     const slot = this.#slots.get(id);
-    if (slot === undefined) return;
+    if (slot === undefined) return false;
     const status = statusOf({ available: this.toggledOn.has(slot), connected, seated });
+    if (status === this.statusAt(slot)) return false;
     this.tally.available += Number(status === 'available') - Number(this.available.has(slot));
     setBit(this.available, slot, status === 'available');
     setBit(this.busy, slot, status === 'busy');
+    return true;
   }
 
   /** Draws the newcomers' lifts for a day, counted from any fixed date. */
@@ -150,11 +158,10 @@ export class ExpertIndex {
   }
 
   #writeFigures(slot, profile) {
-    this.cards.write(slot, cardOf(profile));
-    this.rates.values[slot] = profile.rateCents;
+    this.rates.set(slot, profile.rateCents);
     this.fingerprints.values[slot] = fingerprintOf(profile._id);
     this.ratings.set(slot, shownRating(profile) ?? 0);
-    this.soonness.set(slot, soonnessOf(profile.nextBookableAt));
+    this.earliness.set(slot, -(profile.nextBookableAt ?? Infinity));
     setBit(this.toggledOn, slot, profile.available);
     setBit(this.newcomers, slot, profile.reviewCount === 0);
     for (const language of profile.languages) this.speakers.get(language)?.add(slot);

@@ -5,6 +5,8 @@ import { BLOCK_SIZE } from './SlotSpace.js';
  * is found in the few best blocks, so no sorted list of experts has to be kept.
  */
 export class Order {
+  /** No key is above it. */
+  ceiling = 0;
   #blocks = [];
   #sorted = true;
 
@@ -15,16 +17,20 @@ export class Order {
 
   /** Keys are positive. An empty slot has 0. */
   set(slot, key) {
-    const [keys, blockBest] = [this.keys.values, this.blockBest.values];
+    const keys = this.keys.values;
     const block = slot >>> 5;
-    const wasBest = keys[slot] === blockBest[block];
+    let best = this.blockBest.values[block];
+    const wasBest = keys[slot] === best;
     keys[slot] = key;
-    const first = block * BLOCK_SIZE;
-    const best = wasBest
-      ? Math.max(...keys.subarray(first, first + BLOCK_SIZE))
-      : Math.max(key, blockBest[block]);
-    if (best === blockBest[block]) return;
-    blockBest[block] = best;
+    if (wasBest) {
+      best = 0;
+      const first = block * BLOCK_SIZE;
+      for (let at = first; at < first + BLOCK_SIZE; at += 1) if (keys[at] > best) best = keys[at];
+    }
+    best = Math.max(key, best);
+    if (best === this.blockBest.values[block]) return;
+    this.blockBest.values[block] = best;
+    this.ceiling = Math.max(best, this.ceiling);
     while (this.#blocks.length <= block) this.#blocks.push(this.#blocks.length);
     this.#sorted = false;
   }

@@ -1,4 +1,5 @@
 import { TypedFastBitSet } from 'typedfastbitset';
+import { SlotList } from './SlotList.js';
 
 export const BLOCK_SIZE = 32;
 const GROWTH = 1.2;
@@ -16,16 +17,24 @@ function resized(values, length) {
  */
 export class SlotSpace {
   blockCount = 0;
-  /** Each is `{ industrySet, bar, blocks, freeSlots }`. A block names its cell by position here. */
+  /** Each is `{ industrySet, bar, freeSlots }`. A block names its cell by position here. */
   cells = [];
+  /** The sets of industries in use, which `blockSetNumber` points into. */
+  industrySets = [];
   #cellNumbers = new Map();
   #resizers = [];
   #scratch = [];
   #borrowed = 0;
+  #lists = [];
+  #borrowedLists = 0;
 
   constructor(expectedSlots) {
     this.blockCapacity = 8 + Math.ceil(expectedSlots / BLOCK_SIZE);
     this.blockCell = this.column(Uint32Array, 1);
+    // For any short task that leaves it empty again.
+    this.workspace = this.bitset();
+    this.blockSetNumber = this.column(Uint16Array, 1);
+    this.blockBar = this.column(Uint8Array, 1);
     this.blockIndustries = this.column(Uint16Array, 1);
   }
 
@@ -56,7 +65,14 @@ export class SlotSpace {
     return bitset;
   }
 
+  /** A SlotList to fill, and to use until `returnAll`. */
+  borrowList() {
+    this.#borrowedLists += 1;
+    return (this.#lists[this.#borrowedLists - 1] ??= new SlotList(this.blockCapacity));
+  }
+
   returnAll() {
+    this.#borrowedLists = 0;
     this.#borrowed = 0;
   }
 
@@ -73,8 +89,9 @@ export class SlotSpace {
   cellFor(industrySet, bar) {
     const key = (industrySet << 8) | bar;
     if (!this.#cellNumbers.has(key)) {
+      if (!this.industrySets.includes(industrySet)) this.industrySets.push(industrySet);
       this.#cellNumbers.set(key, this.cells.length);
-      this.cells.push({ number: this.cells.length, industrySet, bar, blocks: [], freeSlots: [] });
+      this.cells.push({ number: this.cells.length, industrySet, bar, freeSlots: [] });
     }
     return this.cells[this.#cellNumbers.get(key)];
   }
@@ -92,12 +109,14 @@ export class SlotSpace {
     if (this.blockCount === this.blockCapacity) {
       this.blockCapacity = Math.ceil(this.blockCapacity * GROWTH);
       for (const resize of this.#resizers) resize();
+      this.#lists = [];
     }
     const block = this.blockCount;
     this.blockCount += 1;
     this.blockCell.values[block] = cell.number;
     this.blockIndustries.values[block] = cell.industrySet;
-    cell.blocks.push(block);
+    this.blockSetNumber.values[block] = this.industrySets.indexOf(cell.industrySet);
+    this.blockBar.values[block] = cell.bar;
     for (let at = BLOCK_SIZE - 1; at >= 0; at -= 1) cell.freeSlots.push(block * BLOCK_SIZE + at);
   }
 }

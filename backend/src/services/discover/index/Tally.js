@@ -8,6 +8,13 @@ export const BARS = RATE_BAR_STARTS.map((fromCents, bar) => ({
   toCents: (RATE_BAR_STARTS[bar + 1] ?? MAX_RATE_CENTS + 1) - 1,
 }));
 
+const INDUSTRY_STARTS = INDUSTRIES.map((name, at) => `${at ? ',' : ''}"${name}":`);
+const BAR_STARTS = BARS.map(
+  (bar, at) => `${at ? '},' : ''}${JSON.stringify(bar).slice(0, -1)},"count":`,
+);
+const numbersAfter = (starts, numbers) =>
+  starts.reduce((json, start, at) => json + start + numbers[at], '');
+
 /** The counts behind a reply's facets. */
 export class Tally {
   constructor(copied) {
@@ -29,14 +36,10 @@ export class Tally {
     if (isAvailable) this.available += sign;
   }
 
-  toFacets() {
-    const industries = {};
-    INDUSTRIES.forEach((name, at) => (industries[name] = this.byIndustry[at]));
-    const rates = BARS.map(({ fromCents, toCents }, at) => ({
-      fromCents,
-      toCents,
-      count: this.byBar[at],
-    }));
-    return { industries, availableNow: this.available, rates };
+  /** The JSON of a reply's `facets`. */
+  toBytes() {
+    const industries = numbersAfter(INDUSTRY_STARTS, this.byIndustry);
+    const rates = numbersAfter(BAR_STARTS, this.byBar);
+    return `{"industries":{${industries}},"availableNow":${this.available},"rates":[${rates}}]}`;
   }
 }

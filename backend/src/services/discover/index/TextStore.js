@@ -11,35 +11,34 @@ export class TextStore {
   #starts;
   #lengths;
   #pageEnds;
+  #encoding;
 
-  constructor(space) {
+  constructor(space, encoding) {
+    this.#encoding = encoding;
     this.#starts = space.column(Uint32Array);
     this.#lengths = space.column(Uint32Array);
     this.#pageEnds = space.column(Uint32Array, 1);
   }
 
-  read(slot) {
+  /** The string, or its first `length` bytes. */
+  read(slot, length = this.#lengths.values[slot], encoding = this.#encoding) {
     const start = this.#starts.values[slot];
-    return this.#pages[slot >>> 5].toString('utf8', start, start + this.#lengths.values[slot]);
-  }
-
-  /** A view of the store, to be copied before the next write. */
-  firstBytes(slot, length) {
-    const start = this.#starts.values[slot];
-    return this.#pages[slot >>> 5].subarray(start, start + length);
+    return this.#pages[slot >>> 5].toString(encoding, start, start + length);
   }
 
   write(slot, text) {
     const block = slot >>> 5;
-    const length = Buffer.byteLength(text);
+    const length = Buffer.byteLength(text, this.#encoding);
     const ends = this.#pageEnds.values;
-    this.#lengths.values[slot] = 0;
     this.#pages[block] ??= NO_BYTES;
-    if (ends[block] + length > this.#pages[block].length) this.#repack(block, length);
-    this.#pages[block].write(text, ends[block]);
-    this.#starts.values[slot] = ends[block];
+    if (length > this.#lengths.values[slot]) {
+      this.#lengths.values[slot] = 0;
+      if (ends[block] + length > this.#pages[block].length) this.#repack(block, length);
+      this.#starts.values[slot] = ends[block];
+      ends[block] += length;
+    }
     this.#lengths.values[slot] = length;
-    ends[block] += length;
+    this.#pages[block].write(text, this.#starts.values[slot], length, this.#encoding);
   }
 
   /** Moves a block's strings to a new page, leaving replaced ones behind. */

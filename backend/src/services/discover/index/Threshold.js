@@ -16,6 +16,10 @@ export class Threshold {
     this.#column = space.column(Float64Array);
   }
 
+  at(slot) {
+    return this.#column.values[slot];
+  }
+
   set(slot, value) {
     this.#column.values[slot] = value;
     for (const [limit, slots] of this.#slotsByLimit) setBit(slots, slot, value >= limit);

@@ -1,6 +1,5 @@
 import { MAX_RATE_CENTS } from '#common/money.js';
-import { countBits, industrySetOf, lowestSlot } from './bits.js';
-import { soonnessOf } from './scores.js';
+import { countBits, industrySetOf, oneIfAny } from './bits.js';
 import { BARS, Tally } from './Tally.js';
 
 /** Applies the filters that no facet leaves out. */
@@ -13,7 +12,7 @@ function narrow(index, filters, textSlots) {
   // Ratings have one decimal, so this leaves 50 different limits.
   if (minRating) slots.intersection(index.ratings.atLeast(Math.ceil(minRating * 10 - 1e-9) / 10));
   if (bookableBefore) {
-    const bookable = index.soonness.atLeast(soonnessOf(bookableBefore - 1));
+    const bookable = index.earliness.atLeast(1 - bookableBefore);
     slots.intersection(space.unionOf([bookable, available]));
   }
   for (const id of hiddenIds) {
@@ -21,37 +20,6 @@ function narrow(index, filters, textSlots) {
     if (slot !== undefined) slots.remove(slot);
   }
   return slots;
-}
-
-function withinRates(rates, block, bits, min, max) {
-  let kept = 0;
-  for (let rest = bits; rest !== 0; rest &= rest - 1) {
-    const rate = rates[lowestSlot(block, rest)];
-    // Both differences are positive just when the rate is in range. A branch here guesses badly.
-    kept |= rest & -rest & ~(((rate - min) | (max - rate)) >> 31);
-  }
-  return kept;
-}
-
-/** Counts the set bits of each cell's blocks. */
-function countByCell({ blockCount, blockCell, cells }, { words }) {
-  const counts = new Int32Array(cells.length);
-  const cellOf = blockCell.values;
-  for (let block = 0; block < blockCount; block += 1) {
-    const bits = words[block] | 0;
-    if (bits !== 0) counts[cellOf[block]] += countBits(bits);
-  }
-  return counts;
-}
-
-/** Clears the slots of a cell whose rate is out of range, and returns how many are left. */
-function trimToRates(words, { blocks }, rates, min, max) {
-  let count = 0;
-  for (const block of blocks) {
-    words[block] = withinRates(rates, block, words[block] | 0, min, max);
-    count += countBits(words[block] | 0);
-  }
-  return count;
 }
 
 const isUnfiltered = (filters) =>
@@ -68,38 +36,67 @@ function everyoneVisible(index, { hiddenIds }, slots) {
     tally.count(index.space.cellOf(slot), index.available.has(slot), -1);
     total -= 1;
   }
-  return { slots, total, facets: tally.toFacets() };
+  return { slots, total, facets: tally };
+}
+
+/** The bars that a range of rates reaches, and those that each bound cuts through, as bits. */
+function barsOf(min, max) {
+  const bars = { reached: 0, cutBelow: 0, cutAbove: 0 };
+  BARS.forEach(({ fromCents, toCents }, at) => {
+    if (toCents < min || fromCents > max) return;
+    bars.reached |= 1 << at;
+    if (fromCents < min) bars.cutBelow |= 1 << at;
+    if (toCents > max) bars.cutAbove |= 1 << at;
+  });
+  return bars;
+}
+
+/** Applies the two filters that have facets, and counts each facet without its own. */
+function countAndTrim({ space, rates, available }, filters, slots) {
+  const { industry, minRateCents: min = 0, maxRateCents: max = MAX_RATE_CENTS } = filters;
+  const wanted = industry ? industrySetOf(industry) : 0;
+  const { reached, cutBelow, cutAbove } = barsOf(min, max);
+  const { industrySets } = space;
+  const wantedMasks = industrySets.map((set) => (!industry || set & wanted ? -1 : 0));
+  const bySet = industrySets.map(() => 0);
+  const [blockBar, blockSetNumber] = [space.blockBar.values, space.blockSetNumber.values];
+  const { blocks, bits, length } = slots;
+  const facets = new Tally();
+  const { byBar } = facets;
+  let keptBlocks = 0;
+
+  for (let at = 0; at < length; at += 1) {
+    const block = blocks[at];
+    const bar = blockBar[block];
+    const set = blockSetNumber[block];
+    const barReached = -((reached >> bar) & 1);
+    let kept = bits[at];
+    let count = countBits(kept);
+    byBar[bar] += count & wantedMasks[set];
+    if (((cutBelow | cutAbove) >> bar) & 1) {
+      if ((cutBelow >> bar) & 1) kept &= rates.atLeast(block, min, BARS[bar]);
+      if ((cutAbove >> bar) & 1) kept &= ~rates.atLeast(block, max + 1, BARS[bar]);
+      count = countBits(kept);
+    }
+    bySet[set] += count & barReached;
+    blocks[keptBlocks] = block;
+    bits[keptBlocks] = kept;
+    keptBlocks += oneIfAny(kept & barReached & wantedMasks[set]);
+  }
+  slots.length = keptBlocks;
+
+  let total = 0;
+  bySet.forEach((count, set) => {
+    facets.addToIndustries(industrySets[set], count);
+    total += count & wantedMasks[set];
+  });
+  facets.available = slots.countCommon(available);
+  return { slots, total, facets };
 }
 
 /** The `slots` that pass every filter, among `textSlots` if given, with their `total` and `facets`. */
 export function filterSlots(index, filters, textSlots) {
-  const { industry, minRateCents: min = 0, maxRateCents: max = MAX_RATE_CENTS } = filters;
-  const { space } = index;
   const slots = narrow(index, filters, textSlots);
   if (!textSlots && isUnfiltered(filters)) return everyoneVisible(index, filters, slots);
-
-  const wanted = industry ? industrySetOf(industry) : 0;
-  const counts = countByCell(space, slots);
-  const tally = new Tally();
-  let total = 0;
-
-  for (let at = 0; at < counts.length; at += 1) {
-    let count = counts[at];
-    if (count === 0) continue;
-    const cell = space.cells[at];
-    const bar = BARS[cell.bar];
-    const inIndustry = wanted === 0 || (cell.industrySet & wanted) !== 0;
-    if (inIndustry) tally.byBar[cell.bar] += count;
-
-    if (bar.toCents < min || bar.fromCents > max) count = 0;
-    else if (bar.fromCents < min || bar.toCents > max) {
-      count = trimToRates(slots.words, cell, index.rates.values, min, max);
-    }
-    tally.addToIndustries(cell.industrySet, count);
-    if (inIndustry && count > 0) total += count;
-    else for (const block of cell.blocks) slots.words[block] = 0;
-  }
-
-  tally.available = filters.availableNow ? total : slots.intersection_size(index.available);
-  return { slots, total, facets: tally.toFacets() };
+  return countAndTrim(index, filters, index.space.borrowList().fillFrom(slots));
 }

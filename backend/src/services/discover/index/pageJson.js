@@ -1,30 +1,14 @@
+import { jsonBytes, PreparedJson } from '../../../platform/PreparedJson.js';
 import { createHighlighter } from '../text/highlight.js';
-import { SKILLS_ON_A_CARD } from './CardStore.js';
 
-const [OPENING, COMMA] = ['{"items":[', ','].map((text) => Buffer.from(text));
-
-function markedCards(index, slots, words) {
-  const highlight = createHighlighter(words);
-  return slots.map((slot) => {
-    const card = index.cards.read(slot);
-    const { skills, match } = highlight(card, () => index.bios.read(slot));
-    card.skills = skills.slice(0, SKILLS_ON_A_CARD);
-    card.status = index.statusAt(slot);
-    card.match = match;
-    return card;
-  });
-}
-
-/** The bytes of `{ items, ...rest }`, where the items are the cards in `slots`, with `words` marked. */
-export function pageJson(index, { slots, words }, rest = {}) {
-  if (words)
-    return Buffer.from(JSON.stringify({ items: markedCards(index, slots, words), ...rest }));
-  const parts = [OPENING];
+/** A reply whose `items` are the cards in `slots`, with `words` marked, then a search's other fields. */
+export function pageJson(index, { slots, words }, { facets, ...rest } = {}) {
+  const highlight = words && createHighlighter(index, words);
+  let items = '';
   for (const slot of slots) {
-    if (parts.length > 1) parts.push(COMMA);
-    parts.push(...index.cards.itemBytes(slot, index.statusAt(slot)));
+    const { start, match } = highlight?.(slot) ?? { start: index.cards.start(slot), match: 'null' };
+    items += `${items && ','}${start}],"status":"${index.statusAt(slot)}","match":${match}}`;
   }
-  const fields = JSON.stringify(rest).slice(1);
-  parts.push(Buffer.from(fields === '}' ? ']}' : `],${fields}`));
-  return Buffer.concat(parts);
+  const fields = facets ? `,"facets":${facets.toBytes()},${jsonBytes(rest).slice(1, -1)}` : '';
+  return new PreparedJson(`{"items":[${items}]${fields}}`);
 }

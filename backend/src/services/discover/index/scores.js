@@ -1,4 +1,5 @@
 import { MAX_RATE_CENTS } from '#common/money.js';
+import { DAY } from '../../../platform/clock.js';
 
 // Points are multiples of 1/8, so that their sums are exact and every process ranks alike.
 export const AVAILABLE_POINTS = 1;
@@ -29,6 +30,8 @@ function meritOf(profile) {
   return 0.69 * Math.max(0, (rating - 3.5) / 1.5) + 0.3 * answerRate + tieBreak;
 }
 
+export const dayOf = (time) => Math.floor(time / DAY);
+
 /**
  * Each day, each expert without reviews draws a lift. Most are small, and a few reach the top, so
  * newcomers take turns on the first page without filling it.
@@ -41,7 +44,7 @@ export function newcomerLift(fingerprint, day) {
 }
 
 /** How soon an expert can be booked, as a number that is higher for sooner, and 0 for never. */
-export const soonnessOf = (time) => (time ? Math.max(1, SOONEST_POINTS - time / 60_000) : 0);
+const soonnessOf = (time) => (time ? Math.max(1, SOONEST_POINTS - time / 60_000) : 0);
 
 /** A profile's key in each order that does not depend on the day. */
 export function sortKeysOf(profile) {

@@ -70,7 +70,11 @@ export function searchIndex(index, request, { shown, after } = FIRST_PAGE) {
   const { slots, total, facets } = filterSlots(index, request, text?.slots);
 
   const live = shown.length < LIVE_DEPTH;
-  const range = { limit: request.limit + 1, shown: new Set(shown), after };
+  const range = {
+    limit: request.limit + 1,
+    shown: shown.length > 0 ? new Set(shown) : null,
+    after,
+  };
   const ranked = bestSlots(index, slots, rankingOf(index, request, text, live), range);
   const page = ranked.slice(0, request.limit);
   const next = live
@@ -103,7 +107,7 @@ export function rateQuartiles(index, industry, hiddenIds) {
   const { slots, total } = filterSlots(index, { industry: [industry], hiddenIds });
   const rates = new Uint16Array(total);
   let filled = 0;
-  slots.forEach((slot) => (rates[filled++] = index.rates.values[slot]));
+  slots.forEach((slot) => (rates[filled++] = index.rates.at(slot)));
   rates.sort();
   const at = (share) => rates[Math.ceil(total * share) - 1] ?? null;
   return { count: total, lowCents: at(0.25), medianCents: at(0.5), highCents: at(0.75) };

@@ -1,40 +1,69 @@
-/** The slots that hold one term in one field: a list while it is rare, a bitset once it is common. */
+const SMALLEST_BITSET = 64;
+
+/**
+ * The slots that hold one term in one field. Experts of a trade share blocks, so these are pairs of
+ * a block and its bits, until a whole bitset is smaller.
+ */
 export class Postings {
   size = 0;
-  #list = new Uint32Array(2);
-  #bits = null;
+  #pairs = new Int32Array(2);
+  #length = 0;
+  #bitset = null;
 
   add(slot, space) {
-    if (!this.#bits && this.size === this.#list.length) this.#grow(space);
-    if (this.#bits) this.#bits.add(slot);
-    else this.#list[this.size] = slot;
     this.size += 1;
+    if (this.#length === this.#pairs?.length) this.#makeRoom(space);
+    if (this.#bitset) return void (this.#bitset.words[slot >>> 5] |= 1 << slot);
+    this.#pairs[this.#length] = slot >>> 5;
+    this.#pairs[this.#length + 1] = 1 << slot;
+    this.#length += 2;
   }
 
   remove(slot) {
     this.size -= 1;
-    if (this.#bits) this.#bits.remove(slot);
-    else this.#list[this.#list.indexOf(slot)] = this.#list[this.size];
+    if (this.#bitset) return this.#bitset.remove(slot);
+    const pairs = this.#pairs;
+    for (let at = 0; at < this.#length; at += 2) {
+      if (pairs[at] === slot >>> 5) pairs[at + 1] &= ~(1 << slot);
+    }
   }
 
   addTo(bitset) {
-    if (this.#bits) return void bitset.union(this.#bits);
+    if (this.#bitset) return void bitset.union(this.#bitset);
     const { words } = bitset;
-    const list = this.#list;
-    for (let at = 0; at < this.size; at += 1) words[list[at] >>> 5] |= 1 << list[at];
+    const [pairs, length] = [this.#pairs, this.#length];
+    for (let at = 0; at < length; at += 2) words[pairs[at]] |= pairs[at + 1];
   }
 
-  #grow(space) {
-    const longer = Math.ceil(this.size * 1.5);
-    if (longer < Math.max(64, space.blockCapacity)) {
-      const list = new Uint32Array(longer);
-      list.set(this.#list);
-      this.#list = list;
+  /** Leaves one pair for each block in use. */
+  #merge({ workspace }) {
+    this.addTo(workspace);
+    const [pairs, length] = [this.#pairs, this.#length];
+    const { words } = workspace;
+    this.#length = 0;
+    for (let at = 0; at < length; at += 2) {
+      const block = pairs[at];
+      if (words[block] === 0) continue;
+      pairs[this.#length] = block;
+      pairs[this.#length + 1] = words[block];
+      this.#length += 2;
+      words[block] = 0;
+    }
+  }
+
+  #makeRoom(space) {
+    this.#merge(space);
+    const wanted = 2 * Math.ceil(this.#length * 0.625 + 1);
+    if (wanted <= this.#pairs.length) return;
+    if (wanted < Math.max(SMALLEST_BITSET, space.blockCapacity)) {
+      const pairs = new Int32Array(2 * Math.ceil(this.#length * 0.8 + 1));
+      pairs.set(this.#pairs);
+      this.#pairs = pairs;
       return;
     }
-    const bits = space.bitset();
-    this.addTo(bits);
-    this.#bits = bits;
-    this.#list = null;
+    const bitset = space.bitset();
+    this.addTo(bitset);
+    this.#bitset = bitset;
+    this.#pairs = null;
   }
 }

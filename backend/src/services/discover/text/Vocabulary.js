@@ -10,20 +10,14 @@ const LONGEST_KEYED_PREFIX = 4;
 /** Prefixes this short cover thousands of terms, so each has postings of its own. */
 export const LONGEST_MERGED_PREFIX = 2;
 
-/** A profile's texts by field, from the one that says most about it to the one that says least. */
-const textsOf = ({ displayName, headline, skills, industries, bio }) => [
-  [displayName, headline],
-  [...skills, ...industries.map((industry) => INDUSTRY_LABELS[industry])],
-  [bio],
-];
-
 // The stemmer would file these under business, organization and university.
 const FALSE_RELATIVES = new Set(['busy', 'organic', 'organ', 'universe', 'universal']);
 const stemOf = (term) =>
   /^[a-z]{4,30}$/.test(term) && !FALSE_RELATIVES.has(term) ? stemmer(term) : term;
 
-const newEntry = (term, shorter) => ({
+const newEntry = (term, number, shorter) => ({
   term,
+  number,
   size: 0,
   postings: [null, null, null],
   visit: 0,
@@ -37,13 +31,14 @@ function append(lists, key, entry) {
 }
 
 /**
- * Every term in use, as an entry `{ term, size, postings }`. A profile is counted once for a term,
+ * Every term in use, as an entry `{ term, number, size, postings }`. A profile is counted once for a term,
  * under the best field that holds it.
  */
 export class Vocabulary {
   typos = new TypoFinder();
   #space;
   #entries = new Map();
+  #terms = [''];
   #byPrefix = new Map();
   #mergedPrefixes = new Map();
   #byStem = new Map();
@@ -55,15 +50,20 @@ export class Vocabulary {
     for (const term of SYNONYM_TERMS) this.#create(term);
   }
 
-  add(slot, profile) {
-    this.#eachEntry(profile, (entry, field) => {
+  /** The terms of a profile's name, its headline and each skill, each with its `entry`. */
+  cardTermsOf({ displayName, headline, skills }) {
+    return [displayName, headline, ...skills].map((text) => this.#termsOf(text));
+  }
+
+  add(slot, profile, cardTerms) {
+    this.#eachEntry(profile, cardTerms, (entry, field) => {
       entry.size += 1;
       (entry.postings[field] ??= new Postings()).add(slot, this.#space);
     });
   }
 
   remove(slot, profile) {
-    this.#eachEntry(profile, (entry, field) => {
+    this.#eachEntry(profile, this.cardTermsOf(profile), (entry, field) => {
       entry.size -= 1;
       entry.postings[field].remove(slot);
     });
@@ -79,6 +79,10 @@ export class Vocabulary {
     return entries;
   }
 
+  termNumbered(number) {
+    return this.#terms[number];
+  }
+
   /** For a prefix of two characters or more. */
   startingWith(prefix) {
     const entries = this.#byPrefix.get(prefix.slice(0, LONGEST_KEYED_PREFIX)) ?? [];
@@ -86,7 +90,7 @@ export class Vocabulary {
     return entries.filter(({ term }) => term.startsWith(prefix));
   }
 
-  /** One entry for all the terms of titles and skills that start with a very short prefix. */
+  /** One entry for all the terms of titles and skills that start with a very short prefix. Its number is 0. */
   mergedPrefix(prefix) {
     return this.#mergedPrefixes.get(prefix);
   }
@@ -96,12 +100,19 @@ export class Vocabulary {
     return this.#byStem.get(stemOf(term)) ?? [];
   }
 
-  #eachEntry(profile, act) {
+  #termsOf(text) {
+    const terms = termsOf(text);
+    for (const each of terms) each.entry = this.#entries.get(each.term) ?? this.#create(each.term);
+    return terms;
+  }
+
+  #eachEntry({ industries, bio }, [inName, inHeadline, ...inSkills], act) {
     const visit = (this.#visit += 1);
-    textsOf(profile).forEach((texts, field) => {
-      for (const text of texts) {
-        for (const { term } of termsOf(text)) {
-          let entry = this.#entries.get(term) ?? this.#create(term);
+    const inIndustries = industries.map((industry) => this.#termsOf(INDUSTRY_LABELS[industry]));
+    const fields = [[inName, inHeadline], [...inSkills, ...inIndustries], [this.#termsOf(bio)]];
+    fields.forEach((texts, field) => {
+      for (const terms of texts) {
+        for (let { entry } of terms) {
           while (entry && entry.visit !== visit) {
             entry.visit = visit;
             act(entry, field);
@@ -116,14 +127,15 @@ export class Vocabulary {
     if (prefix && !this.#mergedPrefixes.has(prefix)) {
       this.#mergedPrefixes.set(
         prefix,
-        newEntry(prefix, this.#mergedPrefixFor(prefix.slice(0, -1))),
+        newEntry(prefix, 0, this.#mergedPrefixFor(prefix.slice(0, -1))),
       );
     }
     return this.#mergedPrefixes.get(prefix) ?? null;
   }
 
   #create(term) {
-    const entry = newEntry(term, this.#mergedPrefixFor(term.slice(0, LONGEST_MERGED_PREFIX)));
+    const shorter = this.#mergedPrefixFor(term.slice(0, LONGEST_MERGED_PREFIX));
+    const entry = newEntry(term, this.#terms.push(term) - 1, shorter);
     this.#entries.set(term, entry);
     this.typos.add(term);
     append(this.#byStem, stemOf(term), entry);

@@ -43,7 +43,7 @@ function asPrefix(vocabulary, term) {
     term.length > LONGEST_MERGED_PREFIX
       ? vocabulary.startingWith(term)
       : [vocabulary.mergedPrefix(term) ?? []].flat();
-  return { entries, penalties: PENALTIES.prefix, prefix: term };
+  return { entries, penalties: PENALTIES.prefix };
 }
 
 /** A word that some profile does use is probably meant, so its neighbours count for less. */

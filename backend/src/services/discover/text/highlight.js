@@ -1,22 +1,33 @@
 import { INDUSTRY_LABELS } from '#common/industries.js';
+import { jsonBytes } from '../../../platform/PreparedJson.js';
+import { SKILLS_ON_A_CARD } from '../index/CardStore.js';
+import { addSpan, spelledIn } from './spans.js';
 import { termsOf } from './terms.js';
 
 const SNIPPET_LEAD = 36;
 const SNIPPET_LENGTH = 120;
 
-/** Builds `wordsMatching(term)`, which gives one bit for each typed word that the term answers. */
-function createTermTest(words) {
+const unquoted = (bytes) => bytes.slice(1, -1);
+const SKILL_SEPARATOR = unquoted(jsonBytes(' · '));
+
+/** Builds `test(term or its number)`, which gives one bit for each typed word that it answers. */
+function createTermTest(vocabulary, words) {
   const bitsByTerm = new Map();
   const prefixes = [];
   words.forEach(({ readings }, position) => {
     const bit = 1 << position;
-    for (const { entries, prefix } of readings) {
-      if (prefix) prefixes.push({ prefix, bit });
-      else for (const { term } of entries) bitsByTerm.set(term, bitsByTerm.get(term) | bit);
+    for (const { entries } of readings) {
+      for (const { term, number } of entries) {
+        const bits = bitsByTerm.get(number) | bit;
+        if (number) bitsByTerm.set(number, bits).set(term, bits);
+        else prefixes.push({ prefix: term, bit });
+      }
     }
   });
-  return (term) => {
-    let bits = bitsByTerm.get(term) ?? 0;
+  return (key) => {
+    let bits = bitsByTerm.get(key) ?? 0;
+    if (prefixes.length === 0) return bits;
+    const term = typeof key === 'number' ? vocabulary.termNumbered(key) : key;
     for (const { prefix, bit } of prefixes) if (term.startsWith(prefix)) bits |= bit;
     return bits;
   };
@@ -34,54 +45,61 @@ function excerpt(text, position) {
   return `${start > 0 ? '…' : ''}${line}${end < text.length ? '…' : ''}`;
 }
 
-/** Which typed words a text answers, as `found`, and its `spellings` of them. */
-function findMarks(text, wordsMatching) {
+/** Adds a text's matching words to `spellings`, and returns which typed words it answers. */
+function markText(text, test, spellings) {
   const spans = [];
   let found = 0;
   for (const { term, start, end } of termsOf(text)) {
-    const bits = wordsMatching(term);
-    if (!bits) continue;
+    const bits = test(term);
+    if (bits) addSpan(spans, start, end);
     found |= bits;
-    // A pair overlaps its words, and they are marked as one.
-    if (start < spans.at(-1)?.end) spans.at(-1).end = end;
-    else spans.push({ start, end });
   }
-  return { found, spellings: spans.map(({ start, end }) => text.slice(start, end)) };
+  for (const spelling of spelledIn(text, spans)) {
+    const bytes = unquoted(jsonBytes(spelling));
+    if (!spellings.includes(bytes)) spellings.push(bytes);
+  }
+  return found;
+}
+
+/** Marks the words that a card's own text lacks. Returns the bio's snippet, if they are in it. */
+function markElsewhere(index, slot, test, lacking, spellings) {
+  let missing = lacking;
+  for (const industry of index.cards.read(slot).industries) {
+    if (missing) missing &= ~markText(INDUSTRY_LABELS[industry], test, spellings);
+  }
+  const bio = missing ? index.bios.read(slot) : '';
+  const first = termsOf(bio).find(({ term }) => test(term) & missing);
+  if (!first) return null;
+  const snippet = excerpt(bio, first.start);
+  markText(snippet, test, spellings);
+  return jsonBytes(snippet);
 }
 
 /**
- * Builds `highlight(card, readBio)`, which gives a card's `match` and its `skills` with the
- * matching ones first. The bio is read only for words that the card does not show.
+ * Builds `highlight(slot)`, which gives as JSON bytes a card's `match`, and its `start` up to the
+ * end of three skills, the matching ones first.
  */
-export function createHighlighter(words) {
-  const wordsMatching = createTermTest(words);
+export function createHighlighter(index, words) {
+  const test = createTermTest(index.vocabulary, words);
   const everyWord = (1 << words.length) - 1;
-  // The cards of one page tend to share their skills.
-  const marksByText = new Map();
 
-  return function highlight({ displayName, headline, skills, industries }, readBio) {
-    const spellings = [];
-    function mark(text) {
-      let marks = marksByText.get(text);
-      if (!marks) marksByText.set(text, (marks = findMarks(text, wordsMatching)));
-      for (const spelling of marks.spellings) {
-        if (!spellings.includes(spelling)) spellings.push(spelling);
-      }
-      return marks.found;
+  return function highlight(slot) {
+    const { head, skills, spellings, inTitle } = index.cards.findTerms(slot, test);
+    const matching = [];
+    const others = [];
+    let inSkills = 0;
+    for (const { bytes, found } of skills) {
+      (found ? matching : others).push(bytes);
+      inSkills |= found;
     }
-
-    let missing = everyWord & ~(mark(displayName) | mark(headline));
-    const matching = skills.filter(mark);
-    const inSkills = matching.reduce((found, skill) => found | mark(skill), 0);
-    let snippet = missing & inSkills ? matching.join(' · ') : null;
-    missing &= ~inSkills;
-    for (const industry of industries) if (missing) missing &= ~mark(INDUSTRY_LABELS[industry]);
-    if (missing) {
-      const bio = readBio();
-      const first = termsOf(bio).find(({ term }) => wordsMatching(term) & missing);
-      if (first) mark((snippet = excerpt(bio, first.start)));
-    }
-    const others = skills.filter((skill) => !matching.includes(skill));
-    return { skills: matching.concat(others), match: { words: spellings, snippet } };
+    const missing = everyWord & ~(inTitle | inSkills);
+    const snippet =
+      (missing && markElsewhere(index, slot, test, missing, spellings)) ||
+      (inSkills & ~inTitle ? `"${matching.map(unquoted).join(SKILL_SEPARATOR)}"` : 'null');
+    const quoted = spellings.length > 0 ? `"${spellings.join('","')}"` : '';
+    return {
+      start: head + [...matching, ...others].slice(0, SKILLS_ON_A_CARD).join(),
+      match: `{"words":[${quoted}],"snippet":${snippet}}`,
+    };
   };
 }

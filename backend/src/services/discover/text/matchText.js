@@ -8,22 +8,25 @@ const PROMINENT_PENALTY = 4;
 const TELLING_RARITY = 6;
 const NAME_POINTS = 0.5;
 
-/** Sorts the profiles that hold a word into `levels` by penalty, the best first. */
+/** The profiles that hold a word, as `levels` by rising penalty. Each includes those before it. */
 function findWord(space, readings) {
-  const byPenalty = new Map();
+  const found = [];
   for (const { entries, penalties } of readings) {
-    penalties.forEach((penalty, field) => {
-      let slots = byPenalty.get(penalty);
-      for (const { postings } of entries) {
-        if (!postings[field]?.size) continue;
-        if (!slots) byPenalty.set(penalty, (slots = space.borrow()));
-        postings[field].addTo(slots);
-      }
-    });
+    for (let field = 0; field < penalties.length; field += 1) {
+      const lists = [];
+      for (const { postings } of entries) if (postings[field]?.size) lists.push(postings[field]);
+      if (lists.length > 0) found.push({ penalty: penalties[field], lists });
+    }
   }
-  const levels = Array.from(byPenalty, ([penalty, slots]) => ({ penalty, slots }));
-  levels.sort((a, b) => a.penalty - b.penalty);
-  return { readings, levels, slots: space.unionOf(levels.map(({ slots }) => slots)) };
+  const levels = [];
+  let level;
+  for (const { penalty, lists } of found.sort((a, b) => a.penalty - b.penalty)) {
+    if (penalty !== level?.penalty) {
+      levels.push((level = { penalty, slots: space.borrow(level?.slots) }));
+    }
+    for (const postings of lists) postings.addTo(level.slots);
+  }
+  return { readings, levels, slots: level?.slots };
 }
 
 function matchEveryWord(space, words) {

@@ -11,7 +11,14 @@ export function termsOf(text) {
   let previous;
   for (const word of wordsOf(text)) {
     const pair = previous && pairOf(previous, word);
-    if (pair) terms.push({ term: pair, start: previous.start, end: word.end, unspaced: false });
+    if (pair)
+      terms.push({
+        term: pair,
+        start: previous.start,
+        end: word.end,
+        unspaced: false,
+        entry: null,
+      });
     terms.push(word);
     previous = word;
   }

@@ -31,7 +31,13 @@ export function wordsOf(text) {
   const words = [];
   for (let found = WORD.exec(text); found; found = WORD.exec(text)) {
     const unspaced = found[1] !== undefined;
-    words.push({ term: fold(found[0]), start: found.index, end: WORD.lastIndex, unspaced });
+    words.push({
+      term: fold(found[0]),
+      start: found.index,
+      end: WORD.lastIndex,
+      unspaced,
+      entry: null,
+    });
   }
   return words;
 }
