@@ -2,7 +2,6 @@ export const SLOT_MINUTES = 30;
 export const BOOKING_DURATIONS = [30, 60];
 export const BOOKING_NOTICE_MINUTES = 15;
 export const BOOKING_HORIZON_DAYS = 60;
-export const LATE_CANCEL_MINUTES = 60;
 export const MAX_CALENDAR_BYTES = 10 * 1024 * 1024;
 export const TOO_LARGE_MESSAGE = `This calendar is larger than ${MAX_CALENDAR_BYTES / 2 ** 20} MB.`;
 export const MAX_RANGES_A_DAY = 4;
@@ -42,6 +41,8 @@ export function isCallTime({ state, startAt, endAt }, now) {
   const opensAt = new Date(startAt) - EARLY_CALL_MINUTES * 60_000;
   return state === 'booked' && now >= opensAt && now < new Date(endAt);
 }
+
+const LATE_CANCEL_MINUTES = 60;
 
 export const isLateCancellation = ({ startAt }, now) =>
   new Date(startAt) - now <= LATE_CANCEL_MINUTES * 60_000;

@@ -133,6 +133,25 @@ test("the forwarder's death stops billing, and a reconnection keeps the seat", a
   assert.deepEqual(await charges(gone), [100]);
 });
 
+test('a visit that ends while the forwarder hangs is billed to its last sign of life', async (t) => {
+  const host = await scene.open();
+  const [leaver, stayer] = await Promise.all([scene.join(host), scene.join(host)]);
+  const { pid } = await forwarderUsage();
+  process.kill(pid, 'SIGSTOP');
+  t.after(async () => {
+    process.kill(pid, 'SIGCONT');
+    await forwarderUsage();
+  });
+  await advance(64);
+  // Signs of life go by real time, so the hang is dated back: the last 5 s carried nothing.
+  const realNow = performance.now.bind(performance);
+  t.mock.method(performance, 'now', () => realNow() + 5000);
+
+  await leaver.leave();
+  await host.leave();
+  assert.deepEqual([await charges(leaver), await charges(stayer)], [[100], [100]]);
+});
+
 test("any process reaches a room's forwarder, and billing stops when the carrying one dies", async () => {
   const peer = await server.spawnPeer();
   const host = await scene.open({ media: false });
@@ -140,6 +159,7 @@ test("any process reaches a room's forwarder, and billing stops when the carryin
   // The first offer makes the other process the carrier. Everything else goes through this one.
   host.device = await connectRoomMedia(await host.account.otherDevice(peer.url), host.room);
   const guest = await scene.join(host);
+  const leaver = await scene.join(host);
   const { heard } = host.device;
   await keepTrying(() => heard[1].packets > 0, guest.device.speak);
 
@@ -154,10 +174,15 @@ test("any process reaches a room's forwarder, and billing stops when the carryin
   });
 
   await peer.kill();
-  await advance(75);
-  // Leases go by real time, so the death is dated back by hand: 30 s ago, 45 s into the visit.
+  // Leases go by real time, so the death is dated back by hand.
   const { carrierId } = await Room.findById(host.room.id).lean();
-  await RoomCarrier.updateOne({ _id: carrierId }, { renewedAt: new Date(Date.now() - 30_000) });
+  const diedAgo = (ms) =>
+    RoomCarrier.updateOne({ _id: carrierId }, { renewedAt: new Date(Date.now() - ms) });
+  await advance(64);
+  await diedAgo(5000);
+  assert.equal((await leaver.leave()).attendance.chargeCents, 100, 'before the lease runs out');
+  await advance(11);
+  await diedAgo(30_000);
   await retireDeadCarriers();
   await untilMeterIs(guest, 'paused');
 

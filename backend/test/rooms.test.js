@@ -77,7 +77,8 @@ describe('planning a room', () => {
 
     const ids = [];
     for (let cursor; cursor !== null;) {
-      const { body } = await viewer.get('/rooms', { limit: 2, cursor }).expect(200);
+      const { body } = await viewer.get('/rooms', { limit: 1, cursor }).expect(200);
+      assert.equal(body.items.length, 1, 'a hidden room leaves no empty page');
       ids.push(...body.items.map(({ id }) => id));
       cursor = body.nextCursor;
     }

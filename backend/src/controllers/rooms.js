@@ -1,6 +1,6 @@
 import { givePlaceUp, switchDevices, takePlace } from '../services/rooms/attending.js';
 import { finishRoom, goLive, scheduleRoom, setHostMute } from '../services/rooms/hosting.js';
-import { negotiateLink } from '../services/rooms/roomFeed.js';
+import { negotiateLink } from '../services/rooms/negotiation.js';
 import { takeTurn } from '../services/rooms/takeTurn.js';
 import { describeRoom, listOpenRooms, showRoom } from '../services/rooms/views.js';
 

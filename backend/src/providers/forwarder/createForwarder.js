@@ -13,6 +13,7 @@ const STOP_SIGNAL = 'SIGTERM';
  * - `route(roomId, routes)` sets the whole room from `{ linkId, audioLane, videoLane }` entries. A
  *   null lane drops that media, and a link that is not listed is closed. A new link carries
  *   nothing until it has been routed.
+ * - `silentMs()`: how long ago the forwarder last showed that it runs, or 0 while none does.
  * - `onLinkUp({ roomId, linkId })`: the encrypted path works in both directions.
  * - `onLinkDown({ roomId, linkId, silentMs })`: it is closed, and last worked `silentMs` ago.
  *
@@ -23,7 +24,10 @@ export function createForwarder({ network, onLinkUp, onLinkDown, logger }) {
   const roomOfLink = new Map();
   const waiting = new Map();
   let child = null;
+  let heardAt = null;
   let lastRequestId = 0;
+
+  const silentMs = () => (heardAt ? Math.round(performance.now() - heardAt) : 0);
 
   function startChild() {
     const started = fork(CHILD, [JSON.stringify(network)], {
@@ -32,16 +36,15 @@ export function createForwarder({ network, onLinkUp, onLinkDown, logger }) {
       stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
     });
     const watchdog = setTimeout(() => started.kill('SIGKILL'), HUNG_AFTER_MS);
-    let heardAt = performance.now();
 
-    started.on('message', ({ type, requestId, result, linkId, silentMs }) => {
+    started.on('message', ({ type, requestId, result, linkId, ...details }) => {
       heardAt = performance.now();
       watchdog.refresh();
       const roomId = roomOfLink.get(linkId);
       if (type === 'reply') waiting.get(requestId).resolve(result);
       if (type === 'failure') waiting.get(requestId).reject(new Error(result));
       if (type === 'up' && roomId) onLinkUp({ roomId, linkId });
-      if (type === 'down' && roomOfLink.delete(linkId)) onLinkDown({ roomId, linkId, silentMs });
+      if (type === 'down' && roomOfLink.delete(linkId)) onLinkDown({ roomId, linkId, ...details });
     });
     started.on('error', (error) => logger.warn({ err: error }, 'Cannot reach the forwarder'));
     started.on('close', (code, signal) => {
@@ -49,9 +52,10 @@ export function createForwarder({ network, onLinkUp, onLinkDown, logger }) {
       child = null;
       if (signal !== STOP_SIGNAL) logger.error({ code, signal }, 'The forwarder died');
       for (const { reject } of waiting.values()) reject(new Error('The forwarder has stopped.'));
-      const silentMs = Math.round(performance.now() - heardAt);
-      for (const [linkId, roomId] of roomOfLink) onLinkDown({ roomId, linkId, silentMs });
+      for (const [linkId, roomId] of roomOfLink)
+        onLinkDown({ roomId, linkId, silentMs: silentMs() });
       roomOfLink.clear();
+      heardAt = null;
     });
     return started;
   }
@@ -66,6 +70,8 @@ export function createForwarder({ network, onLinkUp, onLinkDown, logger }) {
   }
 
   return {
+    silentMs,
+
     connect(link) {
       roomOfLink.set(link.linkId, link.roomId);
       return request('connect', link).catch((error) => {

@@ -6,6 +6,7 @@ import { newId } from '../../platform/defineModel.js';
 import { log } from '../../platform/log.js';
 import { createForwarder } from '../../providers/forwarder/createForwarder.js';
 import { holdCarrierLease } from './carrierLease.js';
+import { ownCarrier } from './carrierPulse.js';
 import { noteLinkDown, noteLinkUp } from './links.js';
 import { allTurnsTaken, takeTurn } from './takeTurn.js';
 
@@ -38,7 +39,6 @@ const report = (roomId, store) =>
 export function startCarrier() {
   const id = newId();
   const carried = new Set();
-  const giveUpLease = holdCarrierLease(id);
 
   const forwarder = createForwarder({
     network: forwarderNetwork(),
@@ -49,6 +49,9 @@ export function startCarrier() {
       report(roomId, () => noteLinkDown(roomId, linkId, lostAt));
     },
   });
+
+  Object.assign(ownCarrier, { id, silentMs: forwarder.silentMs });
+  const giveUpLease = holdCarrierLease(ownCarrier);
 
   function follow(room) {
     if (room.carrierId === id) {

@@ -4,8 +4,9 @@ import { clock, SECOND } from '../../platform/clock.js';
 import { repeat } from '../../platform/repeat.js';
 import { noteCarrierGone } from './links.js';
 
-const RENEW_EVERY_MS = 2 * SECOND;
-export const CARRIER_LEASE_MS = 10 * SECOND;
+const RENEW_EVERY_MS = SECOND;
+const WATCH_EVERY_MS = 2 * SECOND;
+const CARRIER_LEASE_MS = 10 * SECOND;
 
 async function retire({ _id: carrierId, renewedAt }) {
   for (const roomId of await Room.distinct('_id', { carrierId })) {
@@ -21,11 +22,13 @@ export async function retireDeadCarriers() {
 }
 
 /** Keeps this process's lease, and watches the others'. Returns a function that gives it up. */
-export function holdCarrierLease(carrierId) {
+export function holdCarrierLease({ id: carrierId, silentMs }) {
   const stopRenewing = repeat('Room carrier lease', RENEW_EVERY_MS, async () => {
-    await RoomCarrier.updateOne({ _id: carrierId }, { renewedAt: new Date() }, { upsert: true });
+    // A forwarder that hangs carries as little as a process that has died.
+    const renewedAt = new Date(Date.now() - silentMs());
+    await RoomCarrier.updateOne({ _id: carrierId }, { renewedAt }, { upsert: true });
   });
-  const stopWatching = repeat('Dead room carriers', RENEW_EVERY_MS, retireDeadCarriers);
+  const stopWatching = repeat('Dead room carriers', WATCH_EVERY_MS, retireDeadCarriers);
   return async () => {
     await Promise.all([stopRenewing(), stopWatching()]);
     await retire({ _id: carrierId, renewedAt: new Date() });

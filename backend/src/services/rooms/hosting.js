@@ -1,11 +1,11 @@
 import { MAX_OPEN_ROOMS_A_HOST, ROOM_HORIZON_DAYS } from '#common/rooms.js';
 import { Room, RoomAttendance } from '../../models/Room.js';
-import { User } from '../../models/User.js';
 import { clock, DAY, MINUTE } from '../../platform/clock.js';
 import { conflict, forbidden, invalid, notFound } from '../../platform/errors.js';
 import { assertMayEarn } from '../earners/listing.js';
 import { assertAllowedWording } from '../members/wording.js';
 import { attendeeLimitOf } from '../plans/plans.js';
+import { accountZone } from '../scheduling/busyTimes.js';
 import { namedZone, toInstant } from '../scheduling/time/wallClock.js';
 import { changeRoom, nextDueAt } from './changeRoom.js';
 import { addPlace, attendeesOf, findPlace, resetDevices } from './places.js';
@@ -19,7 +19,7 @@ export const openRoomsOf = (hostId) => ({ hostId, state: { $in: ['scheduled', 'l
 
 async function readStart(hostId, text) {
   if (!text) return clock.now();
-  const { timezone } = await User.findById(hostId).select('timezone').lean();
+  const { timezone } = await accountZone(hostId);
   const startAt = new Date(
     HAS_OFFSET.test(text) ? text : toInstant(Date.parse(`${text}Z`), namedZone(timezone)),
   );

@@ -1,25 +1,16 @@
-import { EventEmitter, once } from 'node:events';
 import mongoose from 'mongoose';
 import { ROOM_EVENTS } from '#common/events/rooms.js';
 import { Block } from '../../models/Block.js';
 import { Room } from '../../models/Room.js';
 import { RoomOffer } from '../../models/RoomCarrier.js';
-import { SECOND } from '../../platform/clock.js';
-import { newId } from '../../platform/defineModel.js';
-import { invalid, Refusal } from '../../platform/errors.js';
 import { followChanges } from '../../platform/followChanges.js';
 import { log } from '../../platform/log.js';
-import { inTransaction } from '../../platform/transaction.js';
 import { signalLocalChannel, userChannel } from '../../realtime/events.js';
 import { startCarrier } from './carrier.js';
 import { endBlockedVisit } from './endings.js';
-import { replaceLink } from './links.js';
-import { takeTurn } from './takeTurn.js';
+import { noteAnswer } from './negotiation.js';
 import { toInsideView } from './views.js';
 
-const ANSWER_TIMEOUT_MS = 12 * SECOND;
-
-const answers = new EventEmitter().setMaxListeners(0);
 let carrier = null;
 
 export const forwarderUsage = () => carrier.usage();
@@ -37,7 +28,7 @@ function onOffer({ fullDocument: offer }) {
 }
 
 const onAnswer = ({ documentKey, updateDescription }) =>
-  answers.emit(documentKey._id, updateDescription.updatedFields);
+  noteAnswer(documentKey._id, updateDescription.updatedFields);
 
 const onBlock = ({ fullDocument }) => inBackground(endBlockedVisit(fullDocument));
 
@@ -71,24 +62,4 @@ export async function startRoomFeed() {
     await stopFollowing();
     await carrier.stop();
   };
-}
-
-/** Takes a device's offer to the room's forwarder, on whichever process that runs. */
-export async function negotiateLink(roomId, userId, offer) {
-  const linkId = newId();
-  const signal = AbortSignal.timeout(ANSWER_TIMEOUT_MS);
-  const replied = once(answers, linkId, { signal }).catch(() => [{ outcome: 'failed' }]);
-
-  const storeOffer = async () => {
-    const room = await replaceLink({ roomId, userId, linkId, carrierId: carrier.id });
-    await RoomOffer.create([{ _id: linkId, roomId, carrierId: room.carrierId, offer }]);
-    return room;
-  };
-  const { revision } = await takeTurn(roomId, () => inTransaction(storeOffer));
-  const [{ outcome, answer }] = await replied;
-  await RoomOffer.deleteOne({ _id: linkId });
-
-  if (outcome === 'answered') return { answer, linkId, revision };
-  if (outcome === 'refused') throw invalid({ offer: "That is not an offer for a room's media." });
-  throw new Refusal(503, 'forwarder_unavailable', 'The room cannot be reached. Try again.');
 }

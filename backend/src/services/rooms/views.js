@@ -73,26 +73,21 @@ export async function showRoom(roomId, userId) {
 }
 
 // "live" sorts before "scheduled", and "ended" before both, so one index gives the whole order.
-function after(cursor) {
-  if (!cursor) return { state: { $gt: 'ended' } };
+function rangesAfter(cursor) {
+  if (!cursor) return [{ state: { $gt: 'ended' } }];
   const [state, time, _id] = cursor.split('_');
   const startAt = new Date(Number(time));
-  return {
-    $or: [
-      { state: { $gt: state } },
-      { state, startAt: { $gt: startAt } },
-      { state, startAt, _id: { $gt: _id } },
-    ],
-  };
-}
-
-async function withoutBlockedHosts(rooms, userId) {
-  const hidden = await listBlockedEitherWay(userId);
-  return rooms.filter(({ hostId }) => !hidden.includes(hostId));
+  return [
+    { state: { $gt: state } },
+    { state, startAt: { $gt: startAt } },
+    { state, startAt, _id: { $gt: _id } },
+  ];
 }
 
 export async function listOpenRooms(userId, { cursor, limit }) {
-  const found = await Room.find(after(cursor))
+  const hostId = { $nin: await listBlockedEitherWay(userId) };
+  const found = await Room.find({ $or: rangesAfter(cursor).map((range) => ({ ...range, hostId })) })
+    .hint({ state: 1, startAt: 1, _id: 1 })
     .select('hostId title rateCents maxAttendees state startAt revision places.userId')
     .sort({ state: 1, startAt: 1, _id: 1 })
     .limit(limit + 1)
@@ -100,7 +95,7 @@ export async function listOpenRooms(userId, { cursor, limit }) {
   const rooms = found.slice(0, limit);
   const last = rooms.at(-1);
   return {
-    items: await toListed(await withoutBlockedHosts(rooms, userId)),
+    items: await toListed(rooms),
     nextCursor: found.length > limit ? [last.state, +last.startAt, last._id].join('_') : null,
   };
 }

@@ -6,6 +6,7 @@ import { newId } from '../../platform/defineModel.js';
 import { publish } from '../../realtime/events.js';
 import { openMeter, pauseMeter, resumeMeter, settleMeter } from '../metering/meter.js';
 import { releaseSeats } from '../metering/seats.js';
+import { whileCarried } from './carrierPulse.js';
 import { attendeesOf, isConnected } from './places.js';
 
 // These change the `room` that `changeRoom` is about to store. `ending` is the meter's.
@@ -18,7 +19,9 @@ async function vacate(room, place, reason) {
 
 /** Settles an attendee's visit and frees their seat. One whose media never connected is free. */
 export async function endVisit(room, place, reason, ending) {
-  const { receipt } = place.meterId ? await settleMeter(place.meterId, ending) : {};
+  const { receipt } = place.meterId
+    ? await settleMeter(place.meterId, await whileCarried(room, ending))
+    : {};
   await RoomAttendance.updateOne(
     { userId: place.userId, roomId: room._id },
     {
@@ -67,7 +70,9 @@ export async function alignMeters(room, ending) {
     const shouldRun = isConnected(host) && isConnected(place);
     if (shouldRun === Boolean(place.runningSince)) continue;
     try {
-      const meter = await (shouldRun ? startMeter(room, place) : pauseMeter(place.meterId, ending));
+      const meter = shouldRun
+        ? await startMeter(room, place)
+        : await pauseMeter(place.meterId, await whileCarried(room, ending));
       const { id: meterId, bankedMs, runningSince } = meter;
       Object.assign(place, { meterId, bankedMs, runningSince });
     } catch (error) {
