@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
+import { setImmediate } from 'node:timers/promises';
 import fc from 'fast-check';
 import { CalendarProblem } from '../src/services/scheduling/ical/CalendarProblem.js';
 import { extractBusyTimes } from '../src/services/scheduling/ical/extractBusyTimes.js';
@@ -88,6 +89,88 @@ test('occurrences can be skipped, moved, cancelled and added, in any order of ev
   }
 });
 
+const daysOf = (...parts) => startsOf(...parts).map((start) => Number(start.slice(8, 10)));
+
+test('EXRULE takes out what it generates, and the first day only if it generates that', () => {
+  // 1 June 2026 is a Monday.
+  const week = (...more) => inParis('20260601T090000', 'RRULE:FREQ=DAILY;COUNT=8', ...more);
+  const weekends = 'EXRULE:FREQ=WEEKLY;BYDAY=SA,SU';
+  assert.deepEqual(daysOf(week(weekends)), [1, 2, 3, 4, 5, 8]);
+  assert.deepEqual(daysOf(week('EXRULE:FREQ=DAILY;INTERVAL=2;COUNT=3')), [2, 4, 6, 7, 8]);
+  assert.deepEqual(daysOf(week(weekends, 'exrule:freq=daily;until=20260603T070000Z')), [4, 5, 8]);
+  assert.deepEqual(daysOf(week('EXRULE:FREQ=DAILY;BYHOUR=10')), [1, 2, 3, 4, 5, 6, 7, 8]);
+  const extra = 'RDATE:20260613T070000Z,20260614T100000Z';
+  assert.deepEqual(daysOf(week(weekends, extra)), [1, 2, 3, 4, 5, 8, 14]);
+
+  const allDay = event('DTSTART;VALUE=DATE:20260605', 'RRULE:FREQ=DAILY;COUNT=4', weekends);
+  assert.deepEqual(daysOf(allDay), [5, 8]);
+});
+
+test('an event with two rules repeats by both', () => {
+  const rules = ['RRULE:FREQ=WEEKLY;COUNT=2', 'RRULE:FREQ=WEEKLY;BYDAY=WE;COUNT=2'];
+  assert.deepEqual(daysOf(inParis('20260601T090000', ...rules)), [1, 3, 8, 10]);
+});
+
+describe('a change to a range of occurrences', () => {
+  // Paris moves its clocks on the 29th.
+  const series = inParis('20260326T090000', 'RRULE:FREQ=DAILY;COUNT=6');
+  const from = (day, range = 'THISANDFUTURE') =>
+    `RECURRENCE-ID;RANGE=${range};TZID=Europe/Paris:202603${day}T090000`;
+  const timesOf = (...parts) =>
+    busyIn(calendarOf(...parts)).map(
+      ([start, end]) => `${start.slice(8, 16)}-${end.slice(11, 16)}`,
+    );
+
+  test('moves the later ones by as much on the local clock, and gives them its length', () => {
+    const changes = [
+      event('UID:a', from(28), 'DTSTART;TZID=Europe/Paris:20260328T140000', 'DURATION:PT30M'),
+      event(
+        'UID:a',
+        'recurrence-id;range="thisandfuture":20260328T080000Z',
+        'DTSTART:20260328T130000Z',
+        'DTEND:20260328T133000Z',
+      ),
+    ];
+    for (const change of changes) {
+      assert.deepEqual(timesOf(change, series), [
+        ...['26T08:00-09:00', '27T08:00-09:00', '28T13:00-13:30'],
+        ...['29T12:00-12:30', '30T12:00-12:30', '31T12:00-12:30'],
+      ]);
+    }
+  });
+
+  test('gives way to an exception, a single change and a later range, by their first times', () => {
+    const parts = [
+      inParis('20260330T060000', from(30)),
+      inParis('20260329T200000', 'RECURRENCE-ID;TZID=Europe/Paris:20260329T090000'),
+      inParis('20260326T110000', from(26)),
+      series.replace('RRULE', 'EXDATE;TZID=Europe/Paris:20260327T090000\r\nRRULE'),
+    ];
+    assert.deepEqual(timesOf(...parts), [
+      ...['26T10:00-11:00', '28T10:00-11:00', '29T18:00-19:00'],
+      ...['30T04:00-05:00', '31T04:00-05:00'],
+    ]);
+  });
+
+  test('can cancel them, make a free series busy, or reach back', () => {
+    assert.deepEqual(daysOf(series, event('UID:a', from(28), 'STATUS:CANCELLED')), [26, 27]);
+    const free = series.replace('RRULE', 'TRANSP:TRANSPARENT\r\nRRULE');
+    assert.deepEqual(daysOf(free, inParis('20260330T090000', from(30))), [30, 31]);
+    const before = event('UID:a', from(29, 'THISANDPRIOR'), 'STATUS:CANCELLED');
+    assert.deepEqual(daysOf(series, before), [30, 31]);
+  });
+
+  test('moves all-day events by whole days, or turns a series into them', () => {
+    const mondays = event('UID:a', 'DTSTART;VALUE=DATE:20260601', 'RRULE:FREQ=WEEKLY;COUNT=3');
+    const named = 'RECURRENCE-ID;VALUE=DATE;RANGE=THISANDFUTURE:20260608';
+    assert.deepEqual(daysOf(mondays, event('UID:a', named, 'DTSTART:20260610')), [1, 10, 17]);
+    assert.deepEqual(startsOf(series, event('UID:a', from(30), 'DTSTART:20260330')).slice(-2), [
+      '2026-03-30T07:00Z',
+      '2026-03-31T07:00Z',
+    ]);
+  });
+});
+
 test('the later version of an event wins', () => {
   const versions = [inParis('20260602T090000', 'SEQUENCE:2'), inParis('20260601T090000')];
   assert.deepEqual(startsOf(...versions), ['2026-06-02T07:00Z']);
@@ -171,14 +254,21 @@ test('what cannot be read is refused with its cause', async () => {
     await assert.rejects(readCalendar(text, now), { message });
 });
 
-test('a rule that takes too long is stopped, and the next calendar is still read', async () => {
+test('a rule that takes too long is stopped, and the next calendar is still read', async (t) => {
   const every = (count) => Array.from({ length: count }, (_, index) => index).join(',');
   const rule = `RRULE:FREQ=DAILY;BYHOUR=${every(24)};BYMINUTE=${every(60)};BYSECOND=${every(60)}`;
-  const endless = readCalendar(calendarOf(inParis('20200101T090000', rule)), now, {
-    timeoutMs: 300,
-  });
-  await assert.rejects(endless, { code: 'calendar_too_complex' });
-  assert.equal((await readCalendar(calendarOf(inParis('20260601T090000')), now)).fixed.length, 1);
+  const endless = () =>
+    readCalendar(calendarOf(inParis('20200101T090000', rule)), now, { timeoutMs: 300 });
+  const clocks = t.mock.method(AbortSignal, 'timeout');
+  const stopped = [endless(), endless()].map((reading) =>
+    assert.rejects(reading, { code: 'calendar_too_complex' }),
+  );
+  const next = readCalendar(calendarOf(inParis('20260601T090000')), now);
+
+  await setImmediate();
+  assert.equal(clocks.mock.callCount(), 2, 'its time does not run while both readers are taken');
+  await Promise.all(stopped);
+  assert.equal((await next).fixed.length, 1);
 });
 
 test('a damaged file gives intervals in order or a message, never a crash', () => {

@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
+import { randomBytes } from 'node:crypto';
 import { after, describe, test } from 'node:test';
+import { lockValue } from '#common/encryption/secretBox.js';
 import { CalendarSource } from '../src/models/CalendarSource.js';
 import { MINUTE } from '../src/platform/clock.js';
 import { feedNetwork, isPublicAddress } from '../src/services/scheduling/ical/fetchFeed.js';
@@ -110,6 +112,18 @@ describe('connected calendars', () => {
     feed.serve(meeting(second));
     await server.clock.advance(30 * 60);
     assert.deepEqual(await state(), { start: minuteText(second), problem: null, age: 0 });
+    await owner.delete(`/calendar/sources/${body.id}`).expect(200);
+  });
+
+  test('an address locked under another secret asks to be connected again', async () => {
+    const owner = await server.member();
+    feed.serve(meeting(at(3, 10)));
+    const { body } = await owner.post('/calendar/sources', { address: feed.url }).expect(200);
+    const lockedAddress = lockValue(randomBytes(32), feed.url);
+    await CalendarSource.updateOne({ _id: body.id }, { lockedAddress });
+
+    await server.clock.advance(30 * 60);
+    assert.match((await owner.get('/calendar')).body.sources[0].problem, /connect it again/);
     await owner.delete(`/calendar/sources/${body.id}`).expect(200);
   });
 

@@ -99,6 +99,16 @@ export function disconnectSource(userId, _id) {
   });
 }
 
+function unlockAddress({ userId, lockedAddress }) {
+  try {
+    return unlockValue(addressKey(), lockedAddress, boundTo(userId));
+  } catch {
+    // The server's secret has changed.
+    const message = 'This address can no longer be read. Disconnect it and connect it again.';
+    throw new CalendarProblem('address_lost', message);
+  }
+}
+
 /** Reads an address again. After a failure the last good copy stays, with the reason beside it. */
 export async function refreshSource({ _id, userId, lockedAddress, refreshAt }) {
   const claim = await CalendarSource.updateOne(
@@ -107,7 +117,7 @@ export async function refreshSource({ _id, userId, lockedAddress, refreshAt }) {
   );
   if (claim.matchedCount === 0) return;
   try {
-    const address = unlockValue(addressKey(), lockedAddress, boundTo(userId));
+    const address = unlockAddress({ userId, lockedAddress });
     const copy = freshCopy(await readCalendar(await fetchFeed(address), clock.now()));
     await changeFreeTime([userId], () => CalendarSource.updateOne({ _id }, copy));
   } catch (error) {

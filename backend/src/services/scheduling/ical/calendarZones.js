@@ -19,10 +19,12 @@ function readOffset(text = '') {
 function definedZone({ components = [] }, horizon) {
   const changes = components
     .filter(({ begins }) => begins)
-    .flatMap(({ begins, rule, extraDates = [], offsetFrom, offsetTo }) => {
+    .flatMap(({ begins, rules = [], extraDates = [], offsetFrom, offsetTo }) => {
       const before = readOffset(offsetFrom);
       const first = begins.wall;
-      const repeats = rule ? recurrences(rule, { first, horizon, offsetAt: () => before }) : [];
+      const repeats = rules.flatMap((rule) =>
+        recurrences(rule, { first, horizon, offsetAt: () => before }),
+      );
       return [first, ...repeats, ...extraDates.map((date) => date.begins.wall)].map((wall) => ({
         at: wall - before,
         offset: readOffset(offsetTo),

@@ -1,19 +1,12 @@
 import { DAY } from '../../../platform/clock.js';
 import { mergeIntervals } from '../time/intervals.js';
-import { startOfWallDay, toInstant, toWall } from '../time/wallClock.js';
 import { CalendarProblem, tooComplex, unreadable } from './CalendarProblem.js';
-import { calendarZones } from './calendarZones.js';
 import { parseComponents } from './parseComponents.js';
-import { recurrences } from './recurrences.js';
+import { seriesReader } from './seriesReader.js';
 
 const REPEATS_AHEAD_MS = 2 * 366 * DAY;
 const MAX_OCCURRENCES = 200_000;
 const MAX_KEPT = 25_000;
-
-const NO_ZONE = () => 0;
-
-const blocksTime = ({ status, transparency }) =>
-  status !== 'CANCELLED' && transparency !== 'TRANSPARENT';
 
 /** Events by UID. Of two versions of one event, only the later counts. */
 function seriesOf(events) {
@@ -34,60 +27,12 @@ function seriesOf(events) {
 }
 
 function* busyTimesOf(calendar, horizon) {
-  const zoneNamed = calendarZones(calendar, horizon);
-  const zoneOf = ({ tzid = calendar.defaultTzid, allDay }) =>
-    allDay || !tzid ? NO_ZONE : zoneNamed(tzid);
-
-  /** An end or an exception with no zone of its own is in the zone of the event's start. */
-  const instantOf = (time, zone) =>
-    toInstant(time.wall, time.tzid && zone !== NO_ZONE ? zoneNamed(time.tzid) : zone);
-
-  function lengthOf({ begins, ends, length }) {
-    const zone = zoneOf(begins);
-    const given = ends ? instantOf(ends, zone) - instantOf(begins, zone) : (length ?? 0);
-    return begins.allDay ? Math.max(DAY, given) : given;
-  }
-
-  function* occurrences(event, exceptions = []) {
-    const { begins, rule, extraDates = [], skippedDates = [] } = event;
-    const zone = zoneOf(begins);
-    const skippedDays = new Set();
-    const skippedInstants = new Set();
-    for (const time of [...skippedDates, ...exceptions]) {
-      if (time.allDay || begins.allDay) skippedDays.add(startOfWallDay(time.wall));
-      else skippedInstants.add(instantOf(time, zone));
-    }
-
-    const length = lengthOf(event);
-    const repeats =
-      rule && !event.replaces
-        ? recurrences(rule, { first: begins.wall, horizon, offsetAt: zone })
-        : [];
-    const starts = [
-      ...[begins.wall, ...repeats].map((wall) => [toInstant(wall, zone), length]),
-      ...extraDates.map((date) => [
-        instantOf(date.begins, zone),
-        date.ends || date.length ? lengthOf(date) : length,
-      ]),
-    ];
-    for (const [start, span] of starts) {
-      if (skippedInstants.has(start)) continue;
-      if (skippedDays.size > 0 && skippedDays.has(startOfWallDay(toWall(start, zone)))) continue;
-      yield { start, end: start + span, floating: zone === NO_ZONE };
-    }
-  }
-
   const { components = [] } = calendar;
+  const busyTimesIn = seriesReader(calendar, horizon);
   for (const series of seriesOf(components.filter(({ type }) => type === 'VEVENT'))) {
-    const moved = series.flatMap(({ replaces }) => replaces ?? []);
-    for (const event of series.filter(blocksTime)) {
-      if (!event.begins) throw unreadable('one of its events has no start');
-      yield* occurrences(event, event.replaces ? [] : moved);
-    }
+    yield* busyTimesIn(series);
   }
-  for (const { busyPeriods = [] } of components) {
-    for (const period of busyPeriods) yield* occurrences(period);
-  }
+  for (const { busyPeriods = [] } of components) yield* busyTimesIn(busyPeriods);
 }
 
 /** The oldest history gives way to the limit, but nothing that is still to come. */

@@ -10,7 +10,10 @@ const TIME = /^(\d{8})(?:T(\d{6})(Z)?)?$/i;
 const DURATION = /^\+?P(?=T?\d)(\d+W)?(\d+D)?(T(\d+H)?(\d+M)?(\d+S)?)?$/i;
 const LINE = /^([\w-]+)((?:;[\w-]+=(?:"[^"]*"|[^":;])*)*):(.*)$/;
 
-export const tidyZoneName = (name) => name.replace(/["\\]/g, '').trim();
+const tidyZoneName = (name) => name.replace(/["\\]/g, '').trim();
+
+const parameterOf = (parameters, name) =>
+  parameters.find((parameter) => parameter.startsWith(`${name}=`))?.slice(name.length + 1);
 
 export function readTime(value, parameters = []) {
   const [, date, time, utc] = TIME.exec(value.trim()) ?? [];
@@ -20,8 +23,8 @@ export function readTime(value, parameters = []) {
   if (!(start instanceof Date) || start.toISOString().replaceAll('-', '').slice(0, 8) !== date) {
     throw unreadable(`“${value.slice(0, 40)}” is not a date such as 20260308T130000`);
   }
-  const zone = parameters.find((parameter) => parameter.startsWith('TZID='));
-  const tzid = utc ? 'UTC' : zone && decodeURIComponent(zone.slice('TZID='.length));
+  const zone = parameterOf(parameters, 'TZID');
+  const tzid = utc ? 'UTC' : zone && decodeURIComponent(zone);
   return { wall: start.getTime(), tzid: time ? tzid : undefined, allDay: !time };
 }
 
@@ -44,15 +47,26 @@ function readPeriod(value, parameters) {
 const one = (field, read) => (value, parameters, component) =>
   Object.assign(component, { [field]: read(value, parameters) });
 
+/** A property that can be given on several lines. */
+const each = (field, read) => (value, parameters, component) => {
+  (component[field] ??= []).push(read(value, parameters));
+  return component;
+};
+
+/** One whose every line is also a list. */
 const many = (field, read) => (value, parameters, component) => {
-  component[field] ??= [];
   for (const item of value.split(',')) {
-    if (item.trim()) component[field].push(read(item, parameters));
+    if (item.trim()) each(field, read)(item, parameters, component);
   }
   return component;
 };
 
 const upperCase = (value) => value.toUpperCase();
+
+const readReplaced = (value, parameters) => ({
+  ...readTime(value, parameters),
+  range: parameterOf(parameters, 'RANGE'),
+});
 
 // Only these properties reach the parser, so no title, place or guest is ever held.
 const HANDLERS = {
@@ -68,10 +82,11 @@ const HANDLERS = {
   DTSTART: one('begins', readTime),
   DTEND: one('ends', readTime),
   DURATION: one('length', readDuration),
-  RRULE: one('rule', upperCase),
+  RRULE: each('rules', upperCase),
+  EXRULE: each('skipRules', upperCase),
   RDATE: many('extraDates', readPeriod),
   EXDATE: many('skippedDates', readTime),
-  'RECURRENCE-ID': one('replaces', readTime),
+  'RECURRENCE-ID': one('replaces', readReplaced),
   FREEBUSY: many('busyPeriods', readPeriod),
   TZID: one('tzid', tidyZoneName),
   TZOFFSETFROM: one('offsetFrom', String),
@@ -90,7 +105,9 @@ function neededLine(line) {
   if (name === 'BEGIN') return [`BEGIN:${value.trim().toUpperCase()}`];
   const [, quoted, bare] = /;TZID=(?:"([^"]*)"|([^;]*))/i.exec(parameters) ?? [];
   const zone = tidyZoneName(quoted ?? bare ?? '');
-  return [`${name}${zone && `;TZID=${encodeURIComponent(zone)}`}:${value.trim()}`];
+  const [, range] = /;RANGE="?(\w+)/i.exec(parameters) ?? [];
+  const kept = [zone && `TZID=${encodeURIComponent(zone)}`, range && `RANGE=${upperCase(range)}`];
+  return [`${[name, ...kept].filter(Boolean).join(';')}:${value.trim()}`];
 }
 
 // Some writers put the colon of a zone's name, or the time itself, on the wrong side of the quotes.
