@@ -30,6 +30,8 @@ test('the board is searched as people type, and filtered by industry', async () 
   assert.deepEqual(await titles({ industry: 'career' }), ['Polish my résumé']);
   assert.deepEqual(await titles({ q: 'parser', industry: 'career' }), []);
   assert.deepEqual(await titles({ q: '(.*' }), []);
+  await postJob(poster, { title: 'Internationalization', industry: 'tech' });
+  assert.deepEqual(await titles({ q: 'internationaliz' }), ['Internationalization']);
 
   await poster.put(`/blocks/${viewer.id}`).expect(200);
   assert.deepEqual(await titles({}), []);

@@ -19,12 +19,15 @@ export function searchTermsFor({ title, scope, industry }) {
   return [...new Set([...words, ...termsIn(title).flatMap(prefixesOf)])];
 }
 
+/** A long word that is still being typed is found by the longest start that is stored. */
+const matching = (word) => ({ terms: { $in: [...formsOf(word), prefixesOf(word).at(-1)] } });
+
 export async function searchBoard(viewerId, { q, industry, ...paging }) {
   const words = termsIn(q).slice(0, MAX_SEARCH_WORDS);
   if (q && words.length === 0) return { items: [], nextCursor: null };
   const filter = {
     // Only open jobs have terms, and leaving the state out keeps the search on their index.
-    ...(q ? { $and: words.map((word) => ({ terms: { $in: formsOf(word) } })) } : { state: 'open' }),
+    ...(q ? { $and: words.map(matching) } : { state: 'open' }),
     ...(industry && { industry }),
     posterId: { $nin: await listBlockedEitherWay(viewerId) },
   };

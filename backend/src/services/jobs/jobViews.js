@@ -11,7 +11,9 @@ export async function requireJob(id, filter) {
 }
 
 async function toViews(jobs, viewerId) {
-  const people = await peopleById(jobs.flatMap((job) => [job.posterId, job.workerId ?? []].flat()));
+  const people = await peopleById(
+    jobs.flatMap((job) => [job.posterId, job.workerId]).filter(Boolean),
+  );
   const jobId = { $in: jobs.map((job) => job._id) };
   const applications = await Application.find({ applicantId: viewerId, jobId }).lean();
 
