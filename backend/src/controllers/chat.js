@@ -1,17 +1,19 @@
 import { pipeline } from 'node:stream/promises';
 import * as files from '../services/chat/files.js';
+import * as inbox from '../services/chat/inbox.js';
 import * as messages from '../services/chat/messages.js';
 import * as sending from '../services/chat/sending.js';
+import * as summaries from '../services/chat/summaries.js';
 import * as threads from '../services/chat/threads.js';
 
 const sideOf = ({ userId, params }) => ({ userId, partnerId: params.partnerId });
 
-export const listThreads = ({ userId, query }) => threads.listThreads(userId, query);
-export const countUnread = ({ userId }) => threads.countUnread(userId);
+export const listThreads = ({ userId, query }) => inbox.listThreads(userId, query);
+export const countUnread = ({ userId }) => inbox.countUnread(userId);
 export const getThread = (input) => threads.describeThread(sideOf(input));
 export const setWaiver = (input) => threads.setWaiver(sideOf(input), input.body.isOn);
-export const getSummary = (input) => threads.findSummary(sideOf(input));
-export const saveSummary = (input) => threads.saveSummary(sideOf(input), input.body.summary);
+export const getSummary = (input) => summaries.findSummary(sideOf(input));
+export const saveSummary = (input) => summaries.saveSummary(sideOf(input), input.body.summary);
 
 export const listMessages = (input) => messages.listMessages(sideOf(input), input.query);
 export const markRead = (input) => messages.markRead(sideOf(input), input.body.sequence);

@@ -1,45 +1,11 @@
 import { CHAT_EVENTS } from '#common/events/chat.js';
-import { ChatSide } from '../../models/ChatSide.js';
-import { Message } from '../../models/Message.js';
-import { forbidden, notFound, Refusal } from '../../platform/errors.js';
+import { forbidden, Refusal } from '../../platform/errors.js';
 import { inTransaction } from '../../platform/transaction.js';
 import { publish } from '../../realtime/events.js';
 import { findCurrentKeys, memberKeysOf } from '../keys/directory.js';
 import { assertCanContact } from '../members/contact.js';
 import { peopleById } from '../members/people.js';
-import { toMessageView } from './messages.js';
-import { findSides, findTerms, otherSide, sideIdOf, updateSide } from './sides.js';
-
-const COUNTED_THREADS = 100;
-
-export async function listThreads(userId, { cursor, limit }) {
-  const found = await ChatSide.find({ userId, activityId: cursor ? { $lt: cursor } : { $gt: '' } })
-    .sort({ activityId: -1 })
-    .limit(limit + 1)
-    .select('-summary')
-    .lean();
-  const sides = found.slice(0, limit);
-  const [people, messages] = await Promise.all([
-    peopleById(sides.map((side) => side.partnerId)),
-    Message.find({ _id: { $in: sides.map((side) => side.lastMessageId) } }).lean(),
-  ]);
-  return {
-    items: sides.map(({ partnerId, unreadCount, lastMessageId }) => ({
-      partner: people.get(partnerId),
-      unreadCount,
-      lastMessage: toMessageView(messages.find(({ _id }) => _id === lastMessageId)),
-    })),
-    nextCursor: found.length > limit ? sides.at(-1).activityId : null,
-  };
-}
-
-export async function countUnread(userId) {
-  const sides = await ChatSide.find({ userId, unreadCount: { $gt: 0 } })
-    .limit(COUNTED_THREADS)
-    .select('unreadCount')
-    .lean();
-  return { count: sides.reduce((sum, side) => sum + side.unreadCount, 0) };
-}
+import { findSides, findTerms, otherSide, updateSide } from './sides.js';
 
 async function findContactRefusal({ userId, partnerId }) {
   try {
@@ -93,14 +59,4 @@ export async function setWaiver(side, isOn) {
     }
   });
   return describeThread(side);
-}
-
-export async function findSummary(side) {
-  const stored = await ChatSide.findById(sideIdOf(side)).select('summary').lean();
-  return { summary: stored?.summary ?? null };
-}
-
-export async function saveSummary(side, summary) {
-  const { matchedCount } = await ChatSide.updateOne({ _id: sideIdOf(side) }, { summary });
-  if (matchedCount === 0) throw notFound('chat');
 }
