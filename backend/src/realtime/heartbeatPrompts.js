@@ -6,7 +6,7 @@ const ANSWER_TIMEOUT_MS = 3 * SECOND;
 
 const lastHeartbeats = new Map();
 
-export const expectHeartbeats = (socket) => lastHeartbeats.set(socket, clock.now());
+export const expectHeartbeats = (socket) => lastHeartbeats.set(socket, { heardAt: clock.now() });
 
 /** Returns whether the socket was sending heartbeats. */
 export const stopExpectingHeartbeats = (socket) => lastHeartbeats.delete(socket);
@@ -15,9 +15,11 @@ export const stopExpectingHeartbeats = (socket) => lastHeartbeats.delete(socket)
 export async function promptQuietSockets(quietMs = OVERDUE_MS) {
   const now = clock.now();
   const answers = [];
-  for (const [socket, heardAt] of lastHeartbeats) {
-    if (now - heardAt > SILENCE_CUTOFF_MS) lastHeartbeats.delete(socket);
-    else if (now - heardAt >= quietMs) {
+  for (const [socket, last] of lastHeartbeats) {
+    if (now - last.heardAt > SILENCE_CUTOFF_MS) lastHeartbeats.delete(socket);
+    // Asking at every turn would multiply the load of a process that is already behind.
+    else if (now - (last.promptedAt ?? last.heardAt) >= quietMs) {
+      last.promptedAt = now;
       answers.push(socket.timeout(ANSWER_TIMEOUT_MS).emitWithAck('prompt'));
     }
   }
