@@ -1,4 +1,5 @@
 import { Command } from 'commander';
+import '../scripts/setup/exitOnSignal.js';
 import { runFaults } from './faultRun.js';
 
 const PROGRESS_EVERY_MS = 15_000;
@@ -12,9 +13,6 @@ const options = new Command('npm run faults --')
   .option('--log-level <level>', "for the servers' logs", 'silent')
   .parse()
   .opts();
-
-// Exiting, unlike the default, lets the database processes be ended.
-for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit(130));
 
 let shownAt = Date.now();
 function onProgress({ started, kills }) {
