@@ -127,6 +127,44 @@ test('a card shows the matching words, with a snippet when they are in the bio o
   assert.match(cardFor('tax').match.snippet, /^….{10,40}Expats owe taxes twice.{10,90}…$/);
 });
 
+test('a marked card is whole, whatever its text needs in JSON', () => {
+  const text = fc.string({ unit: fc.constantFrom(...'a "\\é税😀\u0001\u007f,'), maxLength: 8 });
+  const property = fc.property(text, text, fc.array(text, { maxLength: 4 }), (a, b, others) => {
+    const card = { displayName: `${a} Zoë ${b}`, headline: b, skills: [...others, `${b} Ольга`] };
+    const index = indexOf([card]);
+    const [plain] = search(index, {}).items;
+    assert.deepEqual(plain.skills, card.skills.slice(0, 3));
+    assert.deepEqual(search(index, { q: 'zoe ольга' }).items, [
+      {
+        ...plain,
+        displayName: card.displayName,
+        skills: [card.skills.at(-1), ...others].slice(0, 3),
+        match: { words: ['Zoë', 'Ольга'], snippet: card.skills.at(-1) },
+      },
+    ]);
+  });
+  fc.assert(property, { seed: 3, numRuns: 100 });
+});
+
+test('a large index stays true while experts leave and others take their slots', () => {
+  const stays = (at) => at % 3 > 0;
+  const edited = indexOf(SAMPLES);
+  const fresh = new ExpertIndex();
+  const put = (index, at) =>
+    index.put(profileWith({ _id: idOf(at), ...SAMPLES[at % 997] }), OFFLINE);
+  const numbers = Array.from({ length: 1500 }, (_, at) => at);
+  for (const at of numbers) {
+    put(edited, at);
+    if (!stays(at)) edited.remove(idOf(at));
+  }
+  for (const at of numbers.filter(stays).toReversed()) put(fresh, at);
+  for (const q of [undefined, 'c', 'tax', 'years', 'busines coach', 'legal']) {
+    for (const rates of [{}, { minRateCents: 111, maxRateCents: 333 }]) {
+      assert.deepEqual(search(edited, { q, ...rates }), search(fresh, { q, ...rates }));
+    }
+  }
+});
+
 test('plain questions find the right sample experts', () => {
   const index = indexOf(SAMPLES.slice(0, 200));
   const expected = {

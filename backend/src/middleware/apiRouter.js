@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import express from 'express';
 import { z } from 'zod';
 import { settings } from '../config/settings.js';
@@ -53,6 +54,14 @@ function toHandler(route, onReply) {
   };
 }
 
+let turnEnded = null;
+
+/**
+ * Requests that arrive together wait for one promise, and so go through each step together. That
+ * step's code and data stay in the processor's caches, which a write to a socket empties.
+ */
+const endOfTurn = () => (turnEnded ??= nextTurn().then(() => (turnEnded = null)));
+
 // `/experts/suggestions` has to be tried before `/experts/:id`.
 const parameterCount = (route) => route.path.split(':').length;
 
@@ -78,6 +87,6 @@ export async function createApiRouter({ onReply }) {
   }
   return (request, response, next) => {
     const router = routers.get(firstSegment(request.path));
-    return router ? router(request, response, next) : next();
+    return router ? endOfTurn().then(() => router(request, response, next)) : next();
   };
 }

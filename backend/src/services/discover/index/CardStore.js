@@ -1,5 +1,5 @@
 import { jsonBytes } from '../../../platform/PreparedJson.js';
-import { addSpan, spelledIn } from '../text/spans.js';
+import { addSpan } from '../text/spans.js';
 import { TextStore } from './TextStore.js';
 
 export const SKILLS_ON_A_CARD = 3;
@@ -8,6 +8,7 @@ export const SKILLS_ON_A_CARD = 3;
 // the card's JSON. A mark with the number 0 covers a skill, and that skill's terms follow it.
 const MARK_BYTES = 6;
 const LONGEST_SPELLING = 255;
+const LONGER_IN_JSON = /[^ -~]|["\\]/;
 const NAME_START = '{"displayName":'.length;
 const HEADLINE_GAP = ',"headline":'.length;
 
@@ -25,15 +26,14 @@ const markOf = (number, start, length) =>
 
 /** The marks of a text's terms, and where its JSON ends, given where it starts. */
 function marksIn(text, terms, start) {
-  const { length } = jsonBytes(text);
-  const isPlain = length === text.length + 2;
+  const isPlain = !LONGER_IN_JSON.test(text);
   const offsetOf = (at) => (isPlain ? at + 1 : jsonBytes(text.slice(0, at)).length - 1);
   let marks = '';
   for (const term of terms) {
     const [from, to] = [offsetOf(term.start), offsetOf(term.end)];
     if (to - from <= LONGEST_SPELLING) marks += markOf(term.entry.number, start + from, to - from);
   }
-  return { marks, end: start + length };
+  return { marks, end: start + offsetOf(text.length) + 1 };
 }
 
 /**
@@ -81,27 +81,26 @@ export class CardStore {
   }
 
   /**
-   * Takes a card apart: its JSON bytes up to the skills (`head`), its `skills` as `{ bytes, found }`,
-   * and the `spellings` of the terms for which `test(number)` gives bits. Those of the name and the
-   * headline are `inTitle`.
+   * Looks for the terms to which `test(number)` gives bits. Returns the card's `bytes`, the `spans`
+   * of those terms, the bits found `inTitle`, and the `skills` as `{ start, end, found }`.
    */
   findTerms(slot, test) {
-    const record = this.#records.read(slot);
+    const bytes = this.#records.read(slot);
     const jsonLength = this.#jsonLengths.values[slot];
-    const title = { found: 0 };
+    const title = { start: 0, end: 0, found: 0 };
     const skills = [];
     const spans = [];
     let text = title;
-    for (let at = jsonLength; at < record.length; at += MARK_BYTES) {
-      const number = twoBytesAt(record, at) | (record.charCodeAt(at + 2) << 16);
-      const start = twoBytesAt(record, at + 3);
-      const end = start + record.charCodeAt(at + 5);
+    for (let at = jsonLength; at < bytes.length; at += MARK_BYTES) {
+      const number = twoBytesAt(bytes, at) | (bytes.charCodeAt(at + 2) << 16);
       const found = number && test(number);
-      if (!number) skills.push((text = { start, bytes: record.slice(start, end), found: 0 }));
-      else if (found) addSpan(spans, start, end);
+      if (number && !found) continue;
+      const start = twoBytesAt(bytes, at + 3);
+      const end = start + bytes.charCodeAt(at + 5);
+      if (found) addSpan(spans, start, end);
+      else skills.push((text = { start, end, found: 0 }));
       text.found |= found;
     }
-    const head = record.slice(0, skills[0]?.start ?? jsonLength - ']}'.length);
-    return { head, skills, spellings: spelledIn(record, spans), inTitle: title.found };
+    return { bytes, spans, inTitle: title.found, skills };
   }
 }

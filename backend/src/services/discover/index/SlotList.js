@@ -8,31 +8,25 @@ export class SlotList {
   length = 0;
 
   constructor(blockCapacity) {
-    this.blocks = new Int32Array(blockCapacity + 1);
-    this.bits = new Int32Array(blockCapacity + 1);
+    this.blocks = new Int32Array(blockCapacity);
+    this.bits = new Int32Array(blockCapacity);
   }
 
-  fillFrom({ words }) {
+  /** Adds a bitset's slots in some blocks. */
+  addBlocks({ words }, someBlocks) {
     const { blocks, bits } = this;
-    let length = 0;
-    for (let block = 0; block < words.length; block += 1) {
-      const word = words[block] | 0;
+    let { length } = this;
+    for (const block of someBlocks) {
       blocks[length] = block;
-      bits[length] = word;
-      length += oneIfAny(word);
+      bits[length] = words[block];
+      length += oneIfAny(bits[length]);
     }
     this.length = length;
     return this;
   }
 
-  /** Becomes a bitset's slots in a stretch of `order`, a list of blocks. */
-  fillFromBlocks({ words }, order, start, end) {
-    const { blocks, bits } = this;
-    this.length = end - start;
-    for (let at = start; at < end; at += 1) {
-      blocks[at - start] = order[at];
-      bits[at - start] = words[order[at]];
-    }
+  clear() {
+    this.length = 0;
     return this;
   }
 

@@ -17,10 +17,8 @@ function resized(values, length) {
  */
 export class SlotSpace {
   blockCount = 0;
-  /** Each is `{ industrySet, bar, freeSlots }`. A block names its cell by position here. */
+  /** Each is `{ industrySet, bar, blocks, freeSlots }`. A block names its cell by position here. */
   cells = [];
-  /** The sets of industries in use, which `blockSetNumber` points into. */
-  industrySets = [];
   #cellNumbers = new Map();
   #resizers = [];
   #scratch = [];
@@ -33,8 +31,6 @@ export class SlotSpace {
     this.blockCell = this.column(Uint32Array, 1);
     // For any short task that leaves it empty again.
     this.workspace = this.bitset();
-    this.blockSetNumber = this.column(Uint16Array, 1);
-    this.blockBar = this.column(Uint8Array, 1);
     this.blockIndustries = this.column(Uint16Array, 1);
   }
 
@@ -65,10 +61,10 @@ export class SlotSpace {
     return bitset;
   }
 
-  /** A SlotList to fill, and to use until `returnAll`. */
+  /** An empty SlotList to use until `returnAll`. */
   borrowList() {
     this.#borrowedLists += 1;
-    return (this.#lists[this.#borrowedLists - 1] ??= new SlotList(this.blockCapacity));
+    return (this.#lists[this.#borrowedLists - 1] ??= new SlotList(this.blockCapacity)).clear();
   }
 
   returnAll() {
@@ -89,9 +85,8 @@ export class SlotSpace {
   cellFor(industrySet, bar) {
     const key = (industrySet << 8) | bar;
     if (!this.#cellNumbers.has(key)) {
-      if (!this.industrySets.includes(industrySet)) this.industrySets.push(industrySet);
       this.#cellNumbers.set(key, this.cells.length);
-      this.cells.push({ number: this.cells.length, industrySet, bar, freeSlots: [] });
+      this.cells.push({ number: this.cells.length, industrySet, bar, blocks: [], freeSlots: [] });
     }
     return this.cells[this.#cellNumbers.get(key)];
   }
@@ -115,8 +110,7 @@ export class SlotSpace {
     this.blockCount += 1;
     this.blockCell.values[block] = cell.number;
     this.blockIndustries.values[block] = cell.industrySet;
-    this.blockSetNumber.values[block] = this.industrySets.indexOf(cell.industrySet);
-    this.blockBar.values[block] = cell.bar;
+    cell.blocks.push(block);
     for (let at = BLOCK_SIZE - 1; at >= 0; at -= 1) cell.freeSlots.push(block * BLOCK_SIZE + at);
   }
 }

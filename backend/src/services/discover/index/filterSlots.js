@@ -1,5 +1,5 @@
 import { MAX_RATE_CENTS } from '#common/money.js';
-import { countBits, industrySetOf, oneIfAny } from './bits.js';
+import { countBits, industrySetOf } from './bits.js';
 import { BARS, Tally } from './Tally.js';
 
 /** Applies the filters that no facet leaves out. */
@@ -39,58 +39,58 @@ function everyoneVisible(index, { hiddenIds }, slots) {
   return { slots, total, facets: tally };
 }
 
-/** The bars that a range of rates reaches, and those that each bound cuts through, as bits. */
-function barsOf(min, max) {
-  const bars = { reached: 0, cutBelow: 0, cutAbove: 0 };
-  BARS.forEach(({ fromCents, toCents }, at) => {
-    if (toCents < min || fromCents > max) return;
-    bars.reached |= 1 << at;
-    if (fromCents < min) bars.cutBelow |= 1 << at;
-    if (toCents > max) bars.cutAbove |= 1 << at;
-  });
-  return bars;
+/** Counts the set bits of each cell's blocks. */
+function countByCell({ blockCount, blockCell, cells }, { words }) {
+  const counts = new Array(cells.length).fill(0);
+  const cellOf = blockCell.values;
+  for (let block = 0; block < blockCount; block += 1) {
+    const bits = words[block] | 0;
+    if (bits !== 0) counts[cellOf[block]] += countBits(bits);
+  }
+  return counts;
+}
+
+/** Clears the slots of a cell whose rate is out of range, and returns how many are left. */
+function trimToRates({ words }, cell, rates, min, max) {
+  const bar = BARS[cell.bar];
+  let count = 0;
+  for (const block of cell.blocks) {
+    let bits = words[block] | 0;
+    if (min > bar.fromCents) bits &= rates.atLeast(block, min, bar);
+    if (max < bar.toCents) bits &= ~rates.atLeast(block, max + 1, bar);
+    words[block] = bits;
+    count += countBits(bits);
+  }
+  return count;
 }
 
 /** Applies the two filters that have facets, and counts each facet without its own. */
-function countAndTrim({ space, rates, available }, filters, slots) {
+function countAndTrim({ space, rates, available }, filters, candidates) {
   const { industry, minRateCents: min = 0, maxRateCents: max = MAX_RATE_CENTS } = filters;
   const wanted = industry ? industrySetOf(industry) : 0;
-  const { reached, cutBelow, cutAbove } = barsOf(min, max);
-  const { industrySets } = space;
-  const wantedMasks = industrySets.map((set) => (!industry || set & wanted ? -1 : 0));
-  const bySet = industrySets.map(() => 0);
-  const [blockBar, blockSetNumber] = [space.blockBar.values, space.blockSetNumber.values];
-  const { blocks, bits, length } = slots;
+  const counts = countByCell(space, candidates);
+  const slots = space.borrowList();
   const facets = new Tally();
-  const { byBar } = facets;
-  let keptBlocks = 0;
-
-  for (let at = 0; at < length; at += 1) {
-    const block = blocks[at];
-    const bar = blockBar[block];
-    const set = blockSetNumber[block];
-    const barReached = -((reached >> bar) & 1);
-    let kept = bits[at];
-    let count = countBits(kept);
-    byBar[bar] += count & wantedMasks[set];
-    if (((cutBelow | cutAbove) >> bar) & 1) {
-      if ((cutBelow >> bar) & 1) kept &= rates.atLeast(block, min, BARS[bar]);
-      if ((cutAbove >> bar) & 1) kept &= ~rates.atLeast(block, max + 1, BARS[bar]);
-      count = countBits(kept);
-    }
-    bySet[set] += count & barReached;
-    blocks[keptBlocks] = block;
-    bits[keptBlocks] = kept;
-    keptBlocks += oneIfAny(kept & barReached & wantedMasks[set]);
-  }
-  slots.length = keptBlocks;
-
   let total = 0;
-  bySet.forEach((count, set) => {
-    facets.addToIndustries(industrySets[set], count);
-    total += count & wantedMasks[set];
-  });
-  facets.available = slots.countCommon(available);
+
+  for (let at = 0; at < counts.length; at += 1) {
+    let count = counts[at];
+    if (count === 0) continue;
+    const cell = space.cells[at];
+    const bar = BARS[cell.bar];
+    const inIndustry = wanted === 0 || (cell.industrySet & wanted) !== 0;
+    if (inIndustry) facets.byBar[cell.bar] += count;
+    if (bar.toCents < min || bar.fromCents > max) continue;
+    if (bar.fromCents < min || bar.toCents > max) {
+      count = trimToRates(candidates, cell, rates, min, max);
+    }
+    facets.addToIndustries(cell.industrySet, count);
+    if (!inIndustry) continue;
+    total += count;
+    slots.addBlocks(candidates, cell.blocks);
+  }
+
+  facets.available = filters.availableNow ? total : slots.countCommon(available);
   return { slots, total, facets };
 }
 
@@ -98,5 +98,5 @@ function countAndTrim({ space, rates, available }, filters, slots) {
 export function filterSlots(index, filters, textSlots) {
   const slots = narrow(index, filters, textSlots);
   if (!textSlots && isUnfiltered(filters)) return everyoneVisible(index, filters, slots);
-  return countAndTrim(index, filters, index.space.borrowList().fillFrom(slots));
+  return countAndTrim(index, filters, slots);
 }

@@ -1,12 +1,15 @@
 const SMALLEST_BITSET = 64;
 
+// Most terms are rare, and a typed array's own fields take more room than a few numbers.
+const numbers = (length) => (length <= 24 ? new Array(length).fill(0) : new Int32Array(length));
+
 /**
  * The slots that hold one term in one field. Experts of a trade share blocks, so these are pairs of
  * a block and its bits, until a whole bitset is smaller.
  */
 export class Postings {
   size = 0;
-  #pairs = new Int32Array(2);
+  #pairs = numbers(2);
   #length = 0;
   #bitset = null;
 
@@ -45,7 +48,7 @@ export class Postings {
       const block = pairs[at];
       if (words[block] === 0) continue;
       pairs[this.#length] = block;
-      pairs[this.#length + 1] = words[block];
+      pairs[this.#length + 1] = words[block] | 0;
       this.#length += 2;
       words[block] = 0;
     }
@@ -56,8 +59,8 @@ export class Postings {
     const wanted = 2 * Math.ceil(this.#length * 0.625 + 1);
     if (wanted <= this.#pairs.length) return;
     if (wanted < Math.max(SMALLEST_BITSET, space.blockCapacity)) {
-      const pairs = new Int32Array(2 * Math.ceil(this.#length * 0.8 + 1));
-      pairs.set(this.#pairs);
+      const pairs = numbers(2 * Math.ceil(this.#length * 0.75 + 1));
+      for (let at = 0; at < this.#length; at += 1) pairs[at] = this.#pairs[at];
       this.#pairs = pairs;
       return;
     }

@@ -21,13 +21,15 @@ const newEntry = (term, number, shorter) => ({
   size: 0,
   postings: [null, null, null],
   visit: 0,
+  family: null,
   shorter,
 });
 
 function append(lists, key, entry) {
   const list = lists.get(key);
-  if (list) list.push(entry);
-  else lists.set(key, [entry]);
+  if (!list) return lists.set(key, [entry]).get(key);
+  list.push(entry);
+  return list;
 }
 
 /**
@@ -56,16 +58,19 @@ export class Vocabulary {
   }
 
   add(slot, profile, cardTerms) {
-    this.#eachEntry(profile, cardTerms, (entry, field) => {
-      entry.size += 1;
-      (entry.postings[field] ??= new Postings()).add(slot, this.#space);
+    this.#entriesByField(profile, cardTerms).forEach((entries, field) => {
+      for (const entry of entries) entry.size += 1;
+      const lists = entries.map(({ postings }) => (postings[field] ??= new Postings()));
+      for (const postings of lists) postings.add(slot, this.#space);
     });
   }
 
   remove(slot, profile) {
-    this.#eachEntry(profile, this.cardTermsOf(profile), (entry, field) => {
-      entry.size -= 1;
-      entry.postings[field].remove(slot);
+    this.#entriesByField(profile, this.cardTermsOf(profile)).forEach((entries, field) => {
+      for (const entry of entries) {
+        entry.size -= 1;
+        entry.postings[field].remove(slot);
+      }
     });
   }
 
@@ -90,14 +95,14 @@ export class Vocabulary {
     return entries.filter(({ term }) => term.startsWith(prefix));
   }
 
-  /** One entry for all the terms of titles and skills that start with a very short prefix. Its number is 0. */
+  /** One entry, numbered 0, for all the terms of titles and skills with a very short prefix. */
   mergedPrefix(prefix) {
     return this.#mergedPrefixes.get(prefix);
   }
 
   /** Words of the same family, such as investing and investment. */
   sharingStem(term) {
-    return this.#byStem.get(stemOf(term)) ?? [];
+    return this.#entries.get(term)?.family ?? this.#byStem.get(stemOf(term)) ?? [];
   }
 
   #termsOf(text) {
@@ -106,20 +111,22 @@ export class Vocabulary {
     return terms;
   }
 
-  #eachEntry({ industries, bio }, [inName, inHeadline, ...inSkills], act) {
+  #entriesByField({ industries, bio }, [inName, inHeadline, ...inSkills]) {
     const visit = (this.#visit += 1);
     const inIndustries = industries.map((industry) => this.#termsOf(INDUSTRY_LABELS[industry]));
     const fields = [[inName, inHeadline], [...inSkills, ...inIndustries], [this.#termsOf(bio)]];
-    fields.forEach((texts, field) => {
+    return fields.map((texts, field) => {
+      const entries = [];
       for (const terms of texts) {
         for (let { entry } of terms) {
           while (entry && entry.visit !== visit) {
             entry.visit = visit;
-            act(entry, field);
+            entries.push(entry);
             entry = field === FIELDS.bio ? null : entry.shorter;
           }
         }
       }
+      return entries;
     });
   }
 
@@ -138,7 +145,7 @@ export class Vocabulary {
     const entry = newEntry(term, this.#terms.push(term) - 1, shorter);
     this.#entries.set(term, entry);
     this.typos.add(term);
-    append(this.#byStem, stemOf(term), entry);
+    entry.family = append(this.#byStem, stemOf(term), entry);
     for (let length = 2; length <= Math.min(term.length, LONGEST_KEYED_PREFIX); length += 1) {
       append(this.#byPrefix, term.slice(0, length), entry);
     }

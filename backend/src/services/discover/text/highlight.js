@@ -75,31 +75,45 @@ function markElsewhere(index, slot, test, lacking, spellings) {
   return jsonBytes(snippet);
 }
 
+/** The bytes of a card up to the end of three skills, the matching ones first. */
+function withSkillsFirst(bytes, skills, matching) {
+  const shown = Math.min(skills.length, SKILLS_ON_A_CARD);
+  if (matching.every((skill, at) => skill === skills[at]))
+    return bytes.slice(0, skills[shown - 1].end);
+  const ordered = [...matching, ...skills.filter(({ found }) => !found)];
+  let start = bytes.slice(0, skills[0].start);
+  for (let at = 0; at < shown; at += 1) {
+    start += (at > 0 ? ',' : '') + bytes.slice(ordered[at].start, ordered[at].end);
+  }
+  return start;
+}
+
+/** Byte strings as one JSON string, or as several with a `separator` of `","`. */
+const quoted = (parts, separator) => `"${parts.reduce((all, part) => all + separator + part)}"`;
+
 /**
  * Builds `highlight(slot)`, which gives as JSON bytes a card's `match`, and its `start` up to the
- * end of three skills, the matching ones first.
+ * end of three skills.
  */
 export function createHighlighter(index, words) {
   const test = createTermTest(index.vocabulary, words);
   const everyWord = (1 << words.length) - 1;
 
   return function highlight(slot) {
-    const { head, skills, spellings, inTitle } = index.cards.findTerms(slot, test);
-    const matching = [];
-    const others = [];
-    let inSkills = 0;
-    for (const { bytes, found } of skills) {
-      (found ? matching : others).push(bytes);
-      inSkills |= found;
-    }
+    const { bytes, spans, inTitle, skills } = index.cards.findTerms(slot, test);
+    const spellings = spelledIn(bytes, spans);
+    const matching = skills.filter(({ found }) => found);
+    const inSkills = matching.reduce((all, { found }) => all | found, 0);
     const missing = everyWord & ~(inTitle | inSkills);
-    const snippet =
-      (missing && markElsewhere(index, slot, test, missing, spellings)) ||
-      (inSkills & ~inTitle ? `"${matching.map(unquoted).join(SKILL_SEPARATOR)}"` : 'null');
-    const quoted = spellings.length > 0 ? `"${spellings.join('","')}"` : '';
+    let snippet = missing ? markElsewhere(index, slot, test, missing, spellings) : null;
+    if (!snippet && inSkills & ~inTitle) {
+      const names = matching.map(({ start, end }) => bytes.slice(start + 1, end - 1));
+      snippet = quoted(names, SKILL_SEPARATOR);
+    }
+    const spelled = spellings.length > 0 ? quoted(spellings, '","') : '';
     return {
-      start: head + [...matching, ...others].slice(0, SKILLS_ON_A_CARD).join(),
-      match: `{"words":[${quoted}],"snippet":${snippet}}`,
+      start: skills.length > 0 ? withSkillsFirst(bytes, skills, matching) : index.cards.start(slot),
+      match: `{"words":[${spelled}],"snippet":${snippet}}`,
     };
   };
 }

@@ -30,7 +30,7 @@ function findWord(space, readings) {
 }
 
 function matchEveryWord(space, words) {
-  const slots = space.borrow(words[0].slots);
+  const slots = words.length > 1 ? space.borrow(words[0].slots) : words[0].slots;
   for (const word of words.slice(1)) slots.intersection(word.slots);
   const boosts = words.map(({ levels }) =>
     levels.map((level) => ({ slots: level.slots, points: 3 * TYPO_PENALTY - level.penalty })),
