@@ -5,7 +5,7 @@ import { TextStore } from './TextStore.js';
 export const SKILLS_ON_A_CARD = 3;
 
 // A mark is a term's number (three bytes), and the start (two) and length (one) of its spelling in
-// the card's JSON. A mark with the number 0 covers a skill, and that skill's terms follow it.
+// the card's JSON. A mark with the number 0 starts a skill, and that skill's terms follow it.
 const MARK_BYTES = 6;
 const LONGEST_SPELLING = 255;
 const LONGER_IN_JSON = /[^ -~]|["\\]/;
@@ -61,7 +61,7 @@ export class CardStore {
     this.#cuts.values[slot] = start;
     skills.forEach((skill, at) => {
       const inSkill = marksIn(skill, terms[at + 2], start);
-      marks += markOf(0, start, inSkill.end - start) + inSkill.marks;
+      marks += markOf(0, start, 0) + inSkill.marks;
       if (at < SKILLS_ON_A_CARD) this.#cuts.values[slot] = inSkill.end;
       start = inSkill.end + 1;
     });
@@ -96,10 +96,13 @@ export class CardStore {
       const found = number && test(number);
       if (number && !found) continue;
       const start = twoBytesAt(bytes, at + 3);
-      const end = start + bytes.charCodeAt(at + 5);
-      if (found) addSpan(spans, start, end);
-      else skills.push((text = { start, end, found: 0 }));
-      text.found |= found;
+      if (found) {
+        addSpan(spans, start, start + bytes.charCodeAt(at + 5));
+        text.found |= found;
+      } else {
+        text.end = start - ','.length;
+        skills.push((text = { start, end: jsonLength - ']}'.length, found: 0 }));
+      }
     }
     return { bytes, spans, inTitle: title.found, skills };
   }

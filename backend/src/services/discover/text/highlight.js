@@ -20,6 +20,7 @@ function createTermTest(vocabulary, words) {
       for (const { term, number } of entries) {
         const bits = bitsByTerm.get(number) | bit;
         if (number) bitsByTerm.set(number, bits).set(term, bits);
+        // A merged prefix stands for too many terms to list.
         else prefixes.push({ prefix: term, bit });
       }
     }
@@ -78,8 +79,8 @@ function markElsewhere(index, slot, test, lacking, spellings) {
 /** The bytes of a card up to the end of three skills, the matching ones first. */
 function withSkillsFirst(bytes, skills, matching) {
   const shown = Math.min(skills.length, SKILLS_ON_A_CARD);
-  if (matching.every((skill, at) => skill === skills[at]))
-    return bytes.slice(0, skills[shown - 1].end);
+  const inOrder = matching.every((skill, at) => skill === skills[at]);
+  if (inOrder) return bytes.slice(0, skills[shown - 1].end);
   const ordered = [...matching, ...skills.filter(({ found }) => !found)];
   let start = bytes.slice(0, skills[0].start);
   for (let at = 0; at < shown; at += 1) {
