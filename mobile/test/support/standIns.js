@@ -1,0 +1,14 @@
+// What surrounds the app in a screen test: the server, the socket, the router and the network.
+import { onlineManager } from '@tanstack/react-query';
+import { act } from '@testing-library/react-native';
+import { server } from './fakeServer';
+
+export { router } from './fakeRouter';
+export { refusal, server } from './fakeServer';
+export { newId } from './newId';
+export { socket } from './scriptedSocket';
+
+export function setOffline(offline = true) {
+  server.offline = offline;
+  return act(async () => onlineManager.setOnline(!offline));
+}
