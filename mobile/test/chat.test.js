@@ -1,8 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
 import { TurboModuleRegistry } from 'react-native';
-import { messageAddress } from '#common/encryption/addresses.js';
-import { openEnvelope, sealEnvelope } from '#common/encryption/envelope.js';
 import { createIdentity } from '#common/encryption/identity.js';
 import Chats from '@/app/(member)/(tabs)/chats';
 import Chat from '@/app/(member)/chat/[partnerId]';
@@ -14,9 +12,8 @@ import { endSession } from '@/services/session';
 import { summarize } from '@/services/summary';
 import { useTabBadges } from '@/stores/tabBadges';
 import { act, press, renderScreen, screen, type, waitFor } from './support';
+import { receiveFrom, textsReadBy } from './support/chatPartner';
 import { newId, refusal, router, server, setOffline, socket } from './support/standIns';
-
-jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 
 const partnerId = newId();
 let partner;
@@ -37,35 +34,7 @@ async function send(text, button = 'Send') {
   await press(button);
 }
 
-async function receive(content, identity = partner) {
-  const { me, thread, messages } = server.data;
-  const message = { id: newId(), senderId: partnerId, recipientId: me.id };
-  const envelope = await sealEnvelope({
-    identity,
-    recipients: Object.values(thread.keys).flat(),
-    address: messageAddress(message),
-    content,
-  });
-  const sequence = messages.length + 1;
-  messages.unshift({
-    ...message,
-    envelope,
-    sequence,
-    fileId: null,
-    chargeCents: 0,
-    sentAt: new Date(),
-  });
-  thread.unreadCount += 1;
-  await socket.emit('chat.message', { payload: { partnerId } });
-}
-
-const textsReadBy = ({ reader }) =>
-  Promise.all(
-    [...server.data.messages].reverse().map(async (message) => {
-      const address = messageAddress(message);
-      return (await openEnvelope({ readers: [reader], envelope: message.envelope, address })).text;
-    }),
-  );
+const receive = (content, identity = partner) => receiveFrom(partnerId, identity, content);
 
 const everythingStored = async () =>
   JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));

@@ -1,11 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryClient } from '@tanstack/react-query';
-import Constants from 'expo-constants';
 import throttle from 'lodash/throttle';
 
 const KEPT_MS = 7 * 24 * 60 * 60 * 1000;
 const STARTED_AT = Date.now();
 const STORAGE_KEY = 'queries';
+// The last release that changed a kept reply's shape. The app's own version may be later.
+const STORED_VERSION = '0.1.0';
 const STORE_EVERY_MS = 1000;
 const STORED_PER_KIND = 20;
 const STORED_PAGES = 2;
@@ -58,7 +59,7 @@ function storeQueries() {
     data: firstPages(state.data),
     updatedAt: state.dataUpdatedAt,
   }));
-  const stored = JSON.stringify({ version: Constants.expoConfig.version, queries });
+  const stored = JSON.stringify({ version: STORED_VERSION, queries });
   // A full disk costs only the offline copy.
   AsyncStorage.setItem(STORAGE_KEY, stored).catch(() => {});
 }
@@ -69,12 +70,12 @@ queryClient.getQueryCache().subscribe(({ type, action, query }) => {
   if (isKept(query) && (type === 'removed' || action?.type === 'success')) storeSoon();
 });
 
-/** Loads the kept queries. Those of another version of the app, or that cannot be read, are left. */
+/** Loads the kept queries. Those of another shape, or that cannot be read, are left. */
 export async function restoreQueries() {
   const stored = await AsyncStorage.getItem(STORAGE_KEY)
     .then(JSON.parse)
     .catch(() => null);
-  if (stored?.version !== Constants.expoConfig.version) return;
+  if (stored?.version !== STORED_VERSION) return;
   for (const { queryKey, data, updatedAt } of stored.queries) {
     if (Date.now() - updatedAt > KEPT_MS) continue;
     const options = queryClient.defaultQueryOptions({ ...KEPT_ON_DEVICE, queryKey });

@@ -1,0 +1,116 @@
+import { readdirSync } from 'node:fs';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as SecureStore from 'expo-secure-store';
+import { toText } from '#common/encryption/encoding.js';
+import Account from '@/app/(member)/(tabs)/account';
+import Chats from '@/app/(member)/(tabs)/chats';
+import Discover from '@/app/(member)/(tabs)/index';
+import Chat from '@/app/(member)/chat/[partnerId]';
+import ExpertProfile from '@/app/(member)/expert/[id]';
+import ChatSync from '@/background/ChatSync';
+import { tokenStorage } from '@/services/api/tokenStorage';
+import { saveTokens } from '@/services/api/tokens';
+import { openCallMedia } from '@/services/calls/callSession';
+import { openMessage } from '@/services/encryption';
+import { loadSeed as loadBrowserSeed } from '@/services/encryption/seedStore.web';
+import { getMe, startSession } from '@/services/session';
+import { useDiscoverStore } from '@/stores/discover';
+import { useTabBadges } from '@/stores/tabBadges';
+import { useWalletStore } from '@/stores/wallet';
+import { act, renderScreen, screen, waitFor } from './support';
+import { textsReadBy } from './support/chatPartner';
+import { server, setOffline } from './support/standIns';
+
+jest.mock('@/services/media/webrtc', () => require('./support/roomMedia'));
+jest.mock('expo-speech-recognition', () => ({}));
+jest.mock('@bsky.app/expo-translate-text', () => ({}));
+
+// A stand-in for a browser's IndexedDB, with a root key of 32 sevens where 0.1.0 put it.
+jest.mock('idb-keyval', () => ({
+  createStore: (...names) => names.join('/'),
+  update: async () => {},
+  get: (userId, store) =>
+    `${store}/${userId}` === 'keyring/roots/maya' &&
+    crypto.subtle.importKey('raw', new Uint8Array(32).fill(7), 'HKDF', false, ['deriveBits']),
+}));
+
+const sees = async (text) => expect(await screen.findAllByText(text)).not.toEqual([]);
+const releases = readdirSync(`${__dirname}/storedData`).filter((name) => name.endsWith('.json'));
+
+describe.each(releases)('a phone as %s left it', (release) => {
+  const saved = require(`./storedData/${release}`);
+  const params = { id: saved.partner.id, partnerId: saved.partner.id };
+  let clock;
+
+  const open = (...parts) =>
+    renderScreen(
+      parts.map((Part) => <Part key={Part.name} />),
+      { params, signedIn: false },
+    );
+
+  // Starts the app without a connection, on the day of the recording: caches last a week.
+  beforeEach(async () => {
+    const { now } = Date;
+    const age = now() - saved.savedAt;
+    clock = jest.spyOn(Date, 'now').mockImplementation(() => now() - age);
+    for (const entry of saved.secureStore) SecureStore.items.set(...entry);
+    await AsyncStorage.multiSet(saved.asyncStorage);
+    await Promise.all([useWalletStore, useDiscoverStore].map(({ persist }) => persist.rehydrate()));
+    await saveTokens(await tokenStorage.read());
+    await setOffline();
+    await act(startSession);
+  });
+  afterEach(() => clock.mockRestore());
+
+  test('keeps its account, settings, wallet and call switches', async () => {
+    await open(Account);
+    await sees('$12.50');
+    await sees('297 free minutes left');
+    expect(getMe()).toMatchObject(saved.server.me);
+    const media = (await openCallMedia({ id: saved.callId, kind: 'video' })).getState();
+    expect(media).toMatchObject({ muted: true, camera: null });
+  });
+
+  test('keeps Discover, the shortlist, recent searches and a profile', async () => {
+    await open(Discover);
+    await sees('Tax adviser for freelancers');
+    expect(screen.getByRole('button', { name: 'Your shortlist, 1 expert' })).toBeOnTheScreen();
+    expect(useDiscoverStore.getState().recentSearches).toEqual(['VAT returns']);
+    await open(ExpertProfile);
+    await sees('I help freelancers file on time.');
+    await sees('Clear and quick.');
+  });
+
+  test('keeps its chats, draft, known keys and recovery key', async () => {
+    await open(Chats, ChatSync);
+    await sees('Grüße, 你好');
+    await sees('2 messages not sent yet');
+    expect(useTabBadges.getState().chats).toBeGreaterThan(0);
+
+    await open(Chat);
+    for (const text of ['For the recovery key', 'lease.pdf', 'Grüße, 你好']) await sees(text);
+    await sees(/safety number has changed/);
+    await screen.findByDisplayValue('A draft');
+    expect(screen.queryByText(/unverified device/)).toBeNull();
+    const { content } = await openMessage(saved.server.messages.at(-1));
+    expect(content).toEqual({ text: 'For the recovery key' });
+  });
+
+  test('is still signed in, and sends its queue under the same key at the accepted price', async () => {
+    const { me, tokens, thread } = JSON.parse(JSON.stringify(saved.server));
+    Object.assign(server.data, { me, tokens: { ...tokens, accessToken: 'expired since' } });
+    Object.assign(server.data.thread, thread);
+    await open(ChatSync);
+    await setOffline(false);
+
+    await waitFor(() => expect(server.data.messages).toHaveLength(2));
+    expect(await textsReadBy(saved.partner)).toEqual(['Queued first', 'Queued second']);
+    const { envelope, chargeCents } = server.data.messages.at(-1);
+    expect(chargeCents).toBe(200);
+    expect(saved.server.thread.keys.own).toContainEqual({ kind: 'device', ...envelope.senderKeys });
+  });
+});
+
+test('a browser’s root key gives the seed that it gave in 0.1.0', async () => {
+  expect(toText(await loadBrowserSeed('maya'))).toBe('DmRmZUjGwzO2vbNQ90BlTpf7rGAk34T-yJ4ruuVWLGQ');
+});
