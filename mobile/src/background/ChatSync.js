@@ -8,7 +8,7 @@ import { api } from '@/services/api';
 import { historyKey } from '@/services/chat/history';
 import { flushOutbox, useOutboxStore } from '@/services/chat/outbox';
 import { reload, reloadThread, THREAD_LIST_KEY, UNREAD_KEY } from '@/services/chat/threads';
-import { publishDeviceKey } from '@/services/encryption';
+import { publishFirstKey } from '@/services/encryption/firstKey';
 import { useIsOnline } from '@/services/network';
 import { KEPT_ON_DEVICE } from '@/services/queryClient';
 import { SOCKET_READY } from '@/services/socket';
@@ -19,10 +19,10 @@ const RETRY_EVERY_MS = 15_000;
 
 const PUBLISHED_KEY = 'deviceKeyPublishedFor';
 
-// Later starts skip loading the ciphers; opening a thread or a call publishes the key again.
+// Later starts skip this; opening a thread or a call publishes the key again.
 async function publishOnFirstLoad(deviceId) {
   if ((await AsyncStorage.getItem(PUBLISHED_KEY)) !== deviceId) {
-    await publishDeviceKey();
+    await publishFirstKey();
     await AsyncStorage.setItem(PUBLISHED_KEY, deviceId);
   }
   return null;
