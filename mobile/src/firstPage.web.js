@@ -1,13 +1,10 @@
 // Routes are fetched on demand. Naming these here puts them in the first script, so that Discover
 // and a profile open with no further download.
-import * as rootLayout from './app/_layout';
-import * as memberLayout from './app/(member)/_layout';
-import * as tabsLayout from './app/(member)/(tabs)/_layout';
-import * as discover from './app/(member)/(tabs)/index';
-import * as profile from './app/(member)/expert/[id]';
-
-// Tree shaking keeps only what is used.
-globalThis.firstPageRoutes = [rootLayout, memberLayout, tabsLayout, discover, profile];
+import './app/_layout';
+import './app/(member)/_layout';
+import './app/(member)/(tabs)/_layout';
+import './app/(member)/(tabs)/index';
+import './app/(member)/expert/[id]';
 
 // Expo gathers all that any two on-demand chunks share into one large script, and would load it up
 // front. The web build lists it in a meta tag instead, followed by the other screens' chunks.

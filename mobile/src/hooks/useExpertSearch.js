@@ -1,6 +1,6 @@
 import { hashKey, keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { api } from '@/services/api';
 import {
   filtersFromParams,
@@ -18,7 +18,9 @@ const SUGGESTIONS_FRESH_MS = 5 * 60_000;
 /** Discover's filters and view, which live in the address. */
 export function useDiscoverParams() {
   const params = useLocalSearchParams();
-  const filters = filtersFromParams(params);
+  // The router gives a new object each time. Equal filters stay one object, and redraw nothing.
+  const written = JSON.stringify(filtersFromParams(params));
+  const filters = useMemo(() => JSON.parse(written), [written]);
   return {
     filters,
     change: (changes) => router.setParams(paramsFromFilters({ ...filters, ...changes })),

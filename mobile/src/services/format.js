@@ -4,9 +4,12 @@ const DAY_MS = 24 * HOUR_MS;
 
 const twoDigits = (number) => String(number).padStart(2, '0');
 
+/** "1,204". Unlike `toLocaleString`, it builds its formatter once. */
+export const formatNumber = new Intl.NumberFormat('en').format;
+
 /** "1 expert", "1,204 experts". */
 export const plural = (count, one, many = `${one}s`) =>
-  `${count.toLocaleString('en')} ${count === 1 ? one : many}`;
+  `${formatNumber(count)} ${count === 1 ? one : many}`;
 
 /** A running timer: "3:10", "1:03:10". */
 export function formatClock(seconds) {

@@ -8,7 +8,7 @@ jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock
 jest.mock('@livekit/react-native-webrtc', () => ({}));
 jest.mock('expo-callkit-telecom', () => ({}));
 jest.mock('expo-notifications', () => ({ setNotificationHandler: () => {} }));
-jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
+jest.mock('expo-font', () => ({ loadAsync: async () => {} }));
 jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('expo-constants', () => ({ expoConfig: { version: 'test', extra: {} } }));

@@ -1,11 +1,11 @@
 import { useEffect, useRef } from 'react';
-import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, useWindowDimensions } from 'react-native';
 import { ExpertCard } from '@/components/expert/ExpertCard';
 import { PagedList } from '@/components/ui';
-import { space } from '@/theme';
 
 const TWO_COLUMNS_FROM = 1000;
-const GUTTER = space.md / 2;
+
+const renderCard = (expert) => <ExpertCard expert={expert} />;
 
 /** The endless list. It returns to the top whenever `topKey` changes. */
 export function ExpertList({ query, topKey, header, renderEmpty }) {
@@ -15,12 +15,6 @@ export function ExpertList({ query, topKey, header, renderEmpty }) {
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [topKey]);
-
-  const renderCard = (expert, index) => (
-    <View style={[styles.cell, columns > 1 && (index % 2 ? styles.right : styles.left)]}>
-      <ExpertCard expert={expert} />
-    </View>
-  );
 
   return (
     <PagedList
@@ -35,9 +29,3 @@ export function ExpertList({ query, topKey, header, renderEmpty }) {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  cell: { flexGrow: 1 },
-  left: { paddingRight: GUTTER },
-  right: { paddingLeft: GUTTER },
-});

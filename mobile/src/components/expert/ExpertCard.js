@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
-import { View } from 'react-native';
-import { Button, Card, Row, Stack, Touchable } from '@/components/ui';
+import { Box, Button, Card, Row, Stack, Touchable } from '@/components/ui';
 import { useAvailabilityAlert, useLiveExpert } from '@/hooks/useExpert';
 import { openQuote } from '@/stores/discover';
 import { makeStyles, radius, space } from '@/theme';
@@ -91,7 +90,7 @@ function snippetOf({ match, skills }) {
 
 function CardLayout({ expert, onOpen, children }) {
   const styles = useStyles();
-  const Body = onOpen ? Touchable : View;
+  const Body = onOpen ? Touchable : Box;
   const words = expert.match?.words;
   const snippet = snippetOf(expert);
   return (

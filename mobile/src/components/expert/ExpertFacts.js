@@ -1,11 +1,10 @@
-import { View } from 'react-native';
 import { INDUSTRY_LABELS } from '#common/industries.js';
 import { LANGUAGE_LABELS } from '#common/languages.js';
-import { Avatar, Icon, IconButton, Row, Stack, Text } from '@/components/ui';
+import { Avatar, Box, Icon, IconButton, Row, Stack, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { setShortlisted, useIsShortlisted } from '@/hooks/useShortlist';
 import { quoteCall, TYPICAL_MINUTES } from '@/services/discover/quote';
-import { plural } from '@/services/format';
+import { formatNumber, plural } from '@/services/format';
 import { useWallet } from '@/stores/wallet';
 import { makeStyles, radius } from '@/theme';
 import { Marked } from './Marked';
@@ -29,14 +28,14 @@ export const answerRateOf = ({ answerRate }) =>
 export function Portrait({ expert, size, style }) {
   const styles = useStyles();
   return (
-    <View>
+    <Box>
       <Avatar person={expert} size={size} style={style} />
       {expert.verified && (
-        <View role="img" aria-label="Verified" style={styles.verified}>
+        <Box role="img" aria-label="Verified" style={styles.verified}>
           <Icon name="checkmark-circle" size={Math.max(18, size * 0.27)} color="success" />
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }
 
@@ -47,7 +46,7 @@ export function Status({ expert: { status, nextBookableAt } }) {
   if (!status) return null;
   return (
     <Row gap={6} wrap rowGap="none">
-      <View style={[styles.dot, styles[status]]} />
+      <Box style={[styles.dot, styles[status]]} />
       <Text variant="label" tone={STATUS_TONES[status]}>
         {STATUS_LABELS[status]}
       </Text>
@@ -74,7 +73,7 @@ export function Rating({ expert: { avgRating, reviewCount }, words, children }) 
         <Text variant="label">{isRated ? avgRating.toFixed(1) : 'New'}</Text>
         {isRated && (
           <Text variant="small" tone="muted">
-            ({reviewCount.toLocaleString('en')})
+            {`(${formatNumber(reviewCount)})`}
           </Text>
         )}
       </Row>

@@ -1,5 +1,4 @@
-import { Text as NativeText } from 'react-native';
-import { Text } from '@/components/ui';
+import { Text, Words } from '@/components/ui';
 import { splitByMatches } from '@/services/discover/highlight';
 import { makeStyles } from '@/theme';
 
@@ -11,9 +10,9 @@ export function Marked({ words, children, ...props }) {
     <Text {...props}>
       {splitByMatches(children, words).map(({ text, marked }, index) =>
         marked ? (
-          <NativeText key={index} testID="match" style={styles.match}>
+          <Words key={index} testID="match" style={styles.match}>
             {text}
-          </NativeText>
+          </Words>
         ) : (
           text
         ),

@@ -1,7 +1,8 @@
 import { Image } from 'expo-image';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { serverUrl } from '@/services/api/address';
 import { makeStyles, radius } from '@/theme';
+import { Box } from './primitives';
 import { Text } from './Text';
 
 export function initialsOf(name) {
@@ -17,7 +18,7 @@ export function initialsOf(name) {
 export function Avatar({ person, size = 44, style }) {
   const styles = useStyles();
   return (
-    <View aria-hidden style={[styles.circle, { width: size, height: size }, style]}>
+    <Box aria-hidden style={[styles.circle, { width: size, height: size }, style]}>
       <Text
         variant="subheading"
         tone="warning"
@@ -34,7 +35,7 @@ export function Avatar({ person, size = 44, style }) {
           style={StyleSheet.absoluteFill}
         />
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,8 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { itemsOf } from '@/hooks/usePagedQuery';
 import { space } from '@/theme';
+import { Box } from './primitives';
+import { listScrolling } from './listScrolling';
 import { ErrorNotice } from './Notice';
 import { EmptyState, QueryState } from './QueryState';
 import { SkeletonList } from './Skeleton';
@@ -10,6 +12,7 @@ import { Stack } from './Stack';
 
 const KEEP_NO_ANCHOR = { disabled: true };
 const DRAWN_BEYOND_SCREEN = 200;
+const GUTTERS = [{ paddingRight: space.md / 2 }, { paddingLeft: space.md / 2 }];
 
 const idOf = (item) => item.id;
 
@@ -26,6 +29,7 @@ export function PagedList({
   empty,
   renderEmpty,
   gap = 'md',
+  numColumns = 1,
   ...props
 }) {
   const items = givenItems ?? itemsOf(query.data);
@@ -42,14 +46,19 @@ export function PagedList({
     }
   }
 
+  const renderCell = ({ item, index }) => (
+    <Box style={[styles.item, { paddingBottom: space[gap] }, numColumns > 1 && GUTTERS[index % 2]]}>
+      {renderItem(item, index)}
+    </Box>
+  );
+
   return (
     <FlashList
       data={items}
       keyExtractor={idOf}
       drawDistance={DRAWN_BEYOND_SCREEN}
-      renderItem={({ item, index }) => (
-        <View style={[styles.item, { paddingBottom: space[gap] }]}>{renderItem(item, index)}</View>
-      )}
+      numColumns={numColumns}
+      renderItem={renderCell}
       ListHeaderComponent={header ? <Stack style={styles.header}>{header}</Stack> : null}
       ListEmptyComponent={
         <QueryState query={query}>{renderEmpty ?? (() => <EmptyState {...empty} />)}</QueryState>
@@ -60,9 +69,8 @@ export function PagedList({
       refreshing={refreshing}
       onRefresh={refresh}
       maintainVisibleContentPosition={KEEP_NO_ANCHOR}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
-      tabIndex={0}
+      {...listScrolling}
       {...props}
     />
   );

@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { radius, useColors } from '@/theme';
+import { Box } from './primitives';
 import { Card } from './Card';
 import { Row, Stack } from './Stack';
 
@@ -7,7 +7,7 @@ import { Row, Stack } from './Stack';
 export function Skeleton({ width = '100%', height = 14, round }) {
   const backgroundColor = useColors().field;
   const borderRadius = round ? radius.pill : radius.sm;
-  return <View style={{ width, height, borderRadius, backgroundColor }} />;
+  return <Box style={{ width, height, borderRadius, backgroundColor }} />;
 }
 
 export function SkeletonList({ count = 3, label = 'Loading' }) {
