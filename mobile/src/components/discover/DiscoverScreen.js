@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { SavedCopy } from '@/components/expert/SavedCopy';
 import { Screen, SkeletonList, Stack } from '@/components/ui';
@@ -36,6 +36,9 @@ export function DiscoverScreen() {
   // Suggestions outlast the field's focus: hiding them on blur would move a card from under a tap.
   const [suggesting, setSuggesting] = useState(false);
   const [timesFocused, setTimesFocused] = useState(0);
+  // New results are drawn first. The chips' counts and the suggestions follow in the next frames.
+  const facets = useDeferredValue(summary?.facets);
+  const suggestedFor = useDeferredValue(filters.q);
   const active = activeFilters(filters, money).filter(({ group }) => group !== 'q');
 
   function startSearch() {
@@ -66,13 +69,13 @@ export function DiscoverScreen() {
         onSubmit={() => setSuggesting(false)}
         onOpenFilters={() => setFiltering(true)}
       />
-      <QuickFilters filters={filters} facets={summary?.facets} onChange={refine} />
+      <QuickFilters filters={filters} facets={facets} onChange={refine} />
     </>
   );
 
   const header = (
     <Stack gap={6}>
-      {suggesting && <Suggestions q={filters.q} onPick={pick} />}
+      {suggesting && <Suggestions q={suggestedFor} onPick={pick} />}
       <SavedCopy query={query} />
       <ResultsBar
         total={summary?.total}

@@ -7,59 +7,68 @@ import { CountBubble } from './CountBubble';
 import { Logo } from './Logo';
 
 const TABS = [
-  { name: 'index', title: 'Discover', icons: ['compass-outline', 'compass'] },
-  { name: 'chats', title: 'Chats', icons: ['chatbubbles-outline', 'chatbubbles'] },
-  { name: 'rooms', title: 'Rooms', icons: ['people-outline', 'people'] },
-  { name: 'jobs', title: 'Jobs', icons: ['briefcase-outline', 'briefcase'] },
-  { name: 'account', title: 'Account', icons: ['person-circle-outline', 'person-circle'] },
+  { name: 'index', title: 'Discover', icon: 'compass' },
+  { name: 'chats', title: 'Chats', icon: 'chatbubbles' },
+  { name: 'rooms', title: 'Rooms', icon: 'people' },
+  { name: 'jobs', title: 'Jobs', icon: 'briefcase' },
+  { name: 'account', title: 'Account', icon: 'person-circle' },
 ];
 
-/** The tabs whose route exists: along the bottom of a phone, down the side of a desktop. */
+/** The tabs: along the bottom of a phone, down the side of a desktop. */
 export function TabBar({ state, navigation }) {
   const styles = useStyles();
   const isDesktop = useIsDesktop();
   const { bottom } = useSafeAreaInsets();
-  const badges = useTabBadges();
-
-  function open(route) {
-    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-    navigation.navigate(route.name, route.params);
-  }
+  const activeName = state.routes[state.index].name;
 
   return (
     <View role="navigation" aria-label="Main" style={isDesktop ? styles.rail : styles.bar}>
       {isDesktop && <Logo style={styles.logo} />}
       <View role="tablist" style={[!isDesktop && styles.across, { paddingBottom: bottom }]}>
-        {TABS.map(({ name, title, icons }) => {
-          const route = state.routes.find((candidate) => candidate.name.split('/')[0] === name);
-          if (!route) return null;
-          const active = route === state.routes[state.index];
-          return (
-            <Touchable
-              key={name}
-              role="tab"
-              label={badges[name] ? `${title}, ${badges[name]} new` : title}
-              aria-selected={active}
-              onPress={() => open(route)}
-              style={isDesktop ? [styles.railTab, active && styles.railActive] : styles.tab}
-            >
-              <View>
-                <Icon name={icons[+active]} size={24} color={active ? 'accent' : 'mutedText'} />
-                <CountBubble count={badges[name]} style={styles.badge} />
-              </View>
-              <Text
-                variant={isDesktop ? 'strong' : 'caption'}
-                tone={active ? 'accent' : 'secondary'}
-                maxFontSizeMultiplier={1.3}
-                style={styles.title}
-              >
-                {title}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {TABS.map((tab) => (
+          <Tab key={tab.name} {...tab} active={tab.name === activeName} navigation={navigation} />
+        ))}
       </View>
     </View>
+  );
+}
+
+function Tab({ name, title, icon, active, navigation }) {
+  const styles = useStyles();
+  const isDesktop = useIsDesktop();
+  const count = useTabBadges((badges) => badges[name]);
+
+  function open() {
+    const { key, params } = navigation.getState().routes.find((route) => route.name === name);
+    navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+    navigation.navigate(name, params);
+  }
+
+  return (
+    <Touchable
+      role="tab"
+      label={count ? `${title}, ${count} new` : title}
+      aria-selected={active}
+      onPress={open}
+      style={isDesktop ? [styles.railTab, active && styles.railActive] : styles.tab}
+    >
+      <View>
+        <Icon
+          name={active ? icon : `${icon}-outline`}
+          size={24}
+          color={active ? 'accent' : 'mutedText'}
+        />
+        <CountBubble count={count} style={styles.badge} />
+      </View>
+      <Text
+        variant={isDesktop ? 'strong' : 'caption'}
+        tone={active ? 'accent' : 'secondary'}
+        maxFontSizeMultiplier={1.3}
+        style={styles.title}
+      >
+        {title}
+      </Text>
+    </Touchable>
   );
 }
 
