@@ -61,7 +61,7 @@ describe('Discover', () => {
     await socket.emit('expert.changed', { payload });
     await sees('10 min: $15.00');
     await sees('Busy');
-    await sees('Next Mon, Mar 2');
+    await sees('Next: Mon, Mar 2');
     await press('Book Elena Expert');
     expect(router.push).toHaveBeenCalledWith(`/book/${elena.id}`);
   });
@@ -195,7 +195,7 @@ describe('the quote', () => {
     await open(ExpertProfile, { id: elena.id });
     await press('Video');
     await press('15 min', 'radio');
-    for (const line of ['14 min × $2.00', '4 of your 4 free minutes', '−$8.00', '$20.00'])
+    for (const line of ['14 min × $2.00', 'Your 4 free minutes', '−$8.00', '$20.00'])
       await sees(line);
     await sees('Your funds last 7 min at this rate.');
 

@@ -1,12 +1,7 @@
 import { hashKey, keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect, useMemo } from 'react';
+import { useEffect } from 'react';
 import { api } from '@/services/api';
-import {
-  filtersFromParams,
-  paramsFromFilters,
-  queryFromFilters,
-} from '@/services/discover/filters';
+import { queryFromFilters } from '@/services/discover/filters';
 import { isFromEarlierRun, KEPT_ON_DEVICE, queryClient } from '@/services/queryClient';
 import { fetchExperts } from './useExpert';
 import { pagedQuery } from './usePagedQuery';
@@ -14,20 +9,6 @@ import { pagedQuery } from './usePagedQuery';
 const RETRIES_WHILE_STARTING = 5;
 const RESULTS_FRESH_MS = 2000;
 const SUGGESTIONS_FRESH_MS = 5 * 60_000;
-
-/** Discover's filters and view, which live in the address. */
-export function useDiscoverParams() {
-  const params = useLocalSearchParams();
-  // The router gives a new object each time. Equal filters stay one object, and redraw nothing.
-  const written = JSON.stringify(filtersFromParams(params));
-  const filters = useMemo(() => JSON.parse(written), [written]);
-  return {
-    filters,
-    change: (changes) => router.setParams(paramsFromFilters({ ...filters, ...changes })),
-    view: params.view === 'deck' ? 'deck' : 'list',
-    setView: (view) => router.setParams({ view: view === 'deck' ? view : undefined }),
-  };
-}
 
 function staleTime({ state }) {
   if (isFromEarlierRun(state)) return 0;

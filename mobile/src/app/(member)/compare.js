@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { SavedCopy } from '@/components/expert/SavedCopy';
-import { Comparison } from '@/components/shortlist/Comparison';
+import { Comparison, ComparisonContacts } from '@/components/shortlist/Comparison';
 import { QueryState, Screen } from '@/components/ui';
 import { MAX_COMPARED, useShortlist } from '@/hooks/useShortlist';
 
@@ -14,13 +14,18 @@ const EMPTY = {
 export default function Compare() {
   const ids = String(useLocalSearchParams().ids).split(',');
   const query = useShortlist();
-  const chosenFrom = ({ items }) =>
-    items.filter(({ id }) => ids.includes(id)).slice(0, MAX_COMPARED);
+  const shortlisted = query.data?.items ?? [];
+  const chosen = shortlisted.filter(({ id }) => ids.includes(id)).slice(0, MAX_COMPARED);
+  const isEnough = chosen.length > 1;
   return (
-    <Screen title="Compare" offlineBanner={false}>
+    <Screen
+      title="Compare"
+      offlineBanner={false}
+      footer={isEnough && <ComparisonContacts profiles={chosen} />}
+    >
       <SavedCopy query={query} />
-      <QueryState query={query} empty={EMPTY} isEmpty={(data) => chosenFrom(data).length < 2}>
-        {(data) => <Comparison profiles={chosenFrom(data)} />}
+      <QueryState query={query} empty={EMPTY} isEmpty={() => !isEnough}>
+        {() => <Comparison profiles={chosen} />}
       </QueryState>
     </Screen>
   );

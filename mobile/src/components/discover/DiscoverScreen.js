@@ -2,7 +2,8 @@ import { useDeferredValue, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { SavedCopy } from '@/components/expert/SavedCopy';
 import { Screen, SkeletonList, Stack } from '@/components/ui';
-import { prefetchSearch, useDiscoverParams, useExpertSearch } from '@/hooks/useExpertSearch';
+import { useDiscoverParams } from '@/hooks/useDiscoverParams';
+import { prefetchSearch, useExpertSearch } from '@/hooks/useExpertSearch';
 import { useFormat } from '@/hooks/useFormat';
 import { activeFilters } from '@/services/discover/filters';
 import { formatAgo } from '@/services/format';
@@ -69,7 +70,12 @@ export function DiscoverScreen() {
         onSubmit={() => setSuggesting(false)}
         onOpenFilters={() => setFiltering(true)}
       />
-      <QuickFilters filters={filters} facets={facets} onChange={refine} />
+      <QuickFilters
+        industries={filters.industries}
+        availability={filters.availability}
+        facets={facets}
+        onChange={refine}
+      />
     </>
   );
 

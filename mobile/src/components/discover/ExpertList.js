@@ -1,16 +1,33 @@
-import { useEffect, useRef } from 'react';
+import { memo, useDeferredValue, useEffect, useRef } from 'react';
 import { Platform, useWindowDimensions } from 'react-native';
 import { ExpertCard } from '@/components/expert/ExpertCard';
 import { PagedList } from '@/components/ui';
 
 const TWO_COLUMNS_FROM = 1000;
+const CONTROLS_HEIGHT = 280;
+const SHORT_CARD_HEIGHT = 190;
 
-const renderCard = (expert) => <ExpertCard expert={expert} />;
+/** A card that goes on showing its former expert while it `waits`. */
+const PatientCard = memo(
+  function PatientCard({ expert }) {
+    return <ExpertCard expert={expert} />;
+  },
+  (before, now) => now.waits || before.expert === now.expert,
+);
 
 /** The endless list. It returns to the top whenever `topKey` changes. */
 export function ExpertList({ query, topKey, header, renderEmpty }) {
   const list = useRef(null);
-  const columns = useWindowDimensions().width >= TWO_COLUMNS_FROM ? 2 : 1;
+  const { width, height } = useWindowDimensions();
+  const columns = width >= TWO_COLUMNS_FROM ? 2 : 1;
+  const inView = columns * Math.ceil((height - CONTROLS_HEIGHT) / SHORT_CARD_HEIGHT);
+
+  // Of new results, the cards in view are drawn at once, and those below in the next frames.
+  const firstPage = query.data?.pages[0];
+  const isNew = useDeferredValue(firstPage) !== firstPage;
+  const renderCard = (expert, index) => (
+    <PatientCard expert={expert} waits={isNew && index >= inView} />
+  );
 
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });

@@ -43,7 +43,7 @@ export function FilterSheet({ filters, summary, onApply, onClose }) {
 
   const footer = (
     <>
-      <ErrorNotice error={preview.error} />
+      <ErrorNotice error={preview.error} onRetry={preview.refetch} />
       <Row>
         <Button variant="secondary" title="Reset" onPress={reset} />
         <Button

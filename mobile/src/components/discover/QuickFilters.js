@@ -3,6 +3,7 @@ import { INDUSTRIES, INDUSTRY_LABELS } from '#common/industries.js';
 import { Chip, toggled } from '@/components/ui';
 import { AVAILABILITY_LABELS } from '@/services/discover/filters';
 import { formatCount } from '@/services/format';
+import { useIsOnline } from '@/services/network';
 import { useMe } from '@/stores/session';
 import { space } from '@/theme';
 import { ChipStrip } from './ChipStrip';
@@ -17,18 +18,20 @@ export function useIndustryOptions(facets) {
   }));
 }
 
-export function QuickFilters({ filters, facets, onChange }) {
+export function QuickFilters({ industries, availability, facets, onChange }) {
   // Empty industries go to the end. Choosing one changes no count, so no chip moves under a tap.
   const isEmpty = ({ value }) => Boolean(facets) && !facets.industries[value];
   const options = [...useIndustryOptions(facets)].sort((a, b) => isEmpty(a) - isEmpty(b));
-  const isNow = filters.availability === 'now';
+  // A saved count of who is available would be as stale as a saved dot.
+  const isOnline = useIsOnline();
+  const isNow = availability === 'now';
   return (
     <ChipStrip label="Quick filters" style={styles.strip}>
       <Chip
         role="switch"
         icon={isNow ? 'flash' : 'flash-outline'}
         title={AVAILABILITY_LABELS.now}
-        count={facets && formatCount(facets.availableNow)}
+        count={facets && isOnline ? formatCount(facets.availableNow) : undefined}
         selected={isNow}
         onPress={() => onChange({ availability: isNow ? null : 'now' })}
       />
@@ -37,8 +40,8 @@ export function QuickFilters({ filters, facets, onChange }) {
           key={value}
           title={label}
           count={count}
-          selected={filters.industries.includes(value)}
-          onPress={() => onChange({ industries: toggled(filters.industries, value) })}
+          selected={industries.includes(value)}
+          onPress={() => onChange({ industries: toggled(industries, value) })}
         />
       ))}
     </ChipStrip>

@@ -7,7 +7,7 @@ import {
   IconButton,
   QueryState,
   Row,
-  SkeletonList,
+  SkeletonPortrait,
   Stack,
 } from '@/components/ui';
 import { itemsOf } from '@/hooks/usePagedQuery';
@@ -24,7 +24,7 @@ export function SwipeDeck({ query, searchKey, header, renderEmpty }) {
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page}>
       {header}
-      <QueryState query={query} loading={<SkeletonList count={1} />}>
+      <QueryState query={query} loading={<SkeletonPortrait style={styles.deck} />}>
         {(data) =>
           itemsOf(data).length > 0 ? <Deck key={searchKey} query={query} /> : renderEmpty()
         }
@@ -35,6 +35,7 @@ export function SwipeDeck({ query, searchKey, header, renderEmpty }) {
 
 function Deck({ query }) {
   const styles = useStyles();
+  const [portraitRoom, setPortraitRoom] = useState(0);
   const [decisions, setDecisions] = useState([]);
   const decided = new Set(decisions.map(({ expert }) => expert.id));
   const waiting = itemsOf(query.data).filter((expert) => !decided.has(expert.id));
@@ -65,7 +66,7 @@ function Deck({ query }) {
         {waiting.length > 1 && <View style={styles.under} />}
         {top ? (
           <SwipeCard key={top.id} onSwipe={decide}>
-            <DeckCard expert={top} />
+            <DeckCard expert={top} portraitRoom={portraitRoom} onPortraitRoom={setPortraitRoom} />
           </SwipeCard>
         ) : (
           <EndOfDeck query={query} onRestart={() => setDecisions([])} />
@@ -104,7 +105,7 @@ function Deck({ query }) {
 function EndOfDeck({ query, onRestart }) {
   if (query.isFetchNextPageError)
     return <ErrorState error={query.error} onRetry={query.fetchNextPage} />;
-  if (query.hasNextPage) return <SkeletonList count={1} />;
+  if (query.hasNextPage) return <SkeletonPortrait />;
   return (
     <EmptyState
       icon="checkmark-done"

@@ -40,19 +40,19 @@ export function Portrait({ expert, size, style }) {
 }
 
 /** A dot and a word, then the next bookable time of one who cannot be called. Unknown shows nothing. */
-export function Status({ expert: { status, nextBookableAt } }) {
+export function Status({ expert: { status, nextBookableAt }, justify }) {
   const styles = useStyles();
   const format = useFormat();
   if (!status) return null;
   return (
-    <Row gap={6} wrap rowGap="none">
+    <Row gap={6} wrap rowGap="none" justify={justify}>
       <Box style={[styles.dot, styles[status]]} />
       <Text variant="label" tone={STATUS_TONES[status]}>
         {STATUS_LABELS[status]}
       </Text>
       {status !== 'available' && nextBookableAt && (
-        <Text variant="small" tone="muted" style={styles.shrink}>
-          Next {format.soon(nextBookableAt)}
+        <Text variant="small" tone="muted" align={justify} style={styles.shrink}>
+          Next: {format.soon(nextBookableAt)}
         </Text>
       )}
     </Row>
@@ -67,7 +67,7 @@ export function Rating({ expert: { avgRating, reviewCount }, words, children }) 
     ? `Rated ${avgRating.toFixed(1)} in ${plural(reviewCount, 'review')}`
     : 'New';
   return (
-    <Row gap={6}>
+    <Row gap="xs">
       <Row role="img" aria-label={label} gap={3}>
         <Icon name={isRated ? 'star' : 'sparkles'} size={13} color="primary" />
         <Text variant="label">{isRated ? avgRating.toFixed(1) : 'New'}</Text>

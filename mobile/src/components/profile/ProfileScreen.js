@@ -2,7 +2,14 @@ import { router } from 'expo-router';
 import { MemberSafetyMenu } from '@/components/account/MemberSafetyMenu';
 import { ShortlistButton } from '@/components/expert/ExpertFacts';
 import { SavedCopy } from '@/components/expert/SavedCopy';
-import { EmptyState, IconButton, QueryState, Screen, SkeletonList } from '@/components/ui';
+import {
+  EmptyState,
+  IconButton,
+  QueryState,
+  Screen,
+  SkeletonList,
+  SkeletonPortrait,
+} from '@/components/ui';
 import { useExpert, useLiveExpert } from '@/hooks/useExpert';
 import { shareProfile } from '@/services/discover/share';
 import { OwnProfileBar, PriceBar } from './PriceBar';
@@ -24,7 +31,7 @@ export function ProfileScreen({ id }) {
           action={{ title: 'Find another expert', onPress: () => router.dismissTo('/') }}
         />
       ) : (
-        <QueryState query={query} />
+        <QueryState query={query} loading={<SkeletonPortrait />} />
       )}
     </Screen>
   );

@@ -1,7 +1,10 @@
 import { DetailRow, Divider, Icon, Row, Stack, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
-import { formatDuration } from '@/services/format';
+import { formatDuration, plural } from '@/services/format';
 import { makeStyles, radius, space } from '@/theme';
+
+const freeMinutesLabel = (used, left) =>
+  `${used < left ? `${used} of your` : 'Your'} ${plural(left, 'free minute')}`;
 
 /** The arithmetic of a `quoteCall`, line by line, and the rules behind it. */
 export function QuoteBreakdown({ quote, minutes, rateCents, wallet }) {
@@ -18,7 +21,7 @@ export function QuoteBreakdown({ quote, minutes, rateCents, wallet }) {
         />
         {freeMinutesUsed > 0 && (
           <DetailRow
-            label={`${freeMinutesUsed} of your ${wallet.freeMinutesLeft} free minutes`}
+            label={freeMinutesLabel(freeMinutesUsed, wallet.freeMinutesLeft)}
             value={`−${money(grossCents - chargeCents)}`}
             tone="success"
           />

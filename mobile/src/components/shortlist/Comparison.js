@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ContactButton, openProfile } from '@/components/expert/ExpertCard';
 import {
   answerRateOf,
@@ -13,7 +13,7 @@ import { useLiveExperts } from '@/hooks/useExpert';
 import { useFormat } from '@/hooks/useFormat';
 import { quoteCall, TYPICAL_MINUTES } from '@/services/discover/quote';
 import { useWallet } from '@/stores/wallet';
-import { makeStyles, space } from '@/theme';
+import { space } from '@/theme';
 
 const SKILLS_SHOWN = 5;
 
@@ -21,6 +21,16 @@ const words = (text, tone) => (
   <Text variant="small" tone={tone} align="center">
     {text || '–'}
   </Text>
+);
+
+const columns = (experts, draw) => (
+  <Row align="start">
+    {experts.map((expert) => (
+      <View key={expert.id} style={styles.cell}>
+        {draw(expert)}
+      </View>
+    ))}
+  </Row>
 );
 
 /** The one expert with the highest score, or nobody when it is shared or unknown. */
@@ -31,7 +41,6 @@ function leaderOf(experts, score) {
 
 /** Up to three profiles side by side, a fact a row. */
 export function Comparison({ profiles }) {
-  const styles = useStyles();
   const format = useFormat();
   const wallet = useWallet();
   const experts = useLiveExperts(profiles);
@@ -63,36 +72,19 @@ export function Comparison({ profiles }) {
     },
     {
       label: 'Status',
-      draw: ({ status, nextBookableAt }) => (
-        <>
-          {status ? <Status expert={{ status }} /> : words(null)}
-          {status !== 'available' &&
-            nextBookableAt &&
-            words(`Next ${format.soon(nextBookableAt)}`, 'muted')}
-        </>
-      ),
+      draw: (expert) => (expert.status ? <Status expert={expert} justify="center" /> : words(null)),
     },
     { label: 'Calls answered', draw: (expert) => words(answerRateOf(expert)) },
     { label: 'Speaks', draw: (expert) => words(languagesOf(expert)) },
     { label: 'Skills', draw: (expert) => words(expert.skills.slice(0, SKILLS_SHOWN).join(', ')) },
   ];
 
-  const columns = (draw) => (
-    <Row align="start">
-      {experts.map((expert) => (
-        <View key={expert.id} style={styles.cell}>
-          {draw(expert)}
-        </View>
-      ))}
-    </Row>
-  );
-
   return (
     <Card style={styles.card}>
-      {columns((expert) => (
+      {columns(experts, (expert) => (
         <Touchable onPress={() => openProfile(expert)} style={styles.person}>
           <Portrait expert={expert} size={56} />
-          <Text variant="strong" align="center" numberOfLines={2}>
+          <Text variant="strong" align="center" numberOfLines={3}>
             {expert.displayName}
           </Text>
         </Touchable>
@@ -107,7 +99,7 @@ export function Comparison({ profiles }) {
               <Divider />
             </Stack>
           </Row>
-          {columns((expert) => (
+          {columns(experts, (expert) => (
             <>
               {draw(expert)}
               {best && leaderOf(experts, score) === expert && <Badge tone="success" title={best} />}
@@ -115,16 +107,25 @@ export function Comparison({ profiles }) {
           ))}
         </Stack>
       ))}
-      {columns((expert) => (
-        <ContactButton expert={expert} style={styles.contact} />
-      ))}
     </Card>
   );
 }
 
-const useStyles = makeStyles(() => ({
+/** A way to reach each expert, under their column. */
+export function ComparisonContacts({ profiles }) {
+  const experts = useLiveExperts(profiles);
+  return (
+    <View style={styles.card}>
+      {columns(experts, (expert) => (
+        <ContactButton expert={expert} style={styles.contact} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
   card: { paddingHorizontal: space.md },
   cell: { flex: 1, alignItems: 'center', gap: 2 },
   person: { alignSelf: 'stretch', alignItems: 'center', gap: space.sm },
   contact: { alignSelf: 'stretch', paddingHorizontal: space.xs },
-}));
+});

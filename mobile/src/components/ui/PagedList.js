@@ -61,9 +61,11 @@ export function PagedList({
       renderItem={renderCell}
       ListHeaderComponent={header ? <Stack style={styles.header}>{header}</Stack> : null}
       ListEmptyComponent={
-        <QueryState query={query}>{renderEmpty ?? (() => <EmptyState {...empty} />)}</QueryState>
+        <QueryState query={query} loading={<SkeletonList columns={numColumns} />}>
+          {renderEmpty ?? (() => <EmptyState {...empty} />)}
+        </QueryState>
       }
-      ListFooterComponent={items.length > 0 ? <Footer query={query} /> : null}
+      ListFooterComponent={items.length > 0 ? <Footer query={query} columns={numColumns} /> : null}
       onEndReached={loadMore}
       onEndReachedThreshold={2}
       refreshing={refreshing}
@@ -76,11 +78,13 @@ export function PagedList({
   );
 }
 
-function Footer({ query }) {
+function Footer({ query, columns }) {
   if (query.isFetchNextPageError && !query.isFetching) {
     return <ErrorNotice error={query.error} onRetry={query.fetchNextPage} />;
   }
-  return query.hasNextPage ? <SkeletonList count={1} label="Loading more" /> : null;
+  return query.hasNextPage ? (
+    <SkeletonList count={1} columns={columns} label="Loading more" />
+  ) : null;
 }
 
 const styles = StyleSheet.create({

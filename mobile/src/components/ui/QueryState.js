@@ -24,7 +24,7 @@ export function EmptyState({ icon = 'file-tray-outline', title, message, action,
           {message}
         </Text>
       )}
-      {action && <Button {...action} />}
+      {action && <Button style={styles.action} {...action} />}
       {children}
     </Stack>
   );
@@ -73,6 +73,7 @@ const useStyles = makeStyles((colors) => ({
     paddingVertical: space.huge,
     paddingHorizontal: space.lg,
   },
+  action: { minWidth: 140, marginTop: space.xs },
   circle: {
     width: 72,
     height: 72,

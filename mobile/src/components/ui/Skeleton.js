@@ -3,6 +3,13 @@ import { Box } from './primitives';
 import { Card } from './Card';
 import { Row, Stack } from './Stack';
 
+const PORTRAIT = {
+  minHeight: 320,
+  alignItems: 'center',
+  justifyContent: 'center',
+  borderRadius: radius.xl,
+};
+
 /** A grey stand-in for something that is loading. */
 export function Skeleton({ width = '100%', height = 14, round }) {
   const backgroundColor = useColors().field;
@@ -10,11 +17,12 @@ export function Skeleton({ width = '100%', height = 14, round }) {
   return <Box style={{ width, height, borderRadius, backgroundColor }} />;
 }
 
-export function SkeletonList({ count = 3, label = 'Loading' }) {
+export function SkeletonList({ count = 3, columns = 1, label = 'Loading' }) {
+  const share = { flexGrow: 1, flexBasis: `${90 / columns}%` };
   return (
-    <Stack role="progressbar" aria-label={label}>
-      {Array.from({ length: count }, (_, index) => (
-        <Card key={index}>
+    <Row wrap gap="md" role="progressbar" aria-label={label}>
+      {Array.from({ length: count * columns }, (_, index) => (
+        <Card key={index} style={share}>
           <Row gap="md">
             <Skeleton width={52} height={52} round />
             <Stack gap="sm" grow>
@@ -26,6 +34,18 @@ export function SkeletonList({ count = 3, label = 'Loading' }) {
           <Skeleton width="60%" />
         </Card>
       ))}
-    </Stack>
+    </Row>
+  );
+}
+
+/** Stands in for one person, drawn large. */
+export function SkeletonPortrait({ style }) {
+  return (
+    <Card role="progressbar" aria-label="Loading" style={[PORTRAIT, style]}>
+      <Skeleton width={96} height={96} round />
+      <Skeleton width="50%" height={22} />
+      <Skeleton width="80%" />
+      <Skeleton width="60%" />
+    </Card>
   );
 }

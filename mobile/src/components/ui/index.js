@@ -15,7 +15,7 @@ export { EmptyState, ErrorState, QueryState } from './QueryState';
 export { goBack, Screen } from './Screen';
 export { SegmentedControl } from './SegmentedControl';
 export { Sheet } from './Sheet';
-export { Skeleton, SkeletonList } from './Skeleton';
+export { Skeleton, SkeletonList, SkeletonPortrait } from './Skeleton';
 export { Row, Stack } from './Stack';
 export { SwitchRow } from './SwitchRow';
 export { Text } from './Text';
