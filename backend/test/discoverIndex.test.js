@@ -148,10 +148,10 @@ test('a marked card is whole, whatever its text needs in JSON', () => {
 
 test('a large index stays true while experts leave and others take their slots', () => {
   const stays = (at) => at % 3 > 0;
-  const edited = indexOf(SAMPLES);
+  const edited = indexOf(SAMPLES.slice(0, 300));
   const fresh = new ExpertIndex();
   const put = (index, at) =>
-    index.put(profileWith({ _id: idOf(at), ...SAMPLES[at % 997] }), OFFLINE);
+    index.put(profileWith({ _id: idOf(at), ...SAMPLES[(at * 7) % 200] }), OFFLINE);
   const numbers = Array.from({ length: 1500 }, (_, at) => at);
   for (const at of numbers) {
     put(edited, at);

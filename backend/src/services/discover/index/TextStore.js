@@ -3,7 +3,7 @@ import { BLOCK_SIZE } from './SlotSpace.js';
 const NO_BYTES = Buffer.alloc(0);
 
 /**
- * One string for each slot, kept as bytes outside the JavaScript heap. A million strings on the
+ * One string of up to 64 KB for each slot, kept as bytes outside the JavaScript heap. A million strings on the
  * heap would double its size and lengthen every garbage collection.
  */
 export class TextStore {
@@ -16,7 +16,7 @@ export class TextStore {
   constructor(space, encoding) {
     this.#encoding = encoding;
     this.#starts = space.column(Uint32Array);
-    this.#lengths = space.column(Uint32Array);
+    this.#lengths = space.column(Uint16Array);
     this.#pageEnds = space.column(Uint32Array, 1);
   }
 
@@ -30,10 +30,13 @@ export class TextStore {
     const block = slot >>> 5;
     const length = Buffer.byteLength(text, this.#encoding);
     const ends = this.#pageEnds.values;
+    // A block's last slot is taken last. Its page then needs no spare room until an edit.
+    const fillsBlock = slot % BLOCK_SIZE === BLOCK_SIZE - 1 && this.#lengths.values[slot] === 0;
     this.#pages[block] ??= NO_BYTES;
     if (length > this.#lengths.values[slot]) {
       this.#lengths.values[slot] = 0;
-      if (ends[block] + length > this.#pages[block].length) this.#repack(block, length);
+      const fits = ends[block] + length <= this.#pages[block].length;
+      if (fillsBlock || !fits) this.#repack(block, length, fillsBlock);
       this.#starts.values[slot] = ends[block];
       ends[block] += length;
     }
@@ -42,12 +45,12 @@ export class TextStore {
   }
 
   /** Moves a block's strings to a new page, leaving replaced ones behind. */
-  #repack(block, extra) {
+  #repack(block, extra, exactly) {
     const starts = this.#starts.values.subarray(block * BLOCK_SIZE, (block + 1) * BLOCK_SIZE);
     const lengths = this.#lengths.values.subarray(block * BLOCK_SIZE, (block + 1) * BLOCK_SIZE);
     const needed = lengths.reduce((sum, length) => sum + length, extra);
     const filled = lengths.reduce((count, length) => count + Math.sign(length), 1);
-    const room = Math.min(8, (1.05 * BLOCK_SIZE) / filled);
+    const room = exactly ? 1 : Math.min(8, (1.05 * BLOCK_SIZE) / filled);
     const page = Buffer.allocUnsafeSlow(Math.ceil(needed * room));
     let end = 0;
     lengths.forEach((length, at) => {
