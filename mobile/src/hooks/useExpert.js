@@ -3,6 +3,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { api } from '@/services/api';
+import { isNotFound } from '@/services/api/ApiError';
 import { KEPT_ON_DEVICE, queryClient } from '@/services/queryClient';
 import { toast } from '@/services/toast';
 import { noteAlert, useDiscoverStore } from '@/stores/discover';
@@ -37,7 +38,7 @@ const cardFromLists = (id) =>
 /** A profile's query, and `expert`: the profile, or until it loads the card from a list. */
 export function useExpert(id) {
   const query = useQuery(expertQuery(id));
-  const isGone = query.error?.status === 404 || query.error?.status === 400;
+  const isGone = isNotFound(query.error);
   return { query, isGone, expert: isGone ? undefined : (query.data ?? cardFromLists(id)) };
 }
 

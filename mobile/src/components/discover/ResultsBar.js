@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { RECOMMENDED_EXPLANATION, SORTS } from '#common/discover.js';
 import {
   Icon,
@@ -11,8 +11,9 @@ import {
   Text,
   Touchable,
 } from '@/components/ui';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { plural } from '@/services/format';
-import { space, TOUCH_TARGET } from '@/theme';
+import { TOUCH_TARGET } from '@/theme';
 
 const SORT_WORDS = {
   recommended: {
@@ -26,8 +27,6 @@ const SORT_WORDS = {
   soonest: { title: 'Soonest', line: 'Available now, then by next bookable time' },
 };
 
-const NARROWEST_WITH_LINE = 360;
-
 const VIEWS = [
   { value: 'list', label: 'List', icon: 'list' },
   { value: 'deck', label: 'Swipe deck', icon: 'albums-outline' },
@@ -36,7 +35,7 @@ const VIEWS = [
 /** How many experts match and in what order, with the controls for order and view. */
 export function ResultsBar({ total, note, sort, onSort, view, onView }) {
   const [choosing, setChoosing] = useState(false);
-  const { width } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const { title, line } = SORT_WORDS[sort];
 
   function choose(value) {
@@ -47,7 +46,7 @@ export function ResultsBar({ total, note, sort, onSort, view, onView }) {
   return (
     <Row>
       <Stack gap="none" grow>
-        <Row gap={6} wrap rowGap="none">
+        <Row gap={10} wrap rowGap="none">
           <Text role="status" variant="strong">
             {total === undefined ? 'Experts' : plural(total, 'expert')}
           </Text>
@@ -59,7 +58,7 @@ export function ResultsBar({ total, note, sort, onSort, view, onView }) {
           </Touchable>
         </Row>
         <Text variant="caption" tone="muted" style={styles.note}>
-          {note ?? (width >= NARROWEST_WITH_LINE ? line : ' ')}
+          {note ?? (isNarrow ? ' ' : line)}
         </Text>
       </Stack>
       <SegmentedControl iconsOnly label="View" options={VIEWS} value={view} onChange={onView} />
@@ -90,7 +89,6 @@ const styles = StyleSheet.create({
     gap: 2,
     marginBottom: -18,
     paddingBottom: 18,
-    paddingHorizontal: space.xs,
   },
   note: { pointerEvents: 'none' },
 });

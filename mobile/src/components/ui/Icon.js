@@ -8,7 +8,8 @@ import { Words } from './primitives';
 
 // The package's own component is three deep, and each one asks whether the font has loaded.
 const useHasFont = create(() => false);
-loadAsync({ ionicons }).then(() => useHasFont.setState(true));
+// A browser that gives up waiting for the font still uses it when it comes.
+Promise.allSettled([loadAsync({ ionicons })]).then(() => useHasFont.setState(true));
 
 /** A decorative Ionicon. `color` is a theme colour's name, or any colour. */
 export function Icon({ name, size = 20, color = 'secondaryText', style }) {
@@ -20,7 +21,7 @@ export function Icon({ name, size = 20, color = 'secondaryText', style }) {
       allowFontScaling={false}
       style={[styles.icon, { fontSize: size, color: colors[color] ?? color }, style]}
     >
-      {hasFont && String.fromCodePoint(glyphs[name])}
+      {hasFont && name in glyphs && String.fromCodePoint(glyphs[name])}
     </Words>
   );
 }

@@ -20,6 +20,7 @@ const idOf = (item) => item.id;
  * An endless list over `usePagedQuery`, with pull to refresh and every state. It scrolls by itself,
  * so put it in `<Screen scroll={false}>` and pass what stands above it as `header`.
  * `empty` is EmptyState's props; `renderItem` takes the item. Rows are recycled: keep no state in them.
+ * `numColumns` is 1 or 2.
  */
 export function PagedList({
   query,

@@ -1,7 +1,9 @@
 import { View } from 'react-native';
+import { isNotFound } from '@/services/api/ApiError';
 import { makeStyles, radius, space } from '@/theme';
 import { Button } from './Button';
 import { Icon } from './Icon';
+import { goBack } from './Screen';
 import { SkeletonList } from './Skeleton';
 import { Stack } from './Stack';
 import { Text } from './Text';
@@ -30,7 +32,7 @@ export function EmptyState({ icon = 'file-tray-outline', title, message, action,
   );
 }
 
-export function ErrorState({ error, onRetry, busy }) {
+export function ErrorState({ error, onRetry, onBack, busy }) {
   const action = onRetry && { title: 'Retry', variant: 'secondary', busy, onPress: onRetry };
   if (error.offline) {
     const message = 'Check your connection, then try again.';
@@ -38,8 +40,15 @@ export function ErrorState({ error, onRetry, busy }) {
       <EmptyState icon="cloud-offline-outline" title={error.message} {...{ message, action }} />
     );
   }
-  if (error.status === 404) {
-    return <EmptyState icon="help-outline" title="Not found" message={error.message} />;
+  if (isNotFound(error)) {
+    return (
+      <EmptyState
+        icon="help-outline"
+        title="Not found"
+        message={error.status === 404 ? error.message : 'The link may be old or mistyped.'}
+        action={onBack && { title: 'Go back', variant: 'secondary', onPress: onBack }}
+      />
+    );
   }
   return (
     <EmptyState
@@ -60,7 +69,14 @@ export function QueryState({ query, loading = SKELETONS, empty, isEmpty = hasNoI
     return empty && isEmpty(query.data) ? <EmptyState {...empty} /> : children(query.data);
   }
   if (!query.error) return loading;
-  return <ErrorState error={query.error} busy={query.isFetching} onRetry={query.refetch} />;
+  return (
+    <ErrorState
+      error={query.error}
+      busy={query.isFetching}
+      onRetry={query.refetch}
+      onBack={goBack}
+    />
+  );
 }
 
 const hasNoItems = (data) => (data.pages?.[0].items ?? data.items ?? data).length === 0;

@@ -17,3 +17,6 @@ export class ApiError extends Error {
       : new ApiError({ code: 'offline', message: OFFLINE_MESSAGE, offline: true });
   }
 }
+
+/** Whether a request to read something named nothing. A mistyped id is a 400. */
+export const isNotFound = (error) => error?.status === 404 || error?.status === 400;
