@@ -64,6 +64,7 @@ test('on a phone: search, filter, read the profile and ring at the quoted price'
   await expect(page.getByTestId('match').first()).toHaveText('Lawyer');
   await search(page).fill('c++');
   await expect(cards(page)).toHaveText([/Tara Tech/]);
+  await expect(page).toHaveURL('/?q=c%2B%2B');
   await page.reload();
   await expect(search(page)).toHaveValue('c++');
   await page.getByRole('switch', { name: /^Available now/ }).click();
@@ -186,6 +187,13 @@ test('Back restores the filters and the place in an endless list', async ({ serv
   await expect(cardOf(page, name)).toBeInViewport();
   expect(await offset()).toBe(before);
   await expect(cardOf(page, name).getByRole('button').first()).toBeFocused();
+
+  // A new search returns to the top, and the cards below the fold catch up with it.
+  await search(page).fill('business');
+  await expect(page).toHaveURL(/q=business/);
+  await expect.poll(offset).toBe(0);
+  await expect(cards(page).nth(3)).toBeAttached();
+  await expect(cards(page).filter({ hasNot: page.getByTestId('match') })).toHaveCount(0);
 });
 
 test('status and rate change in place, and a waiting member is told once', async ({
@@ -264,6 +272,26 @@ test('a shared profile survives sign-in, stays readable offline, and leaves with
   await expect(button(page, 'Send code')).toBeVisible();
   await expect.poll(stored).not.toMatch(/Elena|Lars|Ada/);
 });
+
+for (const hasCurves of [true, false]) {
+  test(`a new browser ${hasCurves ? 'with' : 'without'} Ed25519 publishes its key from Discover`, async ({
+    server,
+    openAs,
+  }) => {
+    const member = await server.member();
+    const keys = async () => (await member.get(`/members/${member.id}/keys`)).body.items;
+    const before = (await keys()).length;
+    const refuseSigning = () => (crypto.subtle.sign = () => Promise.reject(new Error('Unknown')));
+    const page = await openAs(member, {
+      beforeLoad: (opened) => hasCurves || opened.addInitScript(refuseSigning),
+    });
+    await expect.poll(keys).toHaveLength(before + 1);
+    const fetched = await page.evaluate(() =>
+      performance.getEntriesByType('resource').map(({ name }) => name),
+    );
+    expect(fetched.some((name) => name.includes('/operations-'))).toBe(!hasCurves);
+  });
+}
 
 test('tabs that open together share one rotating sign-in', async ({ server, openAs }) => {
   const page = await openAs(await server.member());
