@@ -6,8 +6,10 @@ import Hours from '@/app/(member)/calendar/hours';
 import Calendar from '@/app/(member)/calendar/index';
 import BookingReminders from '@/background/BookingReminders';
 import PhoneCalendarSync from '@/background/PhoneCalendarSync';
+import { MembersOnly } from '@/components/auth/MembersOnly';
 import { QuoteSheet } from '@/components/quote/QuoteSheet';
 import { showNotification } from '@/services/push/notifications';
+import { endSession } from '@/services/session';
 import { fakeBooking } from './fakes/scheduling';
 import { press, renderScreen, screen, type, waitFor } from './support';
 import { router, server, setOffline, socket } from './support/standIns';
@@ -34,7 +36,8 @@ jest.mock('expo-calendar/legacy', () => {
     getCalendarsAsync: async () => phone.calendars,
     getDefaultCalendarAsync: async () => ({ source: { id: 'icloud' } }),
     createCalendarAsync: async (calendar) => add(phone.calendars, calendar),
-    deleteCalendarAsync: async () => {},
+    deleteCalendarAsync: async (id) =>
+      (phone.calendars = phone.calendars.filter((calendar) => calendar.id !== id)),
     getEventsAsync: async (ids) => phone.events.filter((event) => ids.includes(event.calendarId)),
     createEventAsync: async (calendarId, event) => add(phone.events, { ...event, calendarId }),
     deleteEventAsync: async (id) =>
@@ -112,7 +115,7 @@ test('a reminder shows on screen and as a notification', async () => {
   expect(showNotification).toHaveBeenCalledWith({ tag: 'b', title: payload.title, body: 'Soon' });
 });
 
-test('a linked phone sends only busy times, and its own calendar follows the bookings', async () => {
+test('a linked phone sends only busy times, and its own calendar follows the bookings until sign-out', async () => {
   const at = (minutes) => new Date(Math.floor(inMinutes(minutes) / 1000) * 1000).toISOString();
   const dentist = { calendarId: 'work', title: 'Dentist', startDate: at(60), endDate: at(120) };
   const localDay = [5, 6].map((day) => new Date(2099, 0, day).toISOString());
@@ -128,10 +131,10 @@ test('a linked phone sends only busy times, and its own calendar follows the boo
   const written = () => phone.events.filter(({ title }) => title === 'Call with Ada Okafor');
 
   await renderScreen(
-    <>
+    <MembersOnly>
       <ConnectCalendar />
       <PhoneCalendarSync />
-    </>,
+    </MembersOnly>,
   );
   await press('Use this phone’s calendars');
   await waitFor(() => expect(server.requestsTo('listBookings')).toHaveLength(2));
@@ -145,6 +148,11 @@ test('a linked phone sends only busy times, and its own calendar follows the boo
   await socket.emit('booking.changed');
   await waitFor(() => expect(written()).toHaveLength(0));
   expect(phone.events).toHaveLength(4);
+
+  // Outside `act`, which would hold back the unmounting that a phone does at once.
+  expect(phone.calendars).toHaveLength(2);
+  endSession();
+  await waitFor(() => expect(phone.calendars).toEqual([{ id: 'work' }]));
 });
 
 test('refused calendar access leads to the settings and sends nothing', async () => {

@@ -72,13 +72,15 @@ export async function endSession() {
 
 async function forgetMember() {
   const { status, me } = useSessionStore.getState();
+  // Taken first: signing out unmounts components, which then withdraw their clean-ups.
+  const due = [...cleanUps];
   closeSocket?.();
   closeSocket = null;
   // `me` stays in memory until the next sign-in, for screens that are still unmounting.
   useSessionStore.setState({ status: 'signedOut' });
   if (status !== 'signedIn') return;
   await AsyncStorage.removeItem(ME_KEY);
-  await Promise.allSettled([...cleanUps].map(async (cleanUp) => cleanUp(me)));
+  await Promise.allSettled(due.map(async (cleanUp) => cleanUp(me)));
 }
 
 whenSignInEnds(endSession);
