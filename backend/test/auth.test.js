@@ -112,6 +112,8 @@ test('a browser gets its refresh token only as an HttpOnly cookie', async () => 
   const refreshed = await post('/auth/refresh').set('Cookie', cookie.split(';')[0]).expect(200);
   assert.deepEqual(Object.keys(refreshed.body), ['accessToken']);
   await post('/auth/refresh').expect(401);
+  await post('/auth/refresh', { useCookie: true }).expect(200, {});
+  await post('/auth/refresh', { useCookie: true }).set('Cookie', 'refresh_token=x').expect(401);
 });
 
 test('signing out ends the tokens and the socket of that device only', async () => {

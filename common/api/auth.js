@@ -41,8 +41,16 @@ export const authApi = {
     path: '/auth/refresh',
     summary: 'Trade a refresh token, from the body or the cookie, for new tokens',
     access: 'public',
-    body: z.object({ refreshToken: z.string().max(400).optional() }),
-    reply: tokens,
+    body: z.object({
+      refreshToken: z.string().max(400).optional(),
+      useCookie: z
+        .boolean()
+        .optional()
+        .describe(
+          'For browsers, which cannot see their cookie: without one the reply is empty, not 401.',
+        ),
+    }),
+    reply: tokens.partial(),
   },
   signOut: {
     method: 'post',

@@ -26,6 +26,7 @@ export async function verifyCode({ body, response }) {
 
 export async function refreshTokens({ body, request, response }) {
   if (body.refreshToken) return rotateTokens(body.refreshToken);
+  if (body.useCookie && !request.cookies[COOKIE]) return {};
   return moveToCookie(response, await rotateTokens(String(request.cookies[COOKIE])));
 }
 

@@ -35,11 +35,15 @@ export async function renewAccessToken(refused) {
 
 async function requestTokens() {
   const { refreshToken } = tokens;
+  const useCookie = tokenStorage.usesCookie;
   try {
-    if (!refreshToken && !tokenStorage.usesCookie) {
+    const fresh =
+      (refreshToken || useCookie) &&
+      (await http.post('/auth/refresh', { refreshToken, useCookie }));
+    if (!fresh?.accessToken) {
       throw new ApiError({ status: 401, code: 'signed_out', message: 'Sign in to continue.' });
     }
-    await saveTokens(await http.post('/auth/refresh', { refreshToken }));
+    await saveTokens(fresh);
     return tokens.accessToken;
   } catch (error) {
     if (error.status === 401) await onRejected();
