@@ -48,7 +48,7 @@ test('a member’s screens are accessible at phone and desktop width', async ({ 
     '/chats': 'Elena Expert',
     [`/chat/${expert.id}`]: 'You · ',
     '/calls': 'Elena Expert',
-    [`/call/${replies.ring.id}`]: 'You paid',
+    [`/call/${replies.ring.id}`]: 'transcript are encrypted for your other devices',
     '/rooms': 'Tax clinic',
     [`/room/${room.id}`]: 'Your balance',
     '/job/new': 'Scope',

@@ -6,6 +6,7 @@ import CallScreen from '@/app/(member)/call/[id]';
 import CallHistoryScreen from '@/app/(member)/calls';
 import Calls from '@/background/Calls';
 import { NotificationsBanner } from '@/components/calls/NotificationsBanner';
+import { useCallStore } from '@/services/calls/callStore';
 import { mergeLines } from '@/services/calls/notes';
 import { startDictation } from '@/services/speech/dictation';
 import { fakeCall } from './fakes/calls';
@@ -157,6 +158,18 @@ test('a call shows its cost and low balance, and switches camera and speaker', a
   });
   await press('Speaker off');
   expect(Telecom.setAudioSessionPortOverride).toHaveBeenCalledWith(false);
+});
+
+test('a call is said to be transcribed only while one of its devices can do it', async () => {
+  Speech.supportsOnDeviceRecognition = () => false;
+  await openActiveCall();
+  await press('Captions');
+  await screen.findByText(/your words are not captioned/);
+  expect(screen.getByText('This call is being transcribed')).toBeOnTheScreen();
+
+  act(() => useCallStore.getState().session.peer.store.setState({ state: { noEngine: true } }));
+  await screen.findByText('Captions are not available');
+  expect(screen.queryByText(/being transcribed|Captions appear/)).toBeNull();
 });
 
 test('hanging up offline stops the media at once, and tells the server on reconnecting', async () => {

@@ -103,7 +103,10 @@ test('a partner’s new device is sealed for, and announced until it is reviewed
   await screen.findByText(/safety number has changed/);
   await waitFor(async () => expect(await textsReadBy(laptop)).toEqual(['To both']));
 
+  await setOffline();
   await press('Review');
+  await screen.findByRole('button', { name: 'Retry' });
+  await setOffline(false);
   await screen.findByText('2 devices');
   await press('Close');
   await waitFor(() => expect(screen.queryByText(/safety number has changed/)).toBeNull());

@@ -1,7 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import { RecoverHistoryCard } from '@/components/encryption/RecoverHistoryCard';
 import { RecoveryKeyCard } from '@/components/encryption/RecoveryKeyCard';
-import { Card, ListRow, QueryState, Screen, Text } from '@/components/ui';
+import { Card, Divider, ListRow, Notice, QueryState, Screen, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { api } from '@/services/api';
 import { publishDeviceKey } from '@/services/encryption';
@@ -25,7 +26,14 @@ export default function Encryption() {
           return (
             <>
               <RecoveryKeyCard current={recovery} onChange={query.refetch} />
-              {recovery && <RecoverHistoryCard />}
+              {recovery ? (
+                <RecoverHistoryCard />
+              ) : (
+                <Notice
+                  title="Are earlier messages locked here?"
+                  message="Make the recovery key on a device that can read them, then enter it on this screen."
+                />
+              )}
               <Card title="Devices that read new messages" gap="xs">
                 {devices.map(({ signingKey, deviceName, isThisDevice, createdAt }) => (
                   <ListRow
@@ -35,9 +43,13 @@ export default function Encryption() {
                     subtitle={`Since ${format.date(createdAt)}`}
                   />
                 ))}
-                <Text variant="small" tone="muted">
-                  If one is not yours, sign it out in Settings, under Signed-in devices.
-                </Text>
+                <Divider />
+                <ListRow
+                  icon="phone-portrait-outline"
+                  title="Is one of them not yours?"
+                  subtitle="Sign it out under Signed-in devices."
+                  onPress={() => router.push('/settings/devices')}
+                />
               </Card>
             </>
           );

@@ -1,15 +1,27 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
+import { ENTER_RECOVERY_KEY } from '@/components/encryption/recoveryAction';
 import { SummaryView } from '@/components/summary/SummaryView';
-import { Button, Card, QueryState, SkeletonList, Stack, Text } from '@/components/ui';
+import { Button, Card, Notice, QueryState, SkeletonList, Stack, Text } from '@/components/ui';
 import { finishNotes, notesKey } from '@/services/calls/notes';
 import { formatClock } from '@/services/format';
 
 const LINES_A_PAGE = 100;
 
+const FOR_OTHER_DEVICES = {
+  message: 'The summary and transcript are encrypted for your other devices.',
+  action: ENTER_RECOVERY_KEY,
+};
+const UNREADABLE = { message: 'The summary and transcript cannot be opened.' };
+
 /** The summary and transcript, which only this member's devices can open. */
 export function CallNotes({ call, partner }) {
   const query = useQuery({ queryKey: notesKey(call.id), queryFn: () => finishNotes(call) });
+  const { reason } = query.error ?? {};
+  if (reason) {
+    const words = reason === 'not_for_this_device' ? FOR_OTHER_DEVICES : UNREADABLE;
+    return <Notice icon="lock-closed" {...words} />;
+  }
   return (
     <QueryState query={query} loading={<SkeletonList count={1} label="Preparing the summary" />}>
       {({ summary, ...notes }) =>

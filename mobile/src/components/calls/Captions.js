@@ -9,8 +9,12 @@ import { useMe } from '@/stores/session';
 const LANGUAGE_OPTIONS = optionsFrom(LANGUAGE_LABELS);
 
 function engineNote({ noEngine, spokenLanguage }, partnerState, partner) {
+  const language = LANGUAGE_LABELS[spokenLanguage];
+  if (noEngine && partnerState.noEngine) {
+    return `Neither device has on-device speech recognition for its speaker’s language (yours is ${language}). Nothing is transcribed.`;
+  }
   if (noEngine) {
-    return `This device has no on-device speech recognition for ${LANGUAGE_LABELS[spokenLanguage]}, so your words are not captioned.`;
+    return `This device has no on-device speech recognition for ${language}, so your words are not captioned.`;
   }
   return partnerState.noEngine
     ? `${partner.displayName}’s device has no on-device speech recognition, so their words are not captioned.`
@@ -28,22 +32,25 @@ export function Captions({ partner, session }) {
     onError: (error) => toast(error.message),
   });
   if (!captions.wanted && !partnerState.wantsCaptions) return null;
+  const isTranscribed = !captions.noEngine || !partnerState.noEngine;
 
   return (
     <>
       <Notice
-        tone="accent"
+        tone={isTranscribed ? 'accent' : undefined}
         icon="text"
-        title="This call is being transcribed"
+        title={isTranscribed ? 'This call is being transcribed' : 'Captions are not available'}
         message={engineNote(captions, partnerState, partner)}
         action={{ title: choosing ? 'Done' : 'Language', onPress: () => setChoosing(!choosing) }}
       />
-      {captions.wanted && (
+      {captions.wanted && isTranscribed && (
         <Card gap="xs" role="log" aria-label="Captions">
-          <PartnerLine line={captions.partnerLine} partner={partner} language={captionLanguage} />
-          {captions.ownLine && (
+          {!partnerState.noEngine && (
+            <PartnerLine line={captions.partnerLine} partner={partner} language={captionLanguage} />
+          )}
+          {(captions.ownLine || partnerState.noEngine) && (
             <Text variant="small" tone="muted" numberOfLines={1} ellipsizeMode="head">
-              You: {captions.ownLine.text}
+              You: {captions.ownLine?.text ?? '…'}
             </Text>
           )}
         </Card>

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { KeyChangeNotice } from '@/components/encryption/KeyChangeNotice';
+import { ENTER_RECOVERY_KEY } from '@/components/encryption/recoveryAction';
 import { Notice, toast } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { setWaiver } from '@/services/chat/threads';
@@ -31,7 +31,7 @@ export function ThreadNotices({ thread, messages }) {
       icon: 'lock-closed',
       message:
         'Some messages were sent while this device was not signed in. Your recovery key opens them.',
-      action: { title: 'Enter key', onPress: () => router.push('/encryption') },
+      action: ENTER_RECOVERY_KEY,
     },
   ].find(Boolean);
 

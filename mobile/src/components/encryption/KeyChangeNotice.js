@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { ThreadDetailsSheet } from '@/components/chat/ThreadDetailsSheet';
-import { Notice } from '@/components/ui';
+import { ErrorNotice, Notice, Sheet } from '@/components/ui';
 import { useThread } from '@/hooks/useThread';
 import { knownKeysQuery } from '@/services/encryption/knownKeys';
 
@@ -26,8 +26,13 @@ export function KeyChangeNotice({ partner, style }) {
 
 function Review({ partnerId, onClose }) {
   // The thread in the cache may still hold the keys from before the change.
-  const { data: thread, isFetchedAfterMount, isSuccess } = useThread(partnerId);
-  return isFetchedAfterMount && isSuccess ? (
-    <ThreadDetailsSheet thread={thread} onClose={onClose} />
-  ) : null;
+  const { data: thread, isFetchedAfterMount, error, refetch } = useThread(partnerId);
+  if (error) {
+    return (
+      <Sheet title="Safety number" onClose={onClose}>
+        <ErrorNotice error={error} onRetry={refetch} />
+      </Sheet>
+    );
+  }
+  return isFetchedAfterMount && <ThreadDetailsSheet thread={thread} onClose={onClose} />;
 }

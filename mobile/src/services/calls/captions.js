@@ -1,10 +1,9 @@
 import throttle from 'lodash/throttle';
 import { createStore } from 'zustand/vanilla';
 import { MAX_CAPTION_CHARACTERS, captionAddress } from '#common/calls.js';
-import { keyIdOf } from '#common/encryption/identity.js';
 import { CALL_EVENTS } from '#common/events/calls.js';
 import { LANGUAGES } from '#common/languages.js';
-import { openSealed, sealFor } from '../encryption';
+import { keyIdOf, openSealed, sealFor } from '../encryption';
 import { getMe } from '../session';
 import { onSocketEvent, send, serverNow } from '../socket';
 import { startDictation } from '../speech/dictation';
@@ -69,7 +68,7 @@ export function createCaptions({ call, partner, peer, localMedia }) {
 
   async function hear(envelope) {
     // Only the device that vouched for the media may put words in the partner's mouth.
-    if (keyIdOf(envelope.senderKeys) !== peer.store.getState().signerKeyId) return;
+    if ((await keyIdOf(envelope.senderKeys)) !== peer.store.getState().signerKeyId) return;
     const line = await openSealed(envelope, {
       ...address,
       senderId: partner.id,

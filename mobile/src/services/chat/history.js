@@ -97,7 +97,7 @@ export async function addSent(message) {
 /** After a recovery key has brought more keys, everything is opened afresh. */
 export async function reopenHistories() {
   await vaultOf(currentMember().id).removeAll('history:');
-  for (const kind of ['chatHistory', 'chatPreview', 'chatSummary']) {
+  for (const kind of ['chatHistory', 'chatPreview', 'chatSummary', 'callNotes']) {
     queryClient.resetQueries({ queryKey: [kind] });
   }
 }

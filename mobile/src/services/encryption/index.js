@@ -21,6 +21,7 @@ export const sealMessage = lazily('sealMessage');
 export const openMessage = lazily('openMessage');
 export const encryptFile = lazily('encryptFile');
 export const decryptFile = lazily('decryptFile');
+export const keyIdOf = lazily('keyIdOf');
 export const safetyNumber = lazily('safetyNumber');
 
 export const generateRecoveryKey = lazily('generateRecoveryKey');

@@ -1,5 +1,6 @@
 import './randomSource';
 
+export { keyIdOf } from '#common/encryption/identity.js';
 export { generateRecoveryKey } from '#common/encryption/recoveryKey.js';
 export { safetyNumber } from '#common/encryption/safetyNumber.js';
 export { lockForDevice, publishDeviceKey, unlockForDevice } from './device';
