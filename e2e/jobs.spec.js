@@ -11,6 +11,12 @@ async function createSides(server) {
   return { poster, worker: await server.earner() };
 }
 
+const recordWakeLock = (page) =>
+  page.addInitScript(() => {
+    const request = navigator.wakeLock.request.bind(navigator.wakeLock);
+    navigator.wakeLock.request = (type) => request((window.wakeLockAskedFor = type));
+  });
+
 async function startSession(asker, other) {
   await asker.getByRole('button', { name: /^Start a session/ }).click();
   await other.getByRole('button', { name: /is ready to start work$/ }).click();
@@ -23,7 +29,7 @@ test('a job is posted, filled and worked, with a shared screen and an idle pause
   openAs,
 }) => {
   const sides = await createSides(server);
-  const poster = await openAs(sides.poster, { path: '/jobs' });
+  const poster = await openAs(sides.poster, { path: '/jobs', beforeLoad: recordWakeLock });
   await expect(poster.getByText('No open jobs')).toBeVisible();
   await button(poster, 'Post a job').click();
   await poster.getByLabel('Title').fill('Tidy a spreadsheet');
@@ -46,6 +52,7 @@ test('a job is posted, filled and worked, with a shared screen and an idle pause
   await expectAccessible(worker);
 
   await startSession(worker, poster);
+  await poster.waitForFunction(() => window.wakeLockAskedFor === 'screen');
   await button(worker, 'Share screen').click();
   await expectFrames(poster, 'Elena Expert’s screen');
   await expectAccessible(poster);

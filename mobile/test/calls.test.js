@@ -1,5 +1,6 @@
 import { mediaDevices } from '@livekit/react-native-webrtc';
 import * as Telecom from 'expo-callkit-telecom';
+import { useKeepAwake } from 'expo-keep-awake';
 import { ExpoSpeechRecognitionModule as Speech } from 'expo-speech-recognition';
 import { Linking, Platform } from 'react-native';
 import CallScreen from '@/app/(member)/call/[id]';
@@ -146,10 +147,11 @@ test('with the microphone denied a call is not accepted, and the screen leads to
   expect(server.requestsTo('acceptCall')).toEqual([]);
 });
 
-test('a call shows its cost and low balance, and switches camera and speaker', async () => {
+test('a call shows its cost and low balance, stays awake, and switches camera and speaker', async () => {
   await openActiveCall();
   expect(screen.getByTestId('running-cost')).toHaveTextContent('$4.00');
   expect(screen.getByText('Low balance')).toBeOnTheScreen();
+  expect(useKeepAwake).toHaveBeenCalled();
   await press('Flip camera');
   expect(streams[1].release).toHaveBeenCalled();
   expect(streams[2].constraints.video).toMatchObject({

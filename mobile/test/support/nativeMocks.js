@@ -10,6 +10,7 @@ jest.mock('expo-callkit-telecom', () => ({}));
 jest.mock('expo-notifications', () => ({ setNotificationHandler: () => {} }));
 jest.mock('expo-font', () => ({ loadAsync: async () => {} }));
 jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('expo-constants', () => ({ expoConfig: { version: 'test', extra: {} } }));
 

@@ -1,20 +1,19 @@
 import { useState } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
-import { ThreadPanel } from '@/components/chat/ThreadPanel';
+import { FramedThread } from '@/components/chat/FramedThread';
 import { KeyChangeNotice } from '@/components/encryption/KeyChangeNotice';
 import { MediaProblemBanner } from '@/components/media/MediaProblemBanner';
 import { MeterReadout } from '@/components/meter/MeterReadout';
 import { Notice, Row, Screen, Stack } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
-import { makeStyles, radius, space, useIsDesktop } from '@/theme';
+import { space, useIsDesktop } from '@/theme';
 import { CallControls } from './CallControls';
 import { CallerCard } from './CallerCard';
 import { CallStage } from './CallStage';
 import { Captions } from './Captions';
 
 export function InCall({ call, partner, session, endButton }) {
-  const styles = useStyles();
   const format = useFormat();
   const isDesktop = useIsDesktop();
   const problem = useStore(session.localMedia, (state) => state.problem);
@@ -23,8 +22,8 @@ export function InCall({ call, partner, session, endButton }) {
   const isActive = call.state === 'active';
   // A phone has room for the picture or for the chat and its keyboard. The sound goes on.
   const showsStage = isDesktop || !chatOpen;
-
   const Column = showsStage ? ScrollingColumn : FixedColumn;
+  const chat = { label: 'Call chat', partnerId: partner.id };
 
   const controls = (
     <CallControls
@@ -61,9 +60,9 @@ export function InCall({ call, partner, session, endButton }) {
           )}
           {isActive && showsStage && <CallStage partner={partner} session={session} />}
           {isActive && <Captions partner={partner} session={session} />}
-          {!showsStage && <Chat partner={partner} style={styles.fill} />}
+          {!showsStage && <FramedThread {...chat} />}
         </Column>
-        {isDesktop && chatOpen && <Chat partner={partner} style={styles.side} />}
+        {isDesktop && chatOpen && <FramedThread {...chat} width={380} />}
       </Row>
     </Screen>
   );
@@ -73,21 +72,10 @@ const FixedColumn = (props) => <Stack grow gap="sm" {...props} />;
 
 /** Banners and captions can outgrow a small phone. */
 const ScrollingColumn = (props) => (
-  <ScrollView tabIndex={0} contentContainerStyle={useStyles().column} {...props} />
+  <ScrollView tabIndex={0} contentContainerStyle={styles.column} {...props} />
 );
 
-function Chat({ partner, style }) {
-  return (
-    <Stack role="region" aria-label="Call chat" style={[useStyles().chat, style]}>
-      <ThreadPanel partnerId={partner.id} />
-    </Stack>
-  );
-}
-
-const useStyles = makeStyles((colors) => ({
+const styles = StyleSheet.create({
   body: { paddingHorizontal: space.lg, paddingBottom: space.md },
-  chat: { overflow: 'hidden', borderWidth: 1, borderRadius: radius.lg, borderColor: colors.border },
   column: { flexGrow: 1, gap: space.sm },
-  fill: { flex: 1 },
-  side: { width: 380 },
-}));
+});

@@ -1,8 +1,11 @@
 import { RTCView } from '@livekit/react-native-webrtc';
+import { useKeepAwake } from 'expo-keep-awake';
 import { StyleSheet } from 'react-native';
 
 /** A stream's picture, filling its parent. `onTop` is for a tile that overlaps another. */
 export function StreamView({ stream, label, fit = 'cover', mirrored = false, onTop = false }) {
+  // Watching takes no touches, so the phone would lock and stop its camera.
+  useKeepAwake();
   return (
     <RTCView
       accessibilityLabel={label}

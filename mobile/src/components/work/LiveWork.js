@@ -1,5 +1,6 @@
-import { View } from 'react-native';
-import { ThreadPanel } from '@/components/chat/ThreadPanel';
+import { useKeepAwake } from 'expo-keep-awake';
+import { StyleSheet, View } from 'react-native';
+import { FramedThread } from '@/components/chat/FramedThread';
 import { ControlButton } from '@/components/media/ControlButton';
 import { ScreenShareButton } from '@/components/media/ScreenShareButton';
 import { MeterReadout } from '@/components/meter/MeterReadout';
@@ -7,8 +8,8 @@ import { Row, Screen, Stack } from '@/components/ui';
 import { useActivityReports } from '@/hooks/useActivityReports';
 import { useJobStep } from '@/hooks/useJobs';
 import { useScreenLink } from '@/hooks/useScreenLink';
-import { makeStyles, radius, space } from '@/theme';
-import { SharedScreen } from './SharedScreen';
+import { space, useIsDesktop } from '@/theme';
+import { SharedScreen, SharingNotices } from './SharedScreen';
 import { StepError } from './StepError';
 import { WorkStatus } from './WorkStatus';
 
@@ -42,7 +43,7 @@ function WorkControls({ session, partner, link }) {
 
 /** An active or paused session. Only the device that joined it has a `link` for sharing screens. */
 export function LiveWork({ session, side }) {
-  const styles = useStyles();
+  const isDesktop = useIsDesktop();
   const { partner, isPoster, isOnThisDevice } = side;
   const link = useScreenLink({
     sessionId: isOnThisDevice ? session.id : null,
@@ -50,6 +51,8 @@ export function LiveWork({ session, side }) {
     offers: isPoster,
   });
   const activityProps = useActivityReports(session.id, !isPoster && session.state === 'active');
+  // A locked phone sends no heartbeats, which ends the session. A browser may refuse the lock.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   return (
     <View style={styles.fill} {...activityProps}>
@@ -63,9 +66,12 @@ export function LiveWork({ session, side }) {
         <Stack grow gap="sm" style={styles.body}>
           <MeterReadout meter={session.meter} />
           <WorkStatus session={session} side={side} />
-          {link && <SharedScreen link={link} partner={partner} />}
-          <Stack grow role="region" aria-label="Work chat" style={styles.chat}>
-            <ThreadPanel partnerId={partner.id} />
+          {link && <SharingNotices link={link} />}
+          <Stack grow gap="sm" style={isDesktop && styles.across}>
+            {link && (
+              <SharedScreen link={link} partner={partner} style={{ flex: isDesktop ? 2 : 1.2 }} />
+            )}
+            <FramedThread label="Work chat" partnerId={partner.id} />
           </Stack>
         </Stack>
       </Screen>
@@ -73,8 +79,8 @@ export function LiveWork({ session, side }) {
   );
 }
 
-const useStyles = makeStyles((colors) => ({
+const styles = StyleSheet.create({
   fill: { flex: 1 },
   body: { paddingHorizontal: space.lg, paddingBottom: space.md },
-  chat: { overflow: 'hidden', borderWidth: 1, borderRadius: radius.lg, borderColor: colors.border },
-}));
+  across: { flexDirection: 'row' },
+});

@@ -1,32 +1,34 @@
-import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { MediaProblemBanner } from '@/components/media/MediaProblemBanner';
 import { VideoTile } from '@/components/media/VideoTile';
 import { Notice } from '@/components/ui';
 
-/** The partner's screen while they share it, and any trouble with sharing. */
-export function SharedScreen({ link, partner }) {
-  const { state, streams, status } = useStore(link.peer.store);
+/** The partner's screen while they share it. */
+export function SharedScreen({ link, partner, style }) {
+  const { state, streams } = useStore(link.peer.store);
+  if (!state.screen) return null;
+  return (
+    <VideoTile
+      name={`${partner.displayName}’s screen`}
+      stream={streams.screen}
+      fit="contain"
+      style={[{ minHeight: 120 }, style]}
+    />
+  );
+}
+
+export function SharingNotices({ link }) {
+  const isRefused = useStore(link.peer.store, ({ status }) => status === 'refused');
   const problem = useStore(link.localMedia, (media) => media.problem);
   return (
     <>
       <MediaProblemBanner problem={problem} />
-      {status === 'refused' && (
+      {isRefused && (
         <Notice
           tone="danger"
           message="Screen sharing is off: the connection could not be verified."
         />
       )}
-      {state.screen && (
-        <VideoTile
-          name={`${partner.displayName}’s screen`}
-          stream={streams.screen}
-          fit="contain"
-          style={styles.tile}
-        />
-      )}
     </>
   );
 }
-
-const styles = StyleSheet.create({ tile: { flex: 1.2, minHeight: 120 } });

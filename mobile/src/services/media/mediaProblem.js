@@ -16,5 +16,6 @@ export function describeMediaProblem({ device, reason }) {
   if (reason === 'insecure') {
     return { message: `A browser shares the ${device} only with an https:// address.` };
   }
+  if (device === 'screen') return { message: 'The screen could not be shared. Try again.' };
   return { message: `The ${device} is missing, or another app is using it.` };
 }
