@@ -7,9 +7,10 @@ import Wallet from '@/app/(member)/wallet';
 import RechargeNotices from '@/background/RechargeNotices';
 import { MemberSafetyMenu } from '@/components/account/MemberSafetyMenu';
 import { useSessionStore } from '@/stores/session';
+import { useWalletStore } from '@/stores/wallet';
 import { AUTHENTICATOR_CODE } from './fakes/account';
 import { ledgerRow } from './fakes/wallet';
-import { press, renderScreen, screen, type, waitFor } from './support';
+import { act, press, renderScreen, screen, type, waitFor } from './support';
 import { newId, refusal, router, server, setOffline, socket } from './support/standIns';
 
 const elena = { id: newId(), displayName: 'Elena', photoUrl: null };
@@ -39,6 +40,17 @@ describe('Wallet', () => {
     const keys = server.requestsTo('topUp').map(({ headers }) => headers['idempotency-key']);
     expect([keys[0] === keys[1], keys[1] === keys[2]]).toEqual([false, true]);
     expect(screen.getByTestId('balance')).toHaveTextContent('$14.99');
+  });
+
+  test('a balance that did not load says so, and can be asked for again', async () => {
+    const { getWallet } = server.handlers;
+    server.on('getWallet', () => Promise.reject(refusal(429, 'rate_limited', 'Slow down.')));
+    await renderScreen(<Wallet />);
+    await act(() => useWalletStore.setState({ wallet: null }));
+    await screen.findByText('Slow down.');
+    server.on('getWallet', getWallet);
+    await press('Retry');
+    expect(await screen.findByTestId('balance')).toHaveTextContent('$0.00');
   });
 
   test('someone who came to top up is taken back once it is paid', async () => {

@@ -17,6 +17,7 @@ test('posting names what is missing, then takes a rate with a decimal comma', as
   await type('Title', 'Sort receipts');
   await press('Post job');
   await screen.findByText('Enter the scope.');
+  await screen.findByText('Check the marked fields.');
   await screen.findByText(/0\.25–100/);
 
   await type('Scope', 'One shoebox.');
@@ -32,4 +33,5 @@ test('an application shows on the job once it is sent', async () => {
   await type('Cover note', 'I like receipts.');
   await press('Send application');
   await screen.findByText('Applied');
+  await screen.findByText(/We will tell you when/);
 });

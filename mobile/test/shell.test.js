@@ -52,6 +52,13 @@ describe('signing in', () => {
     expect(JSON.parse(SecureStore.items.get('tokens'))).toEqual(server.data.tokens);
   });
 
+  test('onboarding can be left, for another address', async () => {
+    server.data.me.onboarded = false;
+    await renderScreen(app);
+    await press('Use another address');
+    expect(await screen.findByLabelText('E-mail')).toBeOnTheScreen();
+  });
+
   test('the second factor is asked for only when the server wants it', async () => {
     server.data.me.twoFactor = true;
     await askForCode();

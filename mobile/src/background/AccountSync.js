@@ -4,14 +4,11 @@ import { useSocketEvent } from '@/hooks/useSocketEvent';
 import { queryClient } from '@/services/queryClient';
 import { reloadMe } from '@/services/session';
 import { SOCKET_READY } from '@/services/socket';
-import { reloadWallet, setWallet } from '@/stores/wallet';
+import { setWallet, WALLET_SYNC } from '@/stores/wallet';
 
 /** Keeps the wallet current, and reloads what is on screen on each connection: events may have been missed. */
 export default function AccountSync() {
-  useQuery({
-    queryKey: ['walletSync'],
-    queryFn: () => reloadWallet().then(() => null),
-  });
+  useQuery(WALLET_SYNC);
 
   useSocketEvent(CORE_EVENTS.walletChanged, ({ payload }) => setWallet(payload));
   useSocketEvent(SOCKET_READY, ({ payload }) => {

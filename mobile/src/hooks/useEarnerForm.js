@@ -36,6 +36,7 @@ export function useEarnerForm({ earner, bannedTerms, onSaved }) {
     schema,
     initialValues: toValues(earner),
     toBody,
+    isLong: true,
     live: ['rateCents', 'industries', 'languages', ...WORDED_FIELDS],
     onSubmit: (body) => api.patch('/me/earner', body),
     onSuccess(saved) {

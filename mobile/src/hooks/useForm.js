@@ -14,7 +14,8 @@ function check(schema, body) {
  * `toBody` turns what was typed into the request, such as a rate's text into cents; keep the
  * values under the body's field names. `onSubmit(body)` makes the request. A field shows its error
  * once it has been left or the form sent, or while typing if it is in `live`. The server's field
- * errors show the same way, and any other failure is `error`, for an ErrorNotice.
+ * errors show the same way, and any other failure is `error`, for an ErrorNotice. In a form that
+ * `isLong`, `error` also points to marked fields, which may be out of sight.
  *
  *   <Field label="Title" {...form.field('title')} />
  *   <ChipGroup label="Industry" options={…} {...form.choice('industry')} />
@@ -24,6 +25,7 @@ export function useForm({
   initialValues,
   toBody = (values) => values,
   live = [],
+  isLong = false,
   onSubmit,
   onSuccess,
 }) {
@@ -70,10 +72,14 @@ export function useForm({
     onBlur: () => values[name] && setLeft((before) => ({ ...before, [name]: true })),
   });
 
+  const failure = isShownAtField ? null : mutation.error;
+  const isMarked = sent && Object.keys(errors).some((name) => name in values);
+  const pointer = isLong && isMarked ? { message: 'Check the marked fields.' } : null;
+
   return {
     values,
     errors,
-    error: unplaced ? { message: unplaced[1] } : isShownAtField ? null : mutation.error,
+    error: unplaced ? { message: unplaced[1] } : (pointer ?? failure),
     isValid,
     isDirty: JSON.stringify(values) !== JSON.stringify(initialValues),
     busy: mutation.isPending,

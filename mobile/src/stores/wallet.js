@@ -22,4 +22,10 @@ export function setWallet(wallet) {
 
 export const reloadWallet = async () => setWallet(await api.get('/wallet'));
 
+/** The query that fills the store. Its own data is only a sign that it has succeeded. */
+export const WALLET_SYNC = {
+  queryKey: ['walletSync'],
+  queryFn: () => reloadWallet().then(() => null),
+};
+
 onSignOut(() => useWalletStore.setState({ wallet: null }));

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { OPEN_EARN } from '@/components/earn/PayoutSetupNotice';
 import { EarningsCard } from '@/components/earnings/EarningsCard';
 import { InsightsCard } from '@/components/earnings/InsightsCard';
 import { PayoutRow } from '@/components/earnings/PayoutRow';
@@ -22,6 +23,7 @@ const LISTS = {
       icon: 'flash-outline',
       title: 'Nothing earned yet',
       message: 'Set a rate in Earn and switch on your availability.',
+      action: OPEN_EARN,
     },
   },
 };

@@ -1,12 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { Button, goBack, Screen, Section, SkeletonList } from '@/components/ui';
+import { Button, goBack, Screen, Section } from '@/components/ui';
 import { BalanceCard } from '@/components/wallet/BalanceCard';
 import { PaymentOptions } from '@/components/wallet/PaymentOptions';
 import { TopUpSheet } from '@/components/wallet/TopUpSheet';
 import { TransactionList } from '@/components/wallet/TransactionList';
 import { useTransactions } from '@/hooks/useWalletData';
-import { useWallet } from '@/stores/wallet';
 
 const EMPTY = {
   icon: 'receipt-outline',
@@ -15,7 +14,6 @@ const EMPTY = {
 };
 
 export default function Wallet() {
-  const wallet = useWallet();
   const transactions = useTransactions('wallet');
   const cameToTopUp = Boolean(useLocalSearchParams().topUp);
   const [toppingUp, setToppingUp] = useState(cameToTopUp);
@@ -30,7 +28,7 @@ export default function Wallet() {
         empty={EMPTY}
         header={
           <>
-            {wallet ? <BalanceCard wallet={wallet} /> : <SkeletonList count={1} />}
+            <BalanceCard />
             <PaymentOptions />
             <Section title="Transactions" />
           </>

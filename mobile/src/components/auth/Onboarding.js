@@ -1,8 +1,9 @@
+import { useMutation } from '@tanstack/react-query';
 import { meApi } from '#common/api/me.js';
 import { INDUSTRY_LABELS } from '#common/industries.js';
 import { Button, ChipGroup, ErrorNotice, Field, optionsFrom, Stack } from '@/components/ui';
 import { useForm } from '@/hooks/useForm';
-import { updateMe } from '@/services/session';
+import { signOut, updateMe } from '@/services/session';
 import { deviceTimeZone, TimeZonePicker } from './TimeZonePicker';
 import { WelcomeFrame } from './WelcomeFrame';
 
@@ -12,6 +13,7 @@ export default function Onboarding() {
     initialValues: { displayName: '', timezone: deviceTimeZone(), industries: [] },
     onSubmit: updateMe,
   });
+  const leave = useMutation({ mutationFn: signOut });
   return (
     <WelcomeFrame title="Welcome" lead="Three details, and you can start calling.">
       <Stack gap="lg">
@@ -31,8 +33,15 @@ export default function Onboarding() {
           options={optionsFrom(INDUSTRY_LABELS)}
           {...form.choice('industries')}
         />
-        <ErrorNotice error={form.error} />
+        <ErrorNotice error={form.error ?? leave.error} />
         <Button title="Continue" busy={form.busy} onPress={form.submit} />
+        <Button
+          small
+          variant="quiet"
+          title="Use another address"
+          busy={leave.isPending}
+          onPress={leave.mutate}
+        />
       </Stack>
     </WelcomeFrame>
   );

@@ -1,5 +1,5 @@
 import upperFirst from 'lodash/upperFirst';
-import { MAX_RANGES_A_DAY } from '#common/scheduling.js';
+import { MAX_RANGES_A_DAY, parseTimeOfDay } from '#common/scheduling.js';
 import { Field, IconButton, Labelled, Row, SwitchRow, Text } from '@/components/ui';
 
 const USUAL_HOURS = { from: '09:00', to: '17:00' };
@@ -11,7 +11,8 @@ export function DayHours({ day, value: ranges, error, onChange }) {
     grow: true,
     hideLabel: true,
     label: `${name} ${end}${index > 0 ? `, range ${index + 1}` : ''}`,
-    placeholder: USUAL_HOURS[end],
+    placeholder: upperFirst(end),
+    invalid: Boolean(error) && !parseTimeOfDay(ranges[index][end]),
     keyboardType: 'numbers-and-punctuation',
     autoCorrect: false,
     value: ranges[index][end],

@@ -17,6 +17,7 @@ const schema = z.looseObject(byDay(() => hoursOfDay));
 export function HoursEditor({ calendar }) {
   const form = useForm({
     schema,
+    isLong: true,
     initialValues: {
       ...byDay((day) => calendar.weeklyHours[day] ?? []),
       daysOff: calendar.daysOff,
@@ -28,13 +29,11 @@ export function HoursEditor({ calendar }) {
       goBack();
     },
   });
-  const hasDayError = WEEK.some((day) => form.errors[day]);
-  const error = hasDayError ? { message: 'Check the marked days.' } : form.error;
   return (
     <FormScreen
       title="Weekly hours"
-      subtitle={`Local times in ${zoneName(calendar.timezone)}`}
-      form={{ ...form, error }}
+      subtitle={`Times in ${zoneName(calendar.timezone)}`}
+      form={form}
       submitTitle="Save hours"
     >
       <Card>

@@ -2,6 +2,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { Button, EmptyState, ErrorNotice, QueryState, Stack } from '@/components/ui';
 import { space } from '@/theme';
 import { QueuedMessage, SentMessage } from './MessageBubble';
+import { ThreadSkeleton } from './ThreadSkeleton';
 
 export function MessageList({ thread, history }) {
   const { query, messages, queued, earlier, hasEarlier } = history;
@@ -10,7 +11,7 @@ export function MessageList({ thread, history }) {
   if (rows.length === 0) {
     return (
       <Stack grow justify="center" style={styles.clipped}>
-        <QueryState query={query}>
+        <QueryState query={query} loading={<ThreadSkeleton />}>
           {() => (
             <EmptyState
               icon="lock-closed-outline"

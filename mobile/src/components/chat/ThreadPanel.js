@@ -5,15 +5,16 @@ import { Composer } from './Composer';
 import { DropZone } from './DropZone';
 import { MessageList } from './MessageList';
 import { ThreadNotices } from './ThreadNotices';
+import { ThreadSkeleton } from './ThreadSkeleton';
 
 /** The whole thread with one member. It fills its parent, which needs a height. */
-export function ThreadPanel({ partnerId, style }) {
+export function ThreadPanel({ partnerId }) {
   const query = useThread(partnerId);
   const history = useMessages(partnerId);
   useMarkRead(partnerId, history.messages[0]?.sequence, query.data?.unreadCount);
   return (
-    <Stack grow gap="none" style={style}>
-      <QueryState query={query}>
+    <Stack grow gap="none">
+      <QueryState query={query} loading={<ThreadSkeleton />}>
         {(thread) => <OpenThread key={partnerId} thread={thread} history={history} />}
       </QueryState>
     </Stack>

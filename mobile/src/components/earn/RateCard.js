@@ -15,7 +15,8 @@ function positionOf(rateCents, { lowCents, highCents }) {
 function IndustryRange({ industry, rateCents }) {
   const { money } = useFormat();
   const { data: rates } = useIndustryRates(industry);
-  if (!rates?.count) return null;
+  // Too few experts, perhaps only this one, give a range of one price.
+  if (!rates?.count || rates.lowCents === rates.highCents) return null;
   const range = `${money(rates.lowCents)}–${money(rates.highCents)}`;
   const yours = rateCents ? ` Your rate is ${positionOf(rateCents, rates)} that range.` : '';
   return (

@@ -14,12 +14,12 @@ export function InsightsCard({ insights }) {
         <Figure
           label="Average rating"
           value={avgRating?.toFixed(1) ?? '–'}
-          note={plural(reviewCount, 'review')}
+          note={reviewCount ? plural(reviewCount, 'review') : 'No reviews yet'}
         />
         <Figure
           label="Acceptance rate"
           value={acceptanceRate === null ? '–' : `${Math.round(acceptanceRate * 100)}%`}
-          note={`of ${plural(callsRung, 'call')}`}
+          note={callsRung ? `of ${plural(callsRung, 'call')}` : 'No calls yet'}
         />
       </Row>
       <Divider />

@@ -1,16 +1,17 @@
-import { router } from 'expo-router';
 import { jobsApi } from '#common/api/jobs.js';
-import { EARNER_SHARE_PERCENT } from '#common/price.js';
-import { Card, Field, Notice } from '@/components/ui';
+import { EARNER_SHARE_PERCENT, priceSession } from '#common/price.js';
+import { PayoutSetupNotice } from '@/components/earn/PayoutSetupNotice';
+import { Card, Field } from '@/components/ui';
 import { FormScreen } from '@/components/ui/FormScreen';
-import { useEarner } from '@/hooks/useEarner';
 import { useForm } from '@/hooks/useForm';
+import { useFormat } from '@/hooks/useFormat';
 import { refreshJobs } from '@/hooks/useJobs';
 import { api } from '@/services/api';
 
 /** An open job, as `children`, above the form for applying to it. */
 export function ApplyScreen({ job, actions, children }) {
-  const { data: earner } = useEarner();
+  const format = useFormat();
+  const { earningCents } = priceSession({ kind: 'work', rateCents: job.rateCents, seconds: 60 });
   const form = useForm({
     schema: jobsApi.applyToJob.body,
     initialValues: { note: '' },
@@ -22,16 +23,12 @@ export function ApplyScreen({ job, actions, children }) {
     <FormScreen title="Job" actions={actions} form={form} submitTitle="Send application">
       {children}
       <Card title="Apply">
-        {earner && !earner.hasPayoutAccount && (
-          <Notice
-            message="To be paid, you need a country and a payout account."
-            action={{ title: 'Set up', onPress: () => router.push('/earn') }}
-          />
-        )}
+        <PayoutSetupNotice purpose="To be paid" />
         <Field
           multiline
           label="Cover note"
-          hint={`You keep ${EARNER_SHARE_PERCENT}% of the rate for each minute that you work.`}
+          placeholder="Why are you right for this job?"
+          hint={`You earn ${format.rate(earningCents)} while you work: ${EARNER_SHARE_PERCENT}% of the rate.`}
           {...form.field('note')}
         />
       </Card>

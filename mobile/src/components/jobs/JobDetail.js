@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { MemberSafetyMenu } from '@/components/account/MemberSafetyMenu';
-import { Button, Card, ConfirmDialog, Screen, Text } from '@/components/ui';
+import { Button, Card, ConfirmDialog, Notice, Screen, Text } from '@/components/ui';
 import { useJobStep } from '@/hooks/useJobs';
 import { useMe } from '@/stores/session';
 import { Applicants } from './Applicants';
@@ -61,6 +61,12 @@ export function JobDetail({ job }) {
   return (
     <Screen title="Job" actions={actions}>
       {summary}
+      {job.ownApplication?.state === 'pending' && (
+        <Notice
+          icon="time-outline"
+          message={`We will tell you when ${job.poster.displayName} has decided.`}
+        />
+      )}
       {job.ownApplication && (
         <Card title="Your cover note">
           <Text written>{job.ownApplication.note}</Text>

@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { INDUSTRY_LABELS } from '#common/industries.js';
+import { ChipStrip } from '@/components/discover/ChipStrip';
 import {
   Card,
   Chip,
@@ -50,11 +51,7 @@ function BoardFilters({ filters, onChange }) {
         defaultValue={filters.q}
         onChangeText={search}
       />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.chips}
-      >
+      <ChipStrip label="Industry" style={styles.strip}>
         {Object.entries(INDUSTRY_LABELS).map(([industry, title]) => (
           <Chip
             key={industry}
@@ -65,7 +62,7 @@ function BoardFilters({ filters, onChange }) {
             }
           />
         ))}
-      </ScrollView>
+      </ChipStrip>
     </>
   );
 }
@@ -95,5 +92,5 @@ export function JobLists() {
 
 const styles = StyleSheet.create({
   controls: { paddingHorizontal: space.lg, paddingBottom: space.sm },
-  chips: { gap: space.sm },
+  strip: { marginHorizontal: -space.lg },
 });

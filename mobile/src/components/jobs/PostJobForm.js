@@ -14,6 +14,7 @@ export function PostJobForm() {
     schema: jobsApi.postJob.body,
     initialValues: { title: '', scope: '', rateCents: '', industry: null },
     toBody: (values) => ({ ...values, rateCents: parseRate(values.rateCents) }),
+    isLong: true,
     onSubmit: (body) => api.post('/jobs', body),
     onSuccess({ id }) {
       refreshJobs();

@@ -3,18 +3,10 @@ import { useState } from 'react';
 import { roomsApi } from '#common/api/rooms.js';
 import { parseRate } from '#common/money.js';
 import { EARNER_SHARE_PERCENT } from '#common/price.js';
-import {
-  Card,
-  Field,
-  Labelled,
-  Notice,
-  Picker,
-  SegmentedControl,
-  optionsFrom,
-} from '@/components/ui';
+import { OPEN_EARN, PayoutSetupNotice } from '@/components/earn/PayoutSetupNotice';
+import { Card, Field, Labelled, Picker, SegmentedControl, optionsFrom } from '@/components/ui';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { AmountField } from '@/components/wallet/AmountField';
-import { useEarner } from '@/hooks/useEarner';
 import { useForm } from '@/hooks/useForm';
 import { localStart, startDays } from '@/services/rooms/startTime';
 import { serverNow } from '@/services/socket';
@@ -22,7 +14,6 @@ import { createRoom } from '@/stores/room';
 import { useMe } from '@/stores/session';
 
 const STARTS = optionsFrom({ now: 'Now', later: 'Later' });
-const EARN_SETTINGS = { title: 'Earn settings', onPress: () => router.push('/earn') };
 
 const toBody = ({ title, rateCents, starts, day, startAt }) => ({
   title,
@@ -31,7 +22,6 @@ const toBody = ({ title, rateCents, starts, day, startAt }) => ({
 });
 
 export function CreateRoomForm() {
-  const { data: earner } = useEarner();
   const { timezone } = useMe();
   const [days] = useState(() => startDays(serverNow(), timezone));
   const form = useForm({
@@ -42,18 +32,11 @@ export function CreateRoomForm() {
     onSuccess: ({ id }) => router.replace(`/room/${id}`),
   });
   const error =
-    form.error?.status === 403
-      ? { message: form.error.message, action: EARN_SETTINGS }
-      : form.error;
+    form.error?.status === 403 ? { message: form.error.message, action: OPEN_EARN } : form.error;
 
   return (
     <FormScreen title="Create room" form={{ ...form, error }} submitTitle="Create room">
-      {earner && !earner.hasPayoutAccount && (
-        <Notice
-          message="To host a room, you need a country and a payout account."
-          action={EARN_SETTINGS}
-        />
-      )}
+      <PayoutSetupNotice purpose="To host a room" />
       <Card gap="lg">
         <Field label="Title" placeholder="What is the room about?" {...form.field('title')} />
         <AmountField

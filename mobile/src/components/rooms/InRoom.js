@@ -41,7 +41,7 @@ function ConnectionNotice({ place, host }) {
       <Notice
         icon="sync"
         title="Connecting…"
-        message="Nothing is billed until you are connected."
+        message={`Nothing is ${place === host ? 'earned' : 'billed'} until you are connected.`}
       />
     );
   }

@@ -25,21 +25,26 @@ export function AttendeeStage({ room, session }) {
   );
 }
 
-/** The cameras, then attendance, so that a full room does not push the mute switches far down. */
+/** Attendance comes beside or right after the cameras, so that its mute switches stay in reach. */
 export function HostStage({ room, session }) {
-  const columns = useIsDesktop() ? 4 : 2;
+  const isDesktop = useIsDesktop();
   const [host, ...attendees] = room.people;
+  const onCamera = [host, ...attendees.filter(hasVideo)];
   const offCamera = attendees.filter((one) => !hasVideo(one));
   return (
-    <>
-      <Tiles people={[host, ...attendees.filter(hasVideo)]} {...{ columns, session }} />
-      <AttendanceList room={room} />
-      {offCamera.length > 0 && (
-        <Section title="Camera off">
-          <Tiles people={offCamera} {...{ columns, session }} />
-        </Section>
-      )}
-    </>
+    <Stack gap="lg" style={isDesktop && styles.across}>
+      <Stack grow={isDesktop}>
+        <Tiles people={onCamera} columns={Math.min(2, onCamera.length)} session={session} />
+      </Stack>
+      <Stack gap="lg" grow={isDesktop}>
+        <AttendanceList room={room} />
+        {offCamera.length > 0 && (
+          <Section title="Camera off">
+            <Tiles people={offCamera} columns={2} session={session} />
+          </Section>
+        )}
+      </Stack>
+    </Stack>
   );
 }
 

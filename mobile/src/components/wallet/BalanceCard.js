@@ -1,10 +1,16 @@
+import { useQuery } from '@tanstack/react-query';
 import { MONTHLY_FREE_MINUTES } from '#common/price.js';
-import { Card, Divider, Stack, Text } from '@/components/ui';
+import { Card, Divider, ErrorNotice, SkeletonList, Stack, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { formatInstant, plural } from '@/services/format';
+import { useWallet, WALLET_SYNC } from '@/stores/wallet';
 
-export function BalanceCard({ wallet }) {
+export function BalanceCard() {
   const { money } = useFormat();
+  const wallet = useWallet();
+  const { error, refetch } = useQuery(WALLET_SYNC);
+  if (!wallet)
+    return error ? <ErrorNotice error={error} onRetry={refetch} /> : <SkeletonList count={1} />;
   const reservedCents = wallet.balanceCents - wallet.spendableCents;
   return (
     <Card>

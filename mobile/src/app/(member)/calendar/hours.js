@@ -14,7 +14,7 @@ export default function Hours() {
             icon="time-outline"
             title="Hours are for earners"
             message="Set your rate first, then choose when members can book you."
-            action={{ title: 'Open Earn Settings', onPress: () => router.replace('/earn') }}
+            action={{ title: 'Open Earn', onPress: () => router.replace('/earn') }}
           />
         )}
       </QueryState>
