@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { setStringAsync } from 'expo-clipboard';
 import * as SecureStore from 'expo-secure-store';
 import { TurboModuleRegistry } from 'react-native';
 import { createIdentity } from '#common/encryption/identity.js';
@@ -14,6 +15,8 @@ import { useTabBadges } from '@/stores/tabBadges';
 import { act, press, renderScreen, screen, type, waitFor } from './support';
 import { receiveFrom, textsReadBy } from './support/chatPartner';
 import { newId, refusal, router, server, setOffline, socket } from './support/standIns';
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
 const partnerId = newId();
 let partner;
@@ -135,6 +138,9 @@ test('signing out clears the history and keeps the keys; a new device needs the 
   await screen.findByText('From long ago');
   await press('Make a recovery key');
   const key = (await screen.findByText(/^\w{4}(-\w{4}){7}$/)).props.children;
+  await press('Copy');
+  await screen.findByText('Copied');
+  expect(setStringAsync).toHaveBeenCalledWith(key);
   await press('I saved it');
   await screen.findByText('Your recovery key is on.');
 

@@ -3,7 +3,7 @@ import RoomsScreen from '@/app/(member)/(tabs)/rooms';
 import RoomScreen from '@/app/(member)/room/[id]';
 import CreateRoomScreen from '@/app/(member)/room/new';
 import Rooms from '@/background/Rooms';
-import { startDays } from '@/services/rooms/startTime';
+import { comingDays } from '@/services/days';
 import { devices } from './support/roomMedia';
 import { press, renderScreen, screen, type, waitFor } from './support';
 import { newId, refusal, router, server, setOffline, socket } from './support/standIns';
@@ -42,8 +42,10 @@ test('the list shows host, rate and seats', async () => {
 
 test("a start time is typed freely, and days are counted in the member's zone", async () => {
   const lateEvening = Date.parse('2027-01-31T23:30:00Z');
-  expect(startDays(lateEvening, 'Asia/Tokyo')[0]).toEqual({ value: '2027-02-01', label: 'Today' });
-  expect(startDays(lateEvening, 'America/Denver')[2]).toEqual({
+  expect(comingDays(lateEvening, 'Asia/Tokyo', 1)).toEqual([
+    { value: '2027-02-01', label: 'Today' },
+  ]);
+  expect(comingDays(lateEvening, 'America/Denver', 3)[2]).toEqual({
     value: '2027-02-02',
     label: 'Tue, Feb 2',
   });
@@ -77,6 +79,16 @@ test('a join that is refused, or offline, says why and lets go of the microphone
   await setOffline();
   await press('Join for $1.50/min');
   await waitFor(() => expect(screen.getAllByText("You're offline")).toHaveLength(2));
+});
+
+test('a join without funds offers a top-up, after which its refusal goes', async () => {
+  server.on('joinRoom', () => Promise.reject(refusal(402, 'insufficient_funds', 'Too little.')));
+  await openRoomScreen();
+  await press('Join for $1.50/min');
+  await press('Top up');
+  expect(screen.getByText('Too little.')).toBeTruthy();
+  await press('Add $25.00');
+  await waitFor(() => expect(screen.queryByText('Too little.')).toBeNull());
 });
 
 test("the host's mute locks Unmute, and its release leaves the microphone off", async () => {

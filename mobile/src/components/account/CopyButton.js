@@ -1,7 +1,19 @@
 import { setStringAsync } from 'expo-clipboard';
-import { Button, toast } from '@/components/ui';
+import { useState } from 'react';
+import { Button } from '@/components/ui';
 
-export function CopyButton({ text, ...props }) {
-  const copy = async () => (await setStringAsync(text)) && toast('Copied');
-  return <Button variant="secondary" icon="copy-outline" title="Copy" onPress={copy} {...props} />;
+/** It reports on its own face, since a toast would be hidden behind a dialog. */
+export function CopyButton({ text, title = 'Copy', ...props }) {
+  const [last, setLast] = useState(null);
+  const copy = async () => setLast({ text, isCopied: await setStringAsync(text) });
+  const outcome = last?.text === text && (last.isCopied ? 'Copied' : 'Select the text to copy it');
+  return (
+    <Button
+      variant="secondary"
+      icon={outcome === 'Copied' ? 'checkmark' : 'copy-outline'}
+      title={outcome || title}
+      onPress={copy}
+      {...props}
+    />
+  );
 }

@@ -1,5 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
+import { SecondFactorField } from '@/components/account/SecondFactorField';
 import { Button, Field, Notice, Row, Stack, toast } from '@/components/ui';
 import { useForm } from '@/hooks/useForm';
 import { http } from '@/services/api/http';
@@ -37,17 +38,7 @@ export function CodeStep({ email, onChangeEmail }) {
           onSubmitEditing={form.submit}
           {...form.field('code')}
         />
-        {asksSecondFactor && (
-          <Field
-            label="Two-factor code"
-            hint="From your authenticator app. A recovery code works too."
-            autoFocus
-            autoCapitalize="none"
-            autoCorrect={false}
-            onSubmitEditing={form.submit}
-            {...form.field('secondFactor')}
-          />
-        )}
+        {asksSecondFactor && <SecondFactorField autoFocus form={form} />}
         {form.error?.code !== SECOND_FACTOR_REQUIRED && (
           <SignInError error={form.error} onRetry={form.submit} />
         )}

@@ -1,11 +1,7 @@
-import { setStringAsync } from 'expo-clipboard';
-import { Button, Card, ErrorNotice, Field, Text, toast } from '@/components/ui';
+import { CopyButton } from '@/components/account/CopyButton';
+import { Button, Card, ErrorNotice, Field, Text } from '@/components/ui';
 import { useCalendarChange } from '@/hooks/useCalendar';
 import { api, API_URL } from '@/services/api';
-
-async function copy(link) {
-  toast((await setStringAsync(link)) ? 'Link copied.' : 'Select the link and copy it.');
-}
 
 export function FeedCard({ hasFeed }) {
   const change = useCalendarChange((method) => api[method]('/calendar/feed'));
@@ -32,12 +28,7 @@ export function FeedCard({ hasFeed }) {
             hint="Shown only now. Add it to your calendar as a subscription by URL."
             value={link}
           />
-          <Button
-            title="Copy link"
-            icon="copy-outline"
-            variant="secondary"
-            onPress={() => copy(link)}
-          />
+          <CopyButton title="Copy link" text={link} />
         </>
       )}
       <ErrorNotice error={change.error} />

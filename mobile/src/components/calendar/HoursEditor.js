@@ -5,9 +5,10 @@ import { FormScreen } from '@/components/ui/FormScreen';
 import { reloadCalendar } from '@/hooks/useCalendar';
 import { useForm } from '@/hooks/useForm';
 import { api } from '@/services/api';
+import { zoneName } from '@/services/days';
 import { DayHours } from './DayHours';
 import { DaysOffPicker } from './DaysOffPicker';
-import { WEEK, zoneName } from './wording';
+import { WEEK } from './wording';
 
 const byDay = (valueOf) => Object.fromEntries(WEEK.map((day) => [day, valueOf(day)]));
 

@@ -12,8 +12,8 @@ import {
   Text,
 } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
+import { zoneName } from '@/services/days';
 import { useMe } from '@/stores/session';
-import { zoneName } from './wording';
 
 const DAYS_AT_A_TIME = 5;
 const DURATIONS = BOOKING_DURATIONS.map((value) => ({ value, label: `${value} min` }));

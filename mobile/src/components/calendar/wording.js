@@ -3,8 +3,6 @@ import { WEEKDAYS } from '#common/scheduling.js';
 
 export const WEEK = [...WEEKDAYS.slice(1), WEEKDAYS[0]];
 
-export const zoneName = (timezone) => timezone.replaceAll('_', ' ');
-
 /** "Mon–Fri 09:00–17:00 · Sat 10:00–12:00", or "" when there are no hours. */
 export function describeHours(weeklyHours) {
   const runs = [];

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { setStringAsync } from 'expo-clipboard';
+import { CopyButton } from '@/components/account/CopyButton';
 import { Button, Card, ConfirmDialog, ErrorNotice, Text, toast } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { adoptRecoveryKey, generateRecoveryKey } from '@/services/encryption';
@@ -16,10 +16,6 @@ export function RecoveryKeyCard({ current, onChange }) {
       toast('Your recovery key is on.');
     },
   });
-
-  async function copy() {
-    if (await setStringAsync(fresh.data)) toast('Copied');
-  }
 
   function cancel() {
     fresh.reset();
@@ -53,7 +49,7 @@ export function RecoveryKeyCard({ current, onChange }) {
         <Text selectable variant="subheading" align="center">
           {fresh.data}
         </Text>
-        <Button small variant="soft" icon="copy-outline" title="Copy" onPress={copy} />
+        <CopyButton small variant="soft" text={fresh.data} />
       </ConfirmDialog>
     </Card>
   );

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ConfirmDialog, PagedList, Text } from '@/components/ui';
+import { ConfirmDialog, PagedList, Section } from '@/components/ui';
 import { useJobList, useJobStep } from '@/hooks/useJobs';
 import { ApplicationCard } from './ApplicationCard';
 
@@ -34,9 +34,7 @@ export function Applicants({ job, header }) {
         header={
           <>
             {header}
-            <Text variant="subheading" level={2}>
-              Applications
-            </Text>
+            <Section title="Applications" />
           </>
         }
         empty={NOBODY}

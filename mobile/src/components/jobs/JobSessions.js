@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import { Avatar, Button, Card, ListRow, PagedList, Text } from '@/components/ui';
-import { StepError } from '@/components/work/StepError';
+import { Avatar, Button, Card, ListRow, PagedList, Section } from '@/components/ui';
+import { SpendingError } from '@/components/wallet/SpendingError';
 import { useFormat } from '@/hooks/useFormat';
 import { useJobList, useJobStep } from '@/hooks/useJobs';
 import { itemsOf } from '@/hooks/usePagedQuery';
@@ -45,7 +45,7 @@ function StartCard({ job, isPoster, current }) {
         subtitle={`Chat with ${isPoster ? 'your worker' : 'the poster'}`}
         onPress={() => router.push(`/chat/${partner.id}`)}
       />
-      <StepError error={propose.error} />
+      <SpendingError error={propose.error} />
       {current && <Button title="Open the session" onPress={() => openSession(current)} />}
       {job.state === 'filled' && !current && (
         <Button
@@ -70,9 +70,7 @@ export function JobSessions({ job, isPoster, header }) {
         <>
           {header}
           <StartCard job={job} isPoster={isPoster} current={current} />
-          <Text variant="subheading" level={2}>
-            Work sessions
-          </Text>
+          <Section title="Work sessions" />
         </>
       }
       empty={NO_SESSIONS}

@@ -3,17 +3,25 @@ import { useState } from 'react';
 import { roomsApi } from '#common/api/rooms.js';
 import { parseRate } from '#common/money.js';
 import { EARNER_SHARE_PERCENT } from '#common/price.js';
+import { ROOM_HORIZON_DAYS } from '#common/rooms.js';
+import { parseTimeOfDay } from '#common/scheduling.js';
 import { OPEN_EARN, PayoutSetupNotice } from '@/components/earn/PayoutSetupNotice';
 import { Card, Field, Labelled, Picker, SegmentedControl, optionsFrom } from '@/components/ui';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { AmountField } from '@/components/wallet/AmountField';
 import { useForm } from '@/hooks/useForm';
-import { localStart, startDays } from '@/services/rooms/startTime';
+import { comingDays, zoneName } from '@/services/days';
 import { serverNow } from '@/services/socket';
 import { createRoom } from '@/stores/room';
 import { useMe } from '@/stores/session';
 
 const STARTS = optionsFrom({ now: 'Now', later: 'Later' });
+
+/** A day and a typed time as the server takes them, or null when the time is unclear. */
+function localStart(day, typedTime) {
+  const time = parseTimeOfDay(typedTime);
+  return time && time < '24:00' ? `${day}T${time}:00` : null;
+}
 
 const toBody = ({ title, rateCents, starts, day, startAt }) => ({
   title,
@@ -23,7 +31,7 @@ const toBody = ({ title, rateCents, starts, day, startAt }) => ({
 
 export function CreateRoomForm() {
   const { timezone } = useMe();
-  const [days] = useState(() => startDays(serverNow(), timezone));
+  const [days] = useState(() => comingDays(serverNow(), timezone, ROOM_HORIZON_DAYS));
   const form = useForm({
     schema: roomsApi.createRoom.body,
     initialValues: { title: '', rateCents: '', starts: 'now', day: days[0].value, startAt: '' },
@@ -56,7 +64,7 @@ export function CreateRoomForm() {
               placeholder="14:30 or 2:30 pm"
               autoCapitalize="none"
               autoCorrect={false}
-              hint={`In your time zone, ${timezone.replaceAll('_', ' ')}.`}
+              hint={`In your time zone, ${zoneName(timezone)}.`}
               {...form.field('startAt')}
             />
           </>

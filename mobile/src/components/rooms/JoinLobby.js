@@ -1,8 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
 import { isFull, placeOf } from '#common/rooms.js';
 import { Button, Card, DetailRow, ErrorNotice, Notice, Text } from '@/components/ui';
-import { TopUpSheet } from '@/components/wallet/TopUpSheet';
+import { SpendingError } from '@/components/wallet/SpendingError';
 import { useFormat } from '@/hooks/useFormat';
 import { enterRoom, exitRoom } from '@/stores/room';
 import { useMe } from '@/stores/session';
@@ -27,7 +26,6 @@ export function JoinTerms({ room }) {
 export function JoinActions({ room }) {
   const format = useFormat();
   const hasSeat = Boolean(placeOf(room, useMe().id));
-  const [toppingUp, setToppingUp] = useState(false);
   const join = useMutation({ mutationFn: () => enterRoom(room) });
   const leave = useMutation({ mutationFn: () => exitRoom(room) });
 
@@ -46,20 +44,12 @@ export function JoinActions({ room }) {
     );
   }
 
-  function topUp() {
-    join.reset();
-    setToppingUp(true);
-  }
-  const error =
-    join.error?.code === 'insufficient_funds'
-      ? { message: join.error.message, action: { title: 'Top up', onPress: topUp } }
-      : join.error;
   return (
     <>
-      {isFull(room) && !error && (
+      {isFull(room) && !join.error && (
         <Notice tone="warning" title="Room full" message="A seat opens when someone leaves." />
       )}
-      <ErrorNotice error={error} />
+      <SpendingError error={join.error} />
       <Button
         title={`Join for ${format.rate(room.rateCents)}`}
         busy={join.isPending}
@@ -68,7 +58,6 @@ export function JoinActions({ room }) {
       <Text variant="caption" tone="muted" align="center">
         You join with your microphone on and your camera off.
       </Text>
-      {toppingUp && <TopUpSheet onClose={() => setToppingUp(false)} />}
     </>
   );
 }

@@ -5,12 +5,12 @@ import { ControlButton } from '@/components/media/ControlButton';
 import { ScreenShareButton } from '@/components/media/ScreenShareButton';
 import { MeterReadout } from '@/components/meter/MeterReadout';
 import { Row, Screen, Stack } from '@/components/ui';
+import { SpendingError } from '@/components/wallet/SpendingError';
 import { useActivityReports } from '@/hooks/useActivityReports';
 import { useJobStep } from '@/hooks/useJobs';
 import { useScreenLink } from '@/hooks/useScreenLink';
 import { space, useIsDesktop } from '@/theme';
 import { SharedScreen, SharingNotices } from './SharedScreen';
-import { StepError } from './StepError';
 import { WorkStatus } from './WorkStatus';
 
 function WorkControls({ session, partner, link }) {
@@ -19,7 +19,7 @@ function WorkControls({ session, partner, link }) {
   const end = useJobStep(`/work-sessions/${session.id}/end`);
   return (
     <>
-      <StepError error={toggle.error ?? end.error} />
+      <SpendingError error={toggle.error ?? end.error} />
       <Row gap="none" justify="center" align="start">
         <ControlButton
           icon={isPaused ? 'play' : 'pause'}

@@ -1,9 +1,9 @@
 import { EARNER_SHARE_PERCENT } from '#common/price.js';
 import { CallerCard } from '@/components/calls/CallerCard';
 import { Button, Row, Screen } from '@/components/ui';
+import { SpendingError } from '@/components/wallet/SpendingError';
 import { useFormat } from '@/hooks/useFormat';
 import { useJobStep } from '@/hooks/useJobs';
-import { StepError } from './StepError';
 
 export function ProposedWork({ session, side: { partner, isPoster, isAsked } }) {
   const rate = useFormat().rate(session.rateCents);
@@ -13,7 +13,7 @@ export function ProposedWork({ session, side: { partner, isPoster, isAsked } }) 
 
   const footer = (
     <>
-      <StepError error={confirm.error ?? end.error} />
+      <SpendingError error={confirm.error ?? end.error} />
       <Row>
         <Button
           grow

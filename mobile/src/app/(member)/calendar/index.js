@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { BookingCard } from '@/components/calendar/BookingCard';
 import { CalendarMenu } from '@/components/calendar/CalendarMenu';
 import { CancelDialog } from '@/components/calendar/CancelDialog';
-import { zoneName } from '@/components/calendar/wording';
 import { QuoteSheet } from '@/components/quote/QuoteSheet';
 import { PagedList, Screen, SegmentedControl } from '@/components/ui';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { zoneName } from '@/services/days';
 import { useMe } from '@/stores/session';
 
 const LISTS = [

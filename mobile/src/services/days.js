@@ -1,0 +1,17 @@
+import { formatInstant } from './format';
+
+const NEAR_DAYS = ['Today', 'Tomorrow'];
+
+export const zoneName = (timeZone) => timeZone.replaceAll('_', ' ');
+
+/** `count` days from the one that is `now` in a zone, as `{ value: '2027-01-06', label }`. */
+export function comingDays(now, timeZone, count) {
+  const digits = { year: 'numeric', month: 'numeric', day: 'numeric', timeZone };
+  const today = new Intl.DateTimeFormat('en-US', digits).format(now);
+  const [month, day, year] = today.match(/\d+/g).map(Number);
+  return Array.from({ length: count }, (_, ahead) => {
+    const date = new Date(Date.UTC(year, month - 1, day + ahead));
+    const label = NEAR_DAYS[ahead] ?? formatInstant(date, 'day', 'UTC');
+    return { value: date.toISOString().slice(0, 10), label };
+  });
+}
