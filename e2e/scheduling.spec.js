@@ -1,10 +1,10 @@
 import { calendarOf, event } from '../backend/test/support/calendars.js';
+import { button } from './support/calls.js';
 import { expect, expectAccessible, test } from './support/index.js';
 
 // A Monday, six days before New York's clocks go forward.
 test.use({ serverOptions: { startAt: '2030-03-04T00:00:00Z' } });
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const times = (page, day) => page.getByRole('radiogroup', { name: day }).getByRole('radio');
 
 test('a member in Tokyo books an expert in New York, sees the reminders and calls', async ({

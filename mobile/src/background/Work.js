@@ -1,11 +1,12 @@
 import { router, usePathname } from 'expo-router';
+import { useEffect } from 'react';
 import { JOB_EVENTS } from '#common/events/jobs.js';
 import { ReturnBar } from '@/components/media/ReturnBar';
 import { toast } from '@/components/ui/Toast';
 import { refreshJobs, useCurrentWork } from '@/hooks/useJobs';
-import { useHeartbeats } from '@/hooks/useLiveMeter';
 import { useSocketEvent } from '@/hooks/useSocketEvent';
-import { showNotification } from '@/services/push/notifications';
+import { PushGateway } from '@/services/PushGateway';
+import { keepAlive } from '@/services/socket';
 import { workSideOf } from '@/services/workSides';
 import { useMe } from '@/stores/session';
 
@@ -22,7 +23,8 @@ export default function Work() {
     toast(message, { action: { title: 'View', onPress: () => router.navigate(path) } });
   }
 
-  useHeartbeats(isOnThisDevice && session.id, refreshJobs);
+  const heldId = isOnThisDevice && session.id;
+  useEffect(() => (heldId ? keepAlive(heldId, refreshJobs) : undefined), [heldId]);
   useSocketEvent(JOB_EVENTS.workChanged, refreshJobs);
   useSocketEvent(JOB_EVENTS.applied, ({ payload }) =>
     announce('Someone applied to your job.', `/job/${payload.jobId}`),
@@ -35,7 +37,7 @@ export default function Work() {
   );
   // The worker is probably in another app or window.
   useSocketEvent(JOB_EVENTS.idlePrompt, ({ sessionId }) =>
-    showNotification({
+    PushGateway.notify({
       title: 'Still working?',
       body: 'Your session pauses in 30 seconds.',
       tag: sessionId,

@@ -1,4 +1,3 @@
-import { useEffect, useEffectEvent } from 'react';
 import { create } from 'zustand';
 import { CORE_EVENTS } from '#common/events/core.js';
 import {
@@ -7,7 +6,7 @@ import {
   meterSeconds,
   runningPrice,
 } from '#common/liveSession.js';
-import { keepAlive, onSocketEvent } from '@/services/socket';
+import { onSocketEvent } from '@/services/socket';
 import { useMe } from '@/stores/session';
 import { useWallet } from '@/stores/wallet';
 import { useNow } from './useNow';
@@ -45,10 +44,4 @@ export function useLiveMeter(known) {
     secondsLeft,
     isLowOnFunds: secondsLeft !== null && secondsLeft <= LOW_FUNDS_SECONDS,
   };
-}
-
-/** Sends a session's heartbeats while mounted. `onOver` says that the server has ended it. */
-export function useHeartbeats(sessionId, onOver) {
-  const over = useEffectEvent(() => onOver?.());
-  useEffect(() => (sessionId ? keepAlive(sessionId, () => over()) : undefined), [sessionId]);
 }

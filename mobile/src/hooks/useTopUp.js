@@ -1,5 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
-import { openBrowserAsync } from 'expo-web-browser';
 import { useEffect } from 'react';
 import { walletApi } from '#common/api/wallet.js';
 import { amountText, parseAmount } from '#common/money.js';
@@ -45,12 +43,5 @@ export function useTopUpForm({ initialCents, onSuccess }) {
     toBody: (values) => ({ amountCents: parseAmount(values.amountCents) }),
     onSubmit: topUp,
     onSuccess,
-  });
-}
-
-/** Opens the payment service's own page, so that card details never pass through the app. */
-export function usePaymentMethodPage() {
-  return useMutation({
-    mutationFn: async () => openBrowserAsync((await api.post('/wallet/payment-method')).url),
   });
 }

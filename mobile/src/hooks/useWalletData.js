@@ -1,5 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
+import { openBrowserAsync } from 'expo-web-browser';
 import { useEffect, useEffectEvent, useRef } from 'react';
+import { api } from '@/services/api';
 import { useWallet } from '@/stores/wallet';
 import { usePagedQuery } from './usePagedQuery';
 import { saveResource, useResource } from './useResource';
@@ -30,4 +32,11 @@ export function useTestCard() {
     mutationFn: (behaviour) => saveResource(TEST_CARD_PATH, { behaviour }),
   });
   return { behaviour: data?.behaviour, change };
+}
+
+/** Opens the payment service's own page, so that card details never pass through the app. */
+export function usePaymentMethodPage() {
+  return useMutation({
+    mutationFn: async () => openBrowserAsync((await api.post('/wallet/payment-method')).url),
+  });
 }

@@ -1,13 +1,13 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { View } from 'react-native';
-import { Button, ErrorNotice, Icon, Row, Stack, Text, Touchable } from '@/components/ui';
+import { Button, Row, Stack, Text } from '@/components/ui';
 import { TOP_UP } from '@/components/wallet/topUpAction';
 import { useFormat } from '@/hooks/useFormat';
-import { saveAttachment } from '@/services/chat/attachments';
 import { acceptRate, discard, useOutboxStore } from '@/services/chat/outbox';
 import { knownKeysQuery } from '@/services/encryption/knownKeys';
 import { useIsOnline } from '@/services/network';
-import { makeStyles, radius, space, TOUCH_TARGET } from '@/theme';
+import { makeStyles, radius, space } from '@/theme';
+import { Attachment } from './Attachment';
 import { UNREADABLE_TEXT } from './unreadable';
 
 /** A run of messages from one sender in one minute is signed once, under the last of them. */
@@ -93,35 +93,6 @@ function Bubble({ isOwn, content, unreadable, note, children }) {
   );
 }
 
-function sizeText(bytes) {
-  if (bytes < 1024) return `${bytes} B`;
-  return bytes < 2 ** 20 ? `${Math.round(bytes / 1024)} KB` : `${(bytes / 2 ** 20).toFixed(1)} MB`;
-}
-
-function Attachment({ file }) {
-  const styles = useStyles();
-  const save = useMutation({ mutationFn: () => saveAttachment(file) });
-  return (
-    <Stack gap="xs">
-      <Touchable
-        label={`Save ${file.name}, ${sizeText(file.size)}`}
-        disabled={save.isPending}
-        onPress={save.mutate}
-        style={styles.file}
-      >
-        <Icon name="download-outline" size={24} />
-        <Stack gap="none" style={styles.fileName}>
-          <Text variant="strong">{file.name}</Text>
-          <Text variant="caption" tone="secondary">
-            {save.isPending ? 'Downloading…' : sizeText(file.size)}
-          </Text>
-        </Stack>
-      </Touchable>
-      <ErrorNotice error={save.error} />
-    </Stack>
-  );
-}
-
 const useStyles = makeStyles((colors) => ({
   row: { paddingVertical: 2 },
   note: { marginBottom: space.xs },
@@ -135,6 +106,4 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.card,
   },
   own: { borderColor: colors.primaryTint, backgroundColor: colors.primaryTint },
-  file: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  fileName: { flexShrink: 1 },
 }));

@@ -11,8 +11,7 @@ import {
   SegmentedControl,
 } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
-import { usePaymentMethodPage } from '@/hooks/useTopUp';
-import { useAutoRecharge, useTestCard } from '@/hooks/useWalletData';
+import { useAutoRecharge, usePaymentMethodPage, useTestCard } from '@/hooks/useWalletData';
 import { useMe } from '@/stores/session';
 import { AutoRechargeSheet } from './AutoRechargeSheet';
 

@@ -1,7 +1,8 @@
 import { amountText, parseAmount } from '#common/money.js';
 import { Button, ChipGroup, DetailRow, ErrorNotice, Notice, Sheet, toast } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
-import { usePaymentMethodPage, useTopUpForm } from '@/hooks/useTopUp';
+import { useTopUpForm } from '@/hooks/useTopUp';
+import { usePaymentMethodPage } from '@/hooks/useWalletData';
 import { useMe } from '@/stores/session';
 import { useWallet } from '@/stores/wallet';
 import { AmountField } from './AmountField';

@@ -3,7 +3,6 @@ import { getAccessToken, renewAccessToken } from './tokens';
 
 export { API_URL, serverUrl } from './address';
 export { ApiError, OFFLINE_MESSAGE } from './ApiError';
-export { getAccessToken } from './tokens';
 
 async function request(config) {
   const sendWith = (token) =>

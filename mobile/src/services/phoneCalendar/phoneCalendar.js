@@ -1,10 +1,10 @@
+import { addDays } from 'date-fns/addDays';
 import * as Calendar from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
 import { BOOKING_HORIZON_DAYS } from '#common/scheduling.js';
 import { light } from '@/theme/colors';
 
 const OWN_TITLE = 'Pay Per Minute Expert';
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 // Android lists only the events that lie wholly inside a window, so ask for a wide one.
 const MARGIN_DAYS = 90;
@@ -19,8 +19,8 @@ const isOwn = ({ title }) => title === OWN_TITLE;
 
 async function eventsIn(calendarIds, now) {
   if (calendarIds.length === 0) return [];
-  const from = new Date(now - MARGIN_DAYS * DAY_MS);
-  const to = new Date(now + (BOOKING_HORIZON_DAYS + MARGIN_DAYS) * DAY_MS);
+  const from = addDays(now, -MARGIN_DAYS);
+  const to = addDays(now, BOOKING_HORIZON_DAYS + MARGIN_DAYS);
   return Calendar.getEventsAsync(calendarIds, from, to);
 }
 

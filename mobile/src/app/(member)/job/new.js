@@ -1,5 +1,1 @@
-import { PostJobForm } from '@/components/jobs/PostJobForm';
-
-export default function PostJobScreen() {
-  return <PostJobForm />;
-}
+export { PostJobForm as default } from '@/components/jobs/PostJobForm';

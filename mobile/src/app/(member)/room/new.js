@@ -1,5 +1,1 @@
-import { CreateRoomForm } from '@/components/rooms/CreateRoomForm';
-
-export default function CreateRoomScreen() {
-  return <CreateRoomForm />;
-}
+export { CreateRoomForm as default } from '@/components/rooms/CreateRoomForm';
