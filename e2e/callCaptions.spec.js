@@ -1,6 +1,6 @@
 import { CallNotes } from '../backend/src/models/Call.js';
-import { button, startCall } from './support/calls.js';
-import { expect, expectAccessible, test } from './support/index.js';
+import { startCall } from './support/calls.js';
+import { button, expect, expectAccessible, test } from './support/index.js';
 
 const IN_SPANISH = 'Enviaré el contrato el viernes.';
 const IN_ENGLISH = 'I will send the contract on Friday.';

@@ -3,7 +3,6 @@ import { readFile } from 'node:fs/promises';
 import { Transaction } from '../backend/src/models/Transaction.js';
 import {
   advanceCall,
-  button,
   expectFrames,
   expectMediaFlowing,
   interceptSignals,
@@ -14,7 +13,7 @@ import {
   statsOf,
 } from './support/calls.js';
 import { coturnPath, startCoturn } from './support/coturn.js';
-import { DESKTOP, expect, expectAccessible, test } from './support/index.js';
+import { button, DESKTOP, expect, expectAccessible, test } from './support/index.js';
 
 test('a shared screen’s frames, a message and a file’s exact bytes arrive, for free', async ({
   server,

@@ -2,7 +2,6 @@ import { ExpertProfile } from '../backend/src/models/ExpertProfile.js';
 import { Transaction } from '../backend/src/models/Transaction.js';
 import {
   advanceCall,
-  button,
   expectFrames,
   expectMediaFlowing,
   interceptSignals,
@@ -11,7 +10,7 @@ import {
   ring,
   startCall,
 } from './support/calls.js';
-import { expect, expectAccessible, test } from './support/index.js';
+import { button, expect, expectAccessible, test } from './support/index.js';
 
 const PAYING = { balanceCents: 2000, freeMinutes: 0 };
 

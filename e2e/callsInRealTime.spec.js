@@ -1,7 +1,7 @@
 import { Seat } from '../backend/src/models/Seat.js';
 import { Transaction } from '../backend/src/models/Transaction.js';
-import { advanceCall, button, expectMediaFlowing, readCall, startCall } from './support/calls.js';
-import { expect, test } from './support/index.js';
+import { advanceCall, expectMediaFlowing, readCall, startCall } from './support/calls.js';
+import { button, expect, test } from './support/index.js';
 
 const funds = { balanceCents: 2000, freeMinutes: 0 };
 

@@ -3,9 +3,8 @@ import { readFile } from 'node:fs/promises';
 import { ChatSide } from '../backend/src/models/ChatSide.js';
 import { withChat } from '../backend/test/support/chatDevice.js';
 import { fillThread, useFreeMessages } from '../backend/test/support/chatSeeds.js';
-import { DESKTOP, expect, expectAccessible, test } from './support/index.js';
+import { button, DESKTOP, expect, expectAccessible, test } from './support/index.js';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const words = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
 const field = (page) => page.getByRole('textbox', { name: 'Message', exact: true });
 

@@ -1,6 +1,6 @@
 import { startDemo } from '../backend/src/demo/startDemo.js';
-import { advanceCall, button, readCall } from './support/calls.js';
-import { expect, test } from './support/index.js';
+import { advanceCall, readCall } from './support/calls.js';
+import { button, expect, test } from './support/index.js';
 
 test('one person can try a billed call with a sample expert', async ({ server, openAs }) => {
   const stopDemo = await startDemo({ url: server.url, count: 20, print: () => {} });

@@ -1,8 +1,8 @@
 import { Transaction } from '../backend/src/models/Transaction.js';
 import { withChat } from '../backend/test/support/chatDevice.js';
 import { fillJob } from '../backend/test/support/jobs.js';
-import { button, expectFrames } from './support/calls.js';
-import { expect, expectAccessible, test } from './support/index.js';
+import { expectFrames } from './support/calls.js';
+import { button, expect, expectAccessible, test } from './support/index.js';
 
 const status = (page) => page.getByTestId('work-status');
 

@@ -1,6 +1,5 @@
 import { calendarOf, event } from '../backend/test/support/calendars.js';
-import { button } from './support/calls.js';
-import { expect, expectAccessible, test } from './support/index.js';
+import { button, expect, expectAccessible, test } from './support/index.js';
 
 // A Monday, six days before New York's clocks go forward.
 test.use({ serverOptions: { startAt: '2030-03-04T00:00:00Z' } });

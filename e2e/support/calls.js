@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { Connection } from '../../backend/src/models/Connection.js';
+import { button } from './button.js';
 
 /** Runs in the page: keeps its peer connections and camera requests where a test can read them. */
 function recordMedia() {
@@ -17,8 +18,6 @@ function recordMedia() {
     return getUserMedia(constraints);
   };
 }
-
-export const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 /** The page's WebRTC statistics of one type. */
 export const statsOf = (page, type) =>

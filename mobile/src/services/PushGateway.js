@@ -1,4 +1,5 @@
 import { CALL_EVENTS } from '#common/events/calls.js';
+import { SCHEDULING_EVENTS } from '#common/events/scheduling.js';
 import { askPermission, readPermission, showNotification } from './push/notifications';
 import { getMe } from './session';
 import { onSocketEvent } from './socket';
@@ -19,5 +20,6 @@ export const PushGateway = {
     }),
 
   /** `handler` gets `{ bookingId, title, body }`. */
-  onReminder: (handler) => onSocketEvent('booking.reminder', ({ payload }) => handler(payload)),
+  onReminder: (handler) =>
+    onSocketEvent(SCHEDULING_EVENTS.reminder, ({ payload }) => handler(payload)),
 };
