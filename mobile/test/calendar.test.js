@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as PhoneCalendar from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
 import Book from '@/app/(member)/book/[expertId]';
@@ -149,7 +150,10 @@ test('a linked phone sends only busy times, and its own calendar follows the boo
   await waitFor(() => expect(written()).toHaveLength(0));
   expect(phone.events).toHaveLength(4);
 
-  // Outside `act`, which would hold back the unmounting that a phone does at once.
+  // A phone's storage is slow enough for the app to unmount meanwhile, which `act` would hold back.
+  AsyncStorage.removeItem.mockImplementationOnce(
+    () => new Promise((resolve) => setTimeout(resolve, 50)),
+  );
   expect(phone.calendars).toHaveLength(2);
   endSession();
   await waitFor(() => expect(phone.calendars).toEqual([{ id: 'work' }]));
