@@ -1,8 +1,9 @@
+import { BackHandler } from 'react-native';
 import Jobs from '@/app/(member)/(tabs)/jobs';
 import Job from '@/app/(member)/job/[id]';
 import PostJob from '@/app/(member)/job/new';
-import { press, renderScreen, screen, type } from './support';
-import { server } from './support/standIns';
+import { act, press, renderScreen, screen, type } from './support';
+import { navigation, server } from './support/standIns';
 
 test('the board shows rates, and says when a filter leaves nothing', async () => {
   server.data.addJob();
@@ -25,6 +26,19 @@ test('posting names what is missing, then takes a rate with a decimal comma', as
   await press('Finance', 'radio');
   await press('Post job');
   expect(server.data.jobs).toMatchObject([{ rateCents: 150, industry: 'finance' }]);
+});
+
+test('the phone’s own way back does not lose what was typed', async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  await renderScreen(<PostJob />);
+  expect(listen).not.toHaveBeenCalled();
+  await type('Title', 'Sort receipts');
+  expect(navigation.setOptions).toHaveBeenLastCalledWith({ gestureEnabled: false });
+
+  const [, pressBack] = listen.mock.lastCall;
+  await act(() => expect(pressBack()).toBe(true));
+  await press('Keep editing');
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Sort receipts');
 });
 
 test('an application shows on the job once it is sent', async () => {

@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { create } from 'zustand';
 
 // A stand-in for expo-router that records where a screen asks to go. Browser tests route for real.
@@ -15,17 +14,13 @@ export const router = {
     useRoute.setState(({ params }) => ({ params: { ...params, ...changes } })),
 };
 
-const navigation = { addListener: () => () => {}, setOptions() {}, setParams: router.setParams };
+export const navigation = {
+  addListener: () => () => {},
+  setOptions: jest.fn(),
+  setParams: router.setParams,
+};
 
-export const useRouter = () => router;
 export const useNavigation = () => navigation;
 export const useLocalSearchParams = () => useRoute((route) => route.params);
 export const usePathname = () => '/';
 export const useIsFocused = () => true;
-export const useFocusEffect = (effect) => useEffect(effect, [effect]);
-export const Stack = { Screen: () => null };
-
-export function Redirect({ href }) {
-  useEffect(() => void router.replace(href), [href]);
-  return null;
-}

@@ -3,7 +3,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { act } from '@testing-library/react-native';
 import { server } from './fakeServer';
 
-export { router } from './fakeRouter';
+export { navigation, router } from './fakeRouter';
 export { refusal, server } from './fakeServer';
 export { newId } from './newId';
 export { socket } from './scriptedSocket';

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useSystemBack } from '@/hooks/useSystemBack';
 import { Button } from './Button';
 import { ConfirmDialog } from './ConfirmDialog';
 import { ErrorNotice } from './Notice';
@@ -7,6 +8,7 @@ import { goBack, Screen } from './Screen';
 /** A Screen for a `useForm`: its error and button in the footer, and a question before typing is lost. */
 export function FormScreen({ form, submitTitle, blocked, children, ...props }) {
   const [leaving, setLeaving] = useState(false);
+  useSystemBack(form.isDirty, () => setLeaving(true));
   return (
     <Screen
       onBack={() => (form.isDirty ? setLeaving(true) : goBack())}
