@@ -1,14 +1,18 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as FileSystem from 'expo-file-system';
 import * as SecureStore from 'expo-secure-store';
 import Account from '@/app/(member)/(tabs)/account';
 import { MembersOnly } from '@/components/auth/MembersOnly';
 import { api } from '@/services/api';
 import { saveTokens } from '@/services/api/tokens';
+import { saveFile } from '@/services/files';
 import { onSignOut, startSession } from '@/services/session';
 import { isConnected } from '@/services/socket';
 import { MAILED_CODE } from './fakes/core';
 import { act, press, renderScreen, screen, type, waitFor } from './support';
 import { refusal, server, setOffline, socket } from './support/standIns';
+
+jest.mock('expo-sharing', () => ({ shareAsync() {} }));
 
 const app = (
   <MembersOnly>
@@ -142,10 +146,13 @@ describe('a signed-in device', () => {
     const cleanUp = jest.fn();
     onSignOut(cleanUp);
     await renderScreen(app);
+    await saveFile({ name: 'lease.pdf', content: 'Decrypted' });
+    expect(FileSystem.paths.size).toBe(1);
     await press('Sign out');
     await screen.findByLabelText('E-mail');
     expect(cleanUp).toHaveBeenCalledWith(server.data.me);
     expect(SecureStore.items.size).toBe(0);
+    expect(FileSystem.paths.size).toBe(0);
     expect(await AsyncStorage.getItem('me')).toBeNull();
     expect(isConnected()).toBe(false);
   });

@@ -5,6 +5,7 @@ import { api } from './api';
 import { http } from './api/http';
 import { forgetTokens, saveTokens, whenSignInEnds } from './api/tokens';
 import { tokenStorage } from './api/tokenStorage';
+import { removeFileCopies } from './files/copies';
 import { clearQueries, restoreQueries } from './queryClient';
 import { openSocket } from './socket';
 
@@ -16,7 +17,7 @@ export const useSessionStore = create(() => ({ status: 'starting', me: null }));
 
 export const getMe = () => useSessionStore.getState().me;
 
-const cleanUps = new Set([clearQueries]);
+const cleanUps = new Set([clearQueries, removeFileCopies]);
 let closeSocket = null;
 
 /** Runs `cleanUp(me)` when the member leaves this device, so that nothing of theirs stays on it. */

@@ -35,6 +35,21 @@ jest.mock('expo-secure-store', () => {
   };
 });
 
+jest.mock('expo-file-system', () => {
+  const paths = new Set();
+  class Entry {
+    constructor(parent, name) {
+      this.uri = `${parent.uri}/${name}`;
+      this.exists = this.within().length > 0;
+    }
+    within = () => [...paths].filter((path) => path.startsWith(this.uri));
+    create = () => paths.add(this.uri);
+    write() {}
+    delete = () => this.within().forEach((path) => paths.delete(path));
+  }
+  return { paths, Paths: { cache: { uri: 'cache' } }, Directory: Entry, File: Entry };
+});
+
 jest.mock('@gorhom/bottom-sheet', () => {
   const { ScrollView, TextInput, View } = require('react-native');
   return {

@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { sharedFolder } from './copies';
 
 export async function pickFile({ type = '*/*' } = {}) {
   const { assets } = await getDocumentAsync({ type });
@@ -18,8 +19,8 @@ export async function pickFile({ type = '*/*' } = {}) {
 }
 
 export async function saveFile({ name, type, content }) {
-  const file = new File(Paths.cache, name);
-  file.create({ overwrite: true });
+  const file = new File(sharedFolder(), name);
+  file.create({ overwrite: true, intermediates: true });
   file.write(content);
   await shareAsync(file.uri, { mimeType: type });
 }
