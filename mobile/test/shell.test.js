@@ -102,6 +102,14 @@ describe('a signed-in device', () => {
     expect(screen.getByText("You're offline")).toBeOnTheScreen();
   });
 
+  test('starts with a damaged account on a full disk', async () => {
+    await saveTokens(server.data.tokens);
+    await AsyncStorage.setItem('me', '{"id":');
+    AsyncStorage.setItem.mockRejectedValueOnce(new Error('The disk is full.'));
+    await openApp();
+    expect(await screen.findByText('Maya Lopez')).toBeOnTheScreen();
+  });
+
   test('refreshes once for many requests with an expired token', async () => {
     await renderScreen(app);
     server.data.tokens = { ...server.data.tokens, accessToken: 'newer' };

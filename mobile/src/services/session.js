@@ -30,7 +30,8 @@ export function onSignOut(cleanUp) {
 export function setMe(me) {
   closeSocket ??= openSocket();
   useSessionStore.setState({ status: 'signedIn', me });
-  return AsyncStorage.setItem(ME_KEY, JSON.stringify(me));
+  // A full disk costs only the offline start.
+  return AsyncStorage.setItem(ME_KEY, JSON.stringify(me)).catch(() => {});
 }
 
 export async function reloadMe() {
@@ -43,10 +44,16 @@ export async function reloadMe() {
 
 export const updateMe = async (changes) => setMe(await api.patch('/me', changes));
 
+// A copy that cannot be read is fetched again.
+const readKeptMe = () =>
+  AsyncStorage.getItem(ME_KEY)
+    .then(JSON.parse)
+    .catch(() => null);
+
 /** Opens from the account kept on the device, so that the app starts offline, then checks it. */
 export async function startSession() {
-  const [kept] = await Promise.all([AsyncStorage.getItem(ME_KEY), restoreQueries()]);
-  if (kept) await setMe(JSON.parse(kept));
+  const [kept] = await Promise.all([readKeptMe(), restoreQueries()]);
+  if (kept) await setMe(kept);
   await reloadMe().catch(() => {
     if (!kept) useSessionStore.setState({ status: 'signedOut' });
   });
