@@ -1,7 +1,9 @@
-import { BackHandler } from 'react-native';
+import { BackHandler, DeviceEventEmitter } from 'react-native';
+import { createStore } from 'zustand';
 import Jobs from '@/app/(member)/(tabs)/jobs';
 import Job from '@/app/(member)/job/[id]';
 import PostJob from '@/app/(member)/job/new';
+import { SharedScreen } from '@/components/work/SharedScreen';
 import { act, press, renderScreen, screen, type } from './support';
 import { navigation, server } from './support/standIns';
 
@@ -48,4 +50,13 @@ test('an application shows on the job once it is sent', async () => {
   await press('Send application');
   await screen.findByText('Applied');
   await screen.findByText(/We will tell you when/);
+});
+
+test('a shared screen gives way to the keyboard, so that the chat’s field stays in view', async () => {
+  const store = createStore(() => ({ state: { screen: true }, streams: {} }));
+  await renderScreen(<SharedScreen link={{ peer: { store } }} partner={{ displayName: 'Ada' }} />);
+  await act(() => DeviceEventEmitter.emit('keyboardDidShow', {}));
+  expect(screen.queryByText('Ada’s screen')).toBeNull();
+  await act(() => DeviceEventEmitter.emit('keyboardDidHide', {}));
+  expect(screen.getByText('Ada’s screen')).toBeOnTheScreen();
 });

@@ -2,11 +2,13 @@ import { useStore } from 'zustand';
 import { MediaProblemBanner } from '@/components/media/MediaProblemBanner';
 import { VideoTile } from '@/components/media/VideoTile';
 import { Notice } from '@/components/ui';
+import { useIsKeyboardUp } from '@/hooks/useIsKeyboardUp';
 
-/** The partner's screen while they share it. */
+/** The partner's screen while they share it. A phone has room for that or for its keyboard. */
 export function SharedScreen({ link, partner, style }) {
   const { state, streams } = useStore(link.peer.store);
-  if (!state.screen) return null;
+  const isCrowdedOut = useIsKeyboardUp();
+  if (!state.screen || isCrowdedOut) return null;
   return (
     <VideoTile
       name={`${partner.displayName}’s screen`}
