@@ -27,9 +27,12 @@ test('a link survives sign-in, and an uncaught error is noticed', async ({
   signIn,
   pageProblems,
 }) => {
+  const failed = [];
+  page.on('response', (response) => response.status() >= 400 && failed.push(response.url()));
   await page.goto('/account');
   await signIn(page, { email: 'ada@example.com', name: 'Ada Byron' });
   await expect(page.getByText('Ada Byron')).toBeVisible();
+  expect(failed).toEqual([]);
 
   await page.evaluate(() => void Promise.reject(new Error('planted')));
   await expect.poll(() => pageProblems).toEqual([expect.stringContaining('planted')]);

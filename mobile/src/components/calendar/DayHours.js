@@ -11,7 +11,7 @@ export function DayHours({ day, value: ranges, error, onChange }) {
     grow: true,
     hideLabel: true,
     label: `${name} ${end}${index > 0 ? `, range ${index + 1}` : ''}`,
-    placeholder: upperFirst(end),
+    placeholder: end === 'from' ? 'Start' : 'End',
     invalid: Boolean(error) && !parseTimeOfDay(ranges[index][end]),
     keyboardType: 'numbers-and-punctuation',
     autoCorrect: false,

@@ -9,12 +9,11 @@ import { useMe } from '@/stores/session';
 const LANGUAGE_OPTIONS = optionsFrom(LANGUAGE_LABELS);
 
 function engineNote({ noEngine, spokenLanguage }, partnerState, partner) {
-  const language = LANGUAGE_LABELS[spokenLanguage];
   if (noEngine && partnerState.noEngine) {
-    return `Neither device has on-device speech recognition for its speaker’s language (yours is ${language}). Nothing is transcribed.`;
+    return 'Neither device can recognize its speaker’s language by itself, so nothing is transcribed.';
   }
   if (noEngine) {
-    return `This device has no on-device speech recognition for ${language}, so your words are not captioned.`;
+    return `This device has no on-device speech recognition for ${LANGUAGE_LABELS[spokenLanguage]}, so your words are not captioned.`;
   }
   return partnerState.noEngine
     ? `${partner.displayName}’s device has no on-device speech recognition, so their words are not captioned.`
