@@ -1,7 +1,5 @@
 import { Directory, Paths } from 'expo-file-system';
-
-/** Where a file waits for the share sheet, which may read it after it has closed. */
-export const sharedFolder = () => new Directory(Paths.cache, 'shared');
+import { sharedFolder } from './sharedFolder';
 
 /** Removes the readable copies that sharing and the document picker leave in the cache. */
 export function removeFileCopies() {

@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { sharedFolder } from './copies';
+import { sharedFolder } from './sharedFolder';
 
 export async function pickFile({ type = '*/*' } = {}) {
   const { assets } = await getDocumentAsync({ type });
