@@ -12,6 +12,12 @@ export class SlotList {
     this.bits = new Int32Array(blockCapacity);
   }
 
+  push(block, bits) {
+    this.blocks[this.length] = block;
+    this.bits[this.length] = bits;
+    this.length += 1;
+  }
+
   /** Adds a bitset's slots in some blocks. */
   addBlocks({ words }, someBlocks) {
     const { blocks, bits } = this;

@@ -39,13 +39,15 @@ function everyoneVisible(index, { hiddenIds }, slots) {
   return { slots, total, facets: tally };
 }
 
-/** Counts the set bits of each cell's blocks. */
-function countByCell({ blockCount, blockCell, cells }, { words }) {
+/** Counts the set bits of each cell's blocks, and puts them in the list `slots`. */
+function countByCell({ blockCount, blockCell, cells }, { words }, slots) {
   const counts = new Array(cells.length).fill(0);
   const cellOf = blockCell.values;
   for (let block = 0; block < blockCount; block += 1) {
     const bits = words[block] | 0;
-    if (bits !== 0) counts[cellOf[block]] += countBits(bits);
+    if (bits === 0) continue;
+    counts[cellOf[block]] += countBits(bits);
+    slots.push(block, bits);
   }
   return counts;
 }
@@ -68,8 +70,10 @@ function trimToRates({ words }, cell, rates, min, max) {
 function countAndTrim({ space, rates, available }, filters, candidates) {
   const { industry, minRateCents: min = 0, maxRateCents: max = MAX_RATE_CENTS } = filters;
   const wanted = industry ? industrySetOf(industry) : 0;
-  const counts = countByCell(space, candidates);
   const slots = space.borrowList();
+  const counts = countByCell(space, candidates, slots);
+  const narrows = wanted !== 0 || min > 0 || max < MAX_RATE_CENTS;
+  if (narrows) slots.clear();
   const facets = new Tally();
   let total = 0;
 
@@ -87,7 +91,7 @@ function countAndTrim({ space, rates, available }, filters, candidates) {
     facets.addToIndustries(cell.industrySet, count);
     if (!inIndustry) continue;
     total += count;
-    slots.addBlocks(candidates, cell.blocks);
+    if (narrows) slots.addBlocks(candidates, cell.blocks);
   }
 
   facets.available = filters.availableNow ? total : slots.countCommon(available);
