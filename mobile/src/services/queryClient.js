@@ -66,8 +66,14 @@ function storeQueries() {
 
 const storeSoon = throttle(storeQueries, STORE_EVERY_MS, { leading: false });
 
+// Writing everything again for a page that is not kept would cost frames in the middle of a scroll.
+const isDeepPage = ({ state }) =>
+  Boolean(state.fetchMeta?.fetchMore) && state.data.pages.length > STORED_PAGES;
+
 queryClient.getQueryCache().subscribe(({ type, action, query }) => {
-  if (isKept(query) && (type === 'removed' || action?.type === 'success')) storeSoon();
+  if (!isKept(query)) return;
+  const isNewData = action?.type === 'success' && (action.manual || !isDeepPage(query));
+  if (type === 'removed' || isNewData) storeSoon();
 });
 
 /** Loads the kept queries. Those of another shape, or that cannot be read, are left. */

@@ -4,7 +4,7 @@ import { MAX_WATCHED_EXPERTS } from '#common/discover.js';
 import { DISCOVER_EVENTS } from '#common/events/discover.js';
 import { isConnected, send } from '@/services/socket';
 
-const WATCH_EVERY_MS = 150;
+const WATCH_EVERY_MS = 300;
 
 /**
  * Status, rate and next bookable time by expert id. It is kept apart from the lists, so a change

@@ -11,7 +11,7 @@ import { SkeletonList } from './Skeleton';
 import { Stack } from './Stack';
 
 const KEEP_NO_ANCHOR = { disabled: true };
-const DRAWN_BEYOND_SCREEN = 200;
+const DRAWN_BEYOND_SCREEN = 300;
 const GUTTERS = [{ paddingRight: space.md / 2 }, { paddingLeft: space.md / 2 }];
 
 const idOf = (item) => item.id;
