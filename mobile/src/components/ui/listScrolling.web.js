@@ -1,8 +1,17 @@
-import { memo, startTransition, useImperativeHandle, useLayoutEffect, useRef } from 'react';
+import {
+  memo,
+  startTransition,
+  useEffect,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+} from 'react';
 import { Box } from './primitives';
 
 /** Scrolled this far since the last redraw, the list is running out of rows. */
 const URGENT_AFTER_PX = 260;
+/** Rows are drawn well beyond the screen, so the list need not hear of every pixel. */
+const REPORT_EVERY_PX = 60;
 
 // Containment keeps a row's change of height from laying out the rest of the page.
 const SCROLLING = {
@@ -27,16 +36,24 @@ function Scroller({ ref, testID, onScroll, contentContainerStyle, children }) {
     offsets.current.drawn = offsets.current.reported;
   });
 
-  function report() {
-    const y = element.current.scrollTop;
-    offsets.current.reported = y;
-    const tell = () => onScroll({ nativeEvent: { contentOffset: { x: 0, y } } });
-    if (Math.abs(y - offsets.current.drawn) > URGENT_AFTER_PX) tell();
-    else startTransition(tell);
-  }
+  // React's own onScroll would walk the whole tree of components on every frame.
+  useEffect(() => {
+    const scroller = element.current;
+    function report() {
+      const y = scroller.scrollTop;
+      const { reported, drawn } = offsets.current;
+      if (y > 0 && Math.abs(y - reported) < REPORT_EVERY_PX) return;
+      offsets.current.reported = y;
+      const tell = () => onScroll({ nativeEvent: { contentOffset: { x: 0, y } } });
+      if (Math.abs(y - drawn) > URGENT_AFTER_PX) tell();
+      else startTransition(tell);
+    }
+    scroller.addEventListener('scroll', report);
+    return () => scroller.removeEventListener('scroll', report);
+  }, [onScroll]);
 
   return (
-    <div ref={element} data-testid={testID} tabIndex={0} onScroll={report} style={SCROLLING}>
+    <div ref={element} data-testid={testID} tabIndex={0} style={SCROLLING}>
       <Box style={contentContainerStyle}>{children}</Box>
     </div>
   );
