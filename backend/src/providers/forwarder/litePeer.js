@@ -37,7 +37,7 @@ export function createLitePeer({ announcedIp, bindIp, ports }, onCheck) {
     iceInterfaceAddresses: bindIp ? { udp4: bindIp } : undefined,
     icePortRange: ports,
     iceFilterStunResponse(check) {
-      onCheck(check);
+      onCheck?.(check);
       return true;
     },
     bundlePolicy: 'max-bundle',
