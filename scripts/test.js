@@ -8,8 +8,9 @@ import { withTestDatabase } from './setup/testDatabase.js';
 import { STAGES } from './test/stages.js';
 
 const LOGS = inRoot('.cache/test');
-// Two at a time, for two cores. The browser tests carry live media, so they run alone afterwards.
-const OVERLAPPED = ['lint', 'backend', 'web', 'bundles', 'screens'];
+// Two at a time, for two cores, and longest first, so that both end together. The browser tests
+// carry live media, so they run alone afterwards.
+const OVERLAPPED = ['backend', 'bundles', 'web', 'screens', 'lint'];
 
 const describe = ({ passed, failed, skipped }) =>
   `${passed} passed, ${failed} failed${skipped ? `, ${skipped} skipped` : ''}`;
