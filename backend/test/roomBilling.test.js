@@ -7,6 +7,7 @@ import { Seat } from '../src/models/Seat.js';
 import { Transaction } from '../src/models/Transaction.js';
 import { retireDeadCarriers } from '../src/services/rooms/carrierLease.js';
 import { forwarderUsage } from '../src/services/rooms/roomFeed.js';
+import { allTurnsTaken } from '../src/services/rooms/takeTurn.js';
 import { eventually } from './support/eventually.js';
 import { keepTrying } from './support/roomDevice.js';
 import { connectRoomMedia } from './support/rooms.js';
@@ -119,6 +120,8 @@ test("the forwarder's death stops billing, and a reconnection keeps the seat", a
   await advance(45);
   process.kill((await forwarderUsage()).pid, 'SIGKILL');
   await untilMeterIs(patient, 'paused');
+  // The first lost link pauses the meter. The others' 45 s begin when their own loss is stored.
+  await allTurnsTaken();
   await advance(30);
 
   await patient.reconnect();
